@@ -1,0 +1,18 @@
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Removes NUL and lone surrogates, which pasted text can hold and PostgreSQL cannot store. */
+export function removeUnstorableCharacters(text: string): string {
+  return text.replace(/[\0\uD800-\uDFFF]/gu, '');
+}
+
+/** Returns the trimmed text, or null when it is blank. */
+export function trimToNull(text: string | null): string | null {
+  return text?.trim() || null;
+}
+
+/** Formats a count with its noun: "1 day", "2 days". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
