@@ -1,0 +1,12 @@
+/** The system prompt for biometrics or the device passcode, used by the app lock. */
+export interface DeviceAuthenticator {
+  /** Returns whether the device has a passcode, without which there is no prompt. */
+  isAvailable(): Promise<boolean>;
+  /**
+   * Shows the prompt, and returns false if it is cancelled or fails. The prompt itself makes the
+   * app `inactive` on iOS and can make it `background` on Android: do not lock again meanwhile.
+   */
+  authenticate(promptTitle: string): Promise<boolean>;
+  /** Hides the app's content in the app switcher. The setting is not persisted. */
+  setPreviewHidden(isHidden: boolean): void;
+}
