@@ -1,0 +1,121 @@
+import Papa from 'papaparse';
+
+import { yieldToEventLoop } from '../chunking';
+import { ImportError, quoteValue } from './importError';
+import { normalizeLabel } from './importText';
+
+// A delimiter with its space comes first: papaparse reads a quote after a space as text.
+const DELIMITERS = [', ', '; ', ',', ';', '\t'];
+const MAX_PREAMBLE_LINES = 20;
+const MAX_PREAMBLE_LENGTH = 20_000;
+const CHUNK_LENGTH = 128 * 1024;
+
+export interface CsvRow {
+  /** The 1-based row number that a spreadsheet shows. */
+  rowNumber: number;
+  cells: string[];
+}
+
+export interface CsvTable {
+  /** Lower case, with underscores between words. */
+  columnNames: string[];
+  /** Without blank rows. */
+  rows: CsvRow[];
+}
+
+interface CsvHeader {
+  columnNames: string[];
+  delimiter: string;
+  rowNumber: number;
+  /** Index of the first character after the header line. */
+  endIndex: number;
+}
+
+type HeaderPredicate = (columnNames: string[]) => boolean;
+
+function findHeader(text: string, isHeader: HeaderPredicate): CsvHeader | null {
+  const lines = text.slice(0, MAX_PREAMBLE_LENGTH).split('\n', MAX_PREAMBLE_LINES + 1);
+  let endIndex = 0;
+  for (const [lineIndex, line] of lines.entries()) {
+    endIndex += line.length + 1;
+    for (const delimiter of DELIMITERS) {
+      const cells = Papa.parse<string[]>(line, { delimiter }).data[0] ?? [];
+      const columnNames = cells.map(cell => normalizeLabel(cell).replace(/[ -]/g, '_'));
+      if (isHeader(columnNames)) {
+        return { columnNames, delimiter, rowNumber: lineIndex + 1, endIndex };
+      }
+    }
+  }
+  return null;
+}
+
+function parseRows(body: string, header: CsvHeader): Promise<CsvRow[]> {
+  const rows: CsvRow[] = [];
+  let rowNumber = header.rowNumber;
+
+  return new Promise((resolve, reject) => {
+    const handleChunk = ({ data, errors }: Papa.ParseResult<string[]>, parser: Papa.Parser) => {
+      // An error past the last row belongs to a partial row, which the next chunk parses again.
+      const errorRowIndex = errors.find(error => (error.row ?? 0) < data.length)?.row;
+      if (errorRowIndex !== undefined) {
+        reject(
+          new ImportError(
+            `Row ${rowNumber + errorRowIndex + 1} has a quotation mark that is never closed or is out of place. The file may be cut short. Export it again.`,
+          ),
+        );
+        parser.abort();
+        return;
+      }
+      for (const cells of data) {
+        rowNumber += 1;
+        if (cells.some(cell => cell.trim() !== '')) rows.push({ rowNumber, cells });
+      }
+      parser.pause();
+      void yieldToEventLoop().then(() => parser.resume());
+    };
+    // The typings allow `chunk` only for files, but papaparse streams strings the same way.
+    Papa.parse<string[]>(body, {
+      delimiter: header.delimiter,
+      newline: '\n',
+      chunkSize: CHUNK_LENGTH,
+      chunk: handleChunk,
+      complete: () => resolve(rows),
+    } as Papa.ParseConfig<string[]>);
+  });
+}
+
+function checkColumns({ columnNames, rows }: CsvTable): void {
+  const duplicateName = columnNames.find(
+    (name, index) => name !== '' && columnNames.indexOf(name) !== index,
+  );
+  if (duplicateName !== undefined) {
+    throw new ImportError(
+      `The file has two columns named ${quoteValue(duplicateName)}. Remove one and try again.`,
+    );
+  }
+  const overlongRow = rows.find(({ cells }) =>
+    cells.some((cell, index) => !columnNames[index] && cell.trim() !== ''),
+  );
+  if (overlongRow) {
+    throw new ImportError(
+      `Row ${overlongRow.rowNumber} has text in a column that has no name. A separator inside a note may have split it. Fix that row or export the file again.`,
+    );
+  }
+}
+
+/**
+ * Parses CSV with any common delimiter and line ending. The table starts at the first line for
+ * which `isHeader` is true; returns null when there is none.
+ */
+export async function parseCsvTable(
+  text: string,
+  isHeader: HeaderPredicate,
+): Promise<CsvTable | null> {
+  const normalizedText = text.replace(/\r\n?/g, '\n');
+  const header = findHeader(normalizedText, isHeader);
+  if (!header) return null;
+  const rows = await parseRows(normalizedText.slice(header.endIndex), header);
+  const table = { columnNames: header.columnNames, rows };
+  checkColumns(table);
+  return table;
+}

@@ -1,0 +1,160 @@
+import { parse as parseUuid, v5 as createUuidV5 } from 'uuid';
+
+import { LIMITS } from '../../domain/limits';
+import type { LocalDate } from '../../domain/localDate';
+import type { CheckInContent, HabitContent, Level } from '../../domain/records';
+import { countCodePoints } from '../../domain/text';
+import { mapInChunks } from '../chunking';
+import type { Activity } from './importPreview';
+import type { ImportRecords, ImportSource, MoodEntry } from './importSource';
+import { normalizeLabel, splitText } from './importText';
+
+/** Part of every derived id. Changing it, or an id's name, would duplicate re-imported records. */
+const ID_NAMESPACE = parseUuid('0b8f6f3e-52c1-4d7a-9f0e-6a1d3c7b24e5');
+
+export interface ImportChoices {
+  /** The user's level for a mood label; it overrides the label's default. */
+  moodLevels: ReadonlyMap<string, Level>;
+  /** The activities to import as habits. */
+  activities: readonly Activity[];
+}
+
+function groupEntriesByDate(entries: readonly MoodEntry[]): [LocalDate, MoodEntry[]][] {
+  const entriesByDate = new Map<LocalDate, MoodEntry[]>();
+  for (const entry of entries) {
+    const dayEntries = entriesByDate.get(entry.localDate) ?? [];
+    entriesByDate.set(entry.localDate, dayEntries);
+    dayEntries.push(entry);
+  }
+  return [...entriesByDate].sort(([first], [second]) => (first < second ? -1 : 1));
+}
+
+/** Sorts one day's entries by time. If any time is missing, the file's order is all there is. */
+function sortByTime(entries: MoodEntry[]): MoodEntry[] {
+  if (entries.some(entry => entry.timestamp === null)) return entries;
+  return [...entries].sort((first, second) => Number(first.timestamp) - Number(second.timestamp));
+}
+
+/** Returns the mean rounded half up, or null for no levels. */
+function computeMeanLevel(levels: Level[]): Level | null {
+  if (levels.length === 0) return null;
+  return Math.round(levels.reduce((sum, level) => sum + level, 0) / levels.length) as Level;
+}
+
+function createCheckIn(
+  localDate: LocalDate,
+  entries: MoodEntry[],
+  moodLevels: ReadonlyMap<string, Level>,
+): CheckInContent {
+  const moods = entries.map(entry => moodLevels.get(entry.moodLabel));
+  return {
+    localDate,
+    kind: 'imported',
+    mood: moods.every(mood => mood !== undefined) ? computeMeanLevel(moods) : null,
+    sleepHours: null,
+    sleepQuality: computeMeanLevel(entries.flatMap(entry => entry.sleepQuality ?? [])),
+    energyBalance: null,
+    calm: null,
+    focus: null,
+    connection: null,
+    positiveMoment: null,
+    positiveText: null,
+    stressors: [],
+    note: null,
+    supportRequested: false,
+  };
+}
+
+/** Returns an entry's text as notes within the length limits, with no character left out. */
+function splitIntoNotes({ title, text }: MoodEntry): { title: string | null; body: string }[] {
+  const isTitleUsable = text !== '' && countCodePoints(title) <= LIMITS.noteTitleLength;
+  const fullBody = isTitleUsable ? text : `${title}\n\n${text}`.trim();
+  if (fullBody === '') return [];
+  return splitText(fullBody, LIMITS.noteBodyLength).map(body => ({
+    title: (isTitleUsable && title) || null,
+    body,
+  }));
+}
+
+function createNotes(localDate: LocalDate, entries: MoodEntry[]): ImportRecords['notes'] {
+  const occurrenceCounts = new Map<string, number>();
+  let previousTimestamp = -Infinity;
+
+  return entries.flatMap(entry =>
+    splitIntoNotes(entry).map(({ title, body }) => {
+      // The id depends on the content only, so it survives reordered rows and deleted columns.
+      const content = `${title ?? ''}\0${body}`;
+      const occurrence = (occurrenceCounts.get(content) ?? 0) + 1;
+      occurrenceCounts.set(content, occurrence);
+      // A day's notes are listed by `createdAt`, so it has to increase strictly.
+      const timestamp = entry.timestamp ?? Date.parse(`${localDate}T12:00:00`);
+      previousTimestamp = Math.max(timestamp, previousTimestamp + 1);
+      return {
+        id: createUuidV5(`note/${localDate}/${occurrence}/${content}`, ID_NAMESPACE),
+        localDate,
+        title,
+        body,
+        audioKey: null,
+        audioSeconds: null,
+        createdAt: new Date(previousTimestamp).toISOString(),
+      };
+    }),
+  );
+}
+
+/** Returns the habit for `activity`: an existing one of the same name, or a new `observe` habit. */
+export function resolveActivityHabit(
+  activity: Activity,
+  existingHabits: readonly HabitContent[],
+): HabitContent {
+  const id = createUuidV5(`activity/${activity.key}`, ID_NAMESPACE);
+  return (
+    existingHabits.find(habit => habit.id === id) ??
+    existingHabits.find(habit => normalizeLabel(habit.name) === activity.key) ?? {
+      id,
+      name: activity.name,
+      type: 'observe',
+      archivedAt: null,
+    }
+  );
+}
+
+/** Converts a parsed file to journal records. A day with an unmapped mood label gets no mood. */
+export async function buildImportRecords(
+  source: ImportSource,
+  choices: ImportChoices,
+  existingHabits: readonly HabitContent[],
+  onProgress?: (fraction: number) => void,
+): Promise<ImportRecords> {
+  if (source.format === 'evenday') return source.records;
+
+  const moodLevels = new Map([...source.knownMoodLevels, ...choices.moodLevels]);
+  const habitsByKey = new Map(
+    choices.activities.map(activity => [
+      activity.key,
+      resolveActivityHabit(activity, existingHabits),
+    ]),
+  );
+
+  const days = await mapInChunks(
+    groupEntriesByDate(source.entries),
+    ([localDate, entries]) => {
+      const habitIds = entries
+        .flatMap(entry => entry.activities)
+        .flatMap(name => habitsByKey.get(normalizeLabel(name))?.id ?? []);
+      return {
+        checkIn: createCheckIn(localDate, entries, moodLevels),
+        notes: createNotes(localDate, sortByTime(entries)),
+        habitLogs: Array.from(new Set(habitIds), habitId => ({ habitId, localDate, done: true })),
+      };
+    },
+    onProgress,
+  );
+
+  return {
+    checkIns: days.map(day => day.checkIn),
+    notes: days.flatMap(day => day.notes),
+    habits: [...new Set(habitsByKey.values())],
+    habitLogs: days.flatMap(day => day.habitLogs),
+  };
+}

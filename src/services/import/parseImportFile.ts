@@ -1,0 +1,68 @@
+import { LIMITS } from '../../domain/limits';
+import { parseDaylioCsv } from './daylioParser';
+import { parseEvendayJson } from './evendayParser';
+import { ImportError } from './importError';
+import type { ImportSource } from './importSource';
+import { parsePixyJson } from './pixyParser';
+
+const BYTE_ORDER_MARK = '\uFEFF';
+const REPLACEMENT_CHARACTER = '\uFFFD';
+const ZIP_SIGNATURE = 'PK\x03\x04';
+
+export const UNREADABLE_TEXT_MESSAGE =
+  'This file isn’t saved as UTF-8 text, so some letters would be lost. Use the original export, or save it again as “CSV UTF-8”.';
+const UNKNOWN_FORMAT_MESSAGE =
+  'This doesn’t look like an export from Evenday, Daylio or Pixy. Choose the JSON file from Evenday or Pixy, or the CSV file from Daylio.';
+
+/** Throws when a file of `byteCount` bytes is over the limit. Call it before reading the file. */
+export function checkImportFileSize(byteCount: number): void {
+  if (byteCount <= LIMITS.importFileBytes) return;
+  throw new ImportError(
+    `This file is larger than ${LIMITS.importFileBytes / 1024 / 1024} MB, the most that Evenday can import.`,
+  );
+}
+
+function parseJsonObject(text: string): object {
+  try {
+    return JSON.parse(text) as object;
+  } catch {
+    throw new ImportError(
+      'This file isn’t valid JSON. It may be cut short or have been edited. Export it again and choose the new copy.',
+    );
+  }
+}
+
+async function parseByFormat(text: string): Promise<ImportSource | null> {
+  if (!/^\s*\{/.test(text)) return parseDaylioCsv(text);
+  const json = parseJsonObject(text);
+  if ('formatVersion' in json) return parseEvendayJson(json);
+  return 'items' in json ? parsePixyJson(json) : null;
+}
+
+function isEmpty(source: ImportSource): boolean {
+  return source.format === 'evenday'
+    ? Object.values(source.records).every((records: unknown[]) => records.length === 0)
+    : source.entries.length === 0;
+}
+
+/** Parses an Evenday, Daylio or Pixy export, told apart by content. Throws `ImportError`. */
+export async function parseImportFile(fileText: string): Promise<ImportSource> {
+  const hasByteOrderMark = fileText.startsWith(BYTE_ORDER_MARK);
+  const text = hasByteOrderMark ? fileText.slice(1) : fileText;
+  if (!/\S/.test(text)) throw new ImportError('This file is empty. Export it again.');
+  if (text.startsWith(ZIP_SIGNATURE)) {
+    throw new ImportError(
+      'This is a backup, workbook or ZIP file. Choose the CSV file from Daylio, or the JSON file from Evenday or Pixy.',
+    );
+  }
+
+  const source = await parseByFormat(text);
+  // Decoding turns bytes of another encoding into U+FFFD. A note in an Evenday export, or in a
+  // file marked as UTF-8, can hold that character in its own right.
+  if (source?.format !== 'evenday' && !hasByteOrderMark && text.includes(REPLACEMENT_CHARACTER)) {
+    throw new ImportError(UNREADABLE_TEXT_MESSAGE);
+  }
+  if (!source) throw new ImportError(UNKNOWN_FORMAT_MESSAGE);
+  if (isEmpty(source)) throw new ImportError('This file has no entries to import.');
+  return source;
+}
