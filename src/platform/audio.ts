@@ -62,3 +62,12 @@ export interface RecordingFiles {
   remove(userId: string, audioKey: string): Promise<void>;
   clear(userId: string): Promise<void>;
 }
+
+export const PROGRESS_INTERVAL_MILLISECONDS = 100;
+
+const SILENCE_DECIBELS = -60;
+
+/** Maps a power in dBFS linearly to `RecordingProgress.level`. */
+export function toRecordingLevel(decibels: number): number {
+  return Math.min(1, Math.max(0, 1 - decibels / SILENCE_DECIBELS));
+}

@@ -24,7 +24,7 @@ export type * from './files';
 export type * from './permission';
 export type * from './pushService';
 export type * from './storage';
-export type * from './subscription';
+export type { Unsubscribe } from './subscription';
 
 /** Everything that the app needs from the device. The entry point creates it and hands it to App. */
 export interface Platform {
