@@ -1,0 +1,54 @@
+"""Users' files: `AUDIO_DIRECTORY/<user id>/{recordings,exports}/<id>`."""
+
+import os
+import shutil
+import tempfile
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
+from pathlib import Path
+from typing import IO
+from uuid import UUID
+
+from anyio import to_thread
+
+from evenday.core.body_limit import MEGABYTE
+from evenday.core.settings import get_settings
+
+MAX_RECORDING_BYTES = 15 * MEGABYTE
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
+MAX_UPLOAD_BYTES = MAX_RECORDING_BYTES + MULTIPART_OVERHEAD_BYTES
+PARTIAL_FILE_SUFFIX = ".partial"
+
+
+def get_user_directory(user_id: UUID) -> Path:
+    return get_settings().audio_directory / str(user_id)
+
+
+def get_recording_path(user_id: UUID, recording_id: UUID) -> Path:
+    return get_user_directory(user_id) / "recordings" / str(recording_id)
+
+
+def get_export_path(user_id: UUID, job_id: UUID) -> Path:
+    return get_user_directory(user_id) / "exports" / f"{job_id}.json"
+
+
+@contextmanager
+def write_atomically(path: Path) -> Iterator[IO[bytes]]:
+    """Yield a temporary file that replaces `path` once it is complete and on disk."""
+    path.parent.mkdir(parents=True, exist_ok=True)
+    descriptor, name = tempfile.mkstemp(dir=path.parent, suffix=PARTIAL_FILE_SUFFIX)
+    partial_path = Path(name)
+    try:
+        with os.fdopen(descriptor, "wb") as file:
+            yield file
+            file.flush()
+            os.fsync(descriptor)
+        partial_path.replace(path)
+    finally:
+        partial_path.unlink(missing_ok=True)
+
+
+async def delete_user_files(user_id: UUID) -> None:
+    """Delete the user's recordings and exports. Call it after the user's deletion is committed."""
+    with suppress(FileNotFoundError):
+        await to_thread.run_sync(shutil.rmtree, get_user_directory(user_id))
