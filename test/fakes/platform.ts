@@ -20,6 +20,16 @@ export function createFakeClock() {
   };
 }
 
+function createFakeNetwork() {
+  const isOnline = createObservableValue(true);
+  return { isOnline: isOnline.get, subscribe: isOnline.subscribe, setOnline: isOnline.set };
+}
+
+function createFakeAppState() {
+  const status = createObservableValue<AppStatus>('active');
+  return { getStatus: status.get, subscribe: status.subscribe, setStatus: status.set };
+}
+
 function createFakeKeepAwake() {
   const isActive = createObservableValue(false);
   return {
@@ -31,8 +41,6 @@ function createFakeKeepAwake() {
 
 function createDefaults() {
   const clock = createFakeClock();
-  const isOnline = createObservableValue(true);
-  const appStatus = createObservableValue<AppStatus>('active');
   const clipboardText = createObservableValue('');
   const fileSystem: FakeFileSystem = new Map();
   const exportFiles = createFakeExportFiles(fileSystem);
@@ -48,12 +56,8 @@ function createDefaults() {
       uses24HourClock: (): boolean => false,
       getDecimalSeparator: () => '.',
     },
-    network: { isOnline: isOnline.get, subscribe: isOnline.subscribe, setOnline: isOnline.set },
-    appState: {
-      getStatus: appStatus.get,
-      subscribe: appStatus.subscribe,
-      setStatus: appStatus.set,
-    },
+    network: createFakeNetwork(),
+    appState: createFakeAppState(),
     tokenStorage: createFakeTokenStorage(),
     openStorage: createFakeStorageOpener(),
     haptics: { tap() {} },
