@@ -59,11 +59,14 @@ export function listDates(range: DateRange): LocalDate[] {
   return Array.from({ length: dayCount }, (_, index) => fromDayNumber(firstDayNumber + index));
 }
 
-/** Returns the calendar date and hour (0 to 23) of the instant `epochMilliseconds` in `timeZone`. */
-export function getLocalTime(
-  epochMilliseconds: number,
-  timeZone: string,
-): { date: LocalDate; hour: number } {
+export interface LocalTime {
+  date: LocalDate;
+  /** 0 to 23. */
+  hour: number;
+}
+
+/** Returns the calendar date and hour of the instant `epochMilliseconds` in `timeZone`. */
+export function getLocalTime(epochMilliseconds: number, timeZone: string): LocalTime {
   const parts = new Intl.DateTimeFormat('en-US', {
     timeZone,
     year: 'numeric',

@@ -1,0 +1,50 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { useTheme } from '../contexts/ThemeContext';
+import { spacing } from '../theme';
+import { Button } from './Button';
+import type { ButtonProps } from './Button';
+import { Halo } from './Halo';
+import { Icon } from './Icon';
+import type { IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props extends PropsWithChildren {
+  icon: IconName;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+}
+
+/** Artwork, one sentence and one action, centred in the free space. */
+export function EmptyState({ icon, title, message, action, children }: Props) {
+  const { colors } = useTheme();
+  const haloSize = useSafeAreaFrame().height < 700 ? 120 : 176;
+  return (
+    <View style={styles.container}>
+      <View style={styles.artwork}>
+        <Halo size={haloSize} color={colors.accent}>
+          <Icon name={icon} size={haloSize * 0.38} color={colors.accent} />
+        </Halo>
+      </View>
+      <View style={styles.texts}>
+        <Text variant="heading" role="heading" isCentered>
+          {title}
+        </Text>
+        <Text color="textSecondary" isCentered>
+          {message}
+        </Text>
+      </View>
+      {children}
+      {action && <Button {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', gap: 20, padding: spacing.screen },
+  artwork: { alignItems: 'center' },
+  texts: { gap: spacing.tight },
+});

@@ -1,0 +1,107 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useState } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { FlatList, KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import type { FlatListProps, ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, useTheme } from '../contexts/ThemeContext';
+import { spacing } from '../theme';
+
+/** The home indicator's height, or 0 in a tab, where the tab bar already clears it. */
+function useBottomInset(): number {
+  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const { bottom } = useSafeAreaInsets();
+  return isInTab ? 0 : bottom;
+}
+
+interface FrameProps extends PropsWithChildren {
+  header?: ReactNode;
+  /** Stays in view below the content and above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** Background, safe areas and keyboard avoidance, for a screen that lays out its own body. */
+export function ScreenFrame({ header, footer, children }: FrameProps) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: top }]}>
+      {header}
+      {children}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.gap) }]}>
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+interface ScrollOptions {
+  /** Enables pull to refresh; the indicator shows until the promise settles. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+function useScrollProps(hasFooter: boolean, { onRefresh }: ScrollOptions): ScrollViewProps {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  return {
+    keyboardShouldPersistTaps: 'handled',
+    tabIndex: 0,
+    contentContainerStyle: [
+      styles.content,
+      { paddingBottom: hasFooter ? spacing.tight : bottomInset + spacing.screen },
+    ],
+    refreshControl: onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        tintColor={colors.accent}
+        colors={[colors.accent]}
+        progressBackgroundColor={colors.card}
+        onRefresh={() => {
+          setIsRefreshing(true);
+          void onRefresh().finally(() => setIsRefreshing(false));
+        }}
+      />
+    ),
+  };
+}
+
+/** A screen whose children scroll, with the standard padding and gap. */
+export function Screen({ header, footer, onRefresh, children }: FrameProps & ScrollOptions) {
+  const scrollProps = useScrollProps(Boolean(footer), { onRefresh });
+  return (
+    <ScreenFrame header={header} footer={footer}>
+      <ScrollView {...scrollProps}>{children}</ScrollView>
+    </ScreenFrame>
+  );
+}
+
+type ListScreenProps<Item> = Omit<FrameProps, 'children'> &
+  ScrollOptions &
+  Omit<FlatListProps<Item>, 'onRefresh'>;
+
+/** A `Screen` whose body is a virtualised list. */
+export function ListScreen<Item>({
+  header,
+  footer,
+  onRefresh,
+  ...listProps
+}: ListScreenProps<Item>) {
+  const scrollProps = useScrollProps(Boolean(footer), { onRefresh });
+  return (
+    <ScreenFrame header={header} footer={footer}>
+      <FlatList {...scrollProps} {...listProps} />
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, gap: spacing.gap, paddingHorizontal: spacing.screen, paddingTop: 4 },
+  footer: { gap: spacing.tight, paddingHorizontal: spacing.screen, paddingTop: spacing.tight },
+}));

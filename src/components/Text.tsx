@@ -1,0 +1,49 @@
+import { Text as NativeText } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
+
+import { useTheme } from '../contexts/ThemeContext';
+import type { ColorName, TextVariant } from '../theme';
+
+// Larger type grows less, as in Dynamic Type, so that single words still fit a narrow phone.
+const DEFAULT_MAX_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.15,
+  title: 1.3,
+  heading: 1.6,
+};
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+  /** Caps the user's text size where the layout cannot grow, such as a calendar cell. */
+  maxScale?: number;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  maxScale = DEFAULT_MAX_SCALES[variant] ?? 2,
+  style,
+  ...textProps
+}: TextProps) {
+  const { typography, colors, textScale } = useTheme();
+  const token = typography[variant];
+  const capRatio = Math.min(1, maxScale / textScale);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxScale}
+      style={[
+        token,
+        {
+          fontSize: token.fontSize * capRatio,
+          lineHeight: token.lineHeight * capRatio,
+          color: colors[color],
+        },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
