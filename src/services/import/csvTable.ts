@@ -4,8 +4,7 @@ import { yieldToEventLoop } from '../chunking';
 import { ImportError, quoteValue } from './importError';
 import { normalizeLabel } from './importText';
 
-// A delimiter with its space comes first: papaparse reads a quote after a space as text.
-const DELIMITERS = [', ', '; ', ',', ';', '\t'];
+const DELIMITERS = [',', ';', '\t'];
 const MAX_PREAMBLE_LINES = 20;
 const MAX_PREAMBLE_LENGTH = 20_000;
 const CHUNK_LENGTH = 128 * 1024;
@@ -26,6 +25,8 @@ export interface CsvTable {
 interface CsvHeader {
   columnNames: string[];
   delimiter: string;
+  /** True when a space follows the delimiter. */
+  isPadded: boolean;
   rowNumber: number;
   /** Index of the first character after the header line. */
   endIndex: number;
@@ -33,16 +34,23 @@ interface CsvHeader {
 
 type HeaderPredicate = (columnNames: string[]) => boolean;
 
+/** Removes spaces between `delimiter` and an opening quote, which papaparse would read as text. */
+function removeQuotePadding(text: string, delimiter: string): string {
+  const quotedTextOrPadding = new RegExp(`("[^"]*")|(${delimiter}) +(?=")`, 'g');
+  return text.replace(quotedTextOrPadding, '$1$2');
+}
+
 function findHeader(text: string, isHeader: HeaderPredicate): CsvHeader | null {
   const lines = text.slice(0, MAX_PREAMBLE_LENGTH).split('\n', MAX_PREAMBLE_LINES + 1);
   let endIndex = 0;
   for (const [lineIndex, line] of lines.entries()) {
     endIndex += line.length + 1;
     for (const delimiter of DELIMITERS) {
-      const cells = Papa.parse<string[]>(line, { delimiter }).data[0] ?? [];
+      const cells = Papa.parse<string[]>(removeQuotePadding(line, delimiter), { delimiter }).data[0] ?? [];
       const columnNames = cells.map(cell => normalizeLabel(cell).replace(/[ -]/g, '_'));
       if (isHeader(columnNames)) {
-        return { columnNames, delimiter, rowNumber: lineIndex + 1, endIndex };
+        const isPadded = line.includes(`${delimiter} `);
+        return { columnNames, delimiter, isPadded, rowNumber: lineIndex + 1, endIndex };
       }
     }
   }
@@ -114,7 +122,8 @@ export async function parseCsvTable(
   const normalizedText = text.replace(/\r\n?/g, '\n');
   const header = findHeader(normalizedText, isHeader);
   if (!header) return null;
-  const rows = await parseRows(normalizedText.slice(header.endIndex), header);
+  const body = normalizedText.slice(header.endIndex);
+  const rows = await parseRows(header.isPadded ? removeQuotePadding(body, header.delimiter) : body, header);
   const table = { columnNames: header.columnNames, rows };
   checkColumns(table);
   return table;

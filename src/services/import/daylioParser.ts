@@ -69,11 +69,12 @@ function listIgnoredColumns({ columnNames, rows }: CsvTable): string[] {
 export async function parseDaylioCsv(text: string): Promise<MoodLogSource | null> {
   const table = await parseCsvTable(text, isDaylioHeader);
   if (!table) return null;
-  const { columnNames, rows } = table;
+  const { columnNames } = table;
   checkRequiredColumns(columnNames);
 
   const getCell = (row: CsvRow, columnName: string) =>
     row.cells[columnNames.indexOf(columnName)] ?? '';
+  const rows = table.rows.filter(row => KNOWN_COLUMNS.some(name => getCell(row, name).trim()));
   const dates = await parseDateColumn(
     rows.map(row => getCell(row, 'full_date')),
     index => `Row ${rows[index]?.rowNumber}`,

@@ -82,8 +82,8 @@ function createNotes(localDate: LocalDate, entries: MoodEntry[]): ImportRecords[
 
   return entries.flatMap(entry =>
     splitIntoNotes(entry).map(({ title, body }) => {
-      // The id depends on the content only, so it survives reordered rows and deleted columns.
-      const content = `${title ?? ''}\0${body}`;
+      // The id depends on the words only, so it survives reordered rows and changed whitespace.
+      const content = `${title ?? ''}\0${body}`.replace(/\s+/g, ' ');
       const occurrence = (occurrenceCounts.get(content) ?? 0) + 1;
       occurrenceCounts.set(content, occurrence);
       // A day's notes are listed by `createdAt`, so it has to increase strictly.

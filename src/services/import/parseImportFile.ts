@@ -27,13 +27,17 @@ function parseJsonObject(text: string): object {
     return JSON.parse(text) as object;
   } catch {
     throw new ImportError(
-      'This file isn’t valid JSON. It may be cut short or have been edited. Export it again and choose the new copy.',
+      'This file isn’t valid JSON. It may be cut short, or have extra text from an edit. Export it again and choose the new copy.',
     );
   }
 }
 
 async function parseByFormat(text: string): Promise<ImportSource | null> {
-  if (!/^\s*\{/.test(text)) return parseDaylioCsv(text);
+  if (!/^\s*\{/.test(text)) {
+    const source = await parseDaylioCsv(text);
+    // JSON below a comment or a code fence goes on, to be refused as invalid JSON.
+    if (source || !/"(items|formatVersion)"\s*:/.test(text)) return source;
+  }
   const json = parseJsonObject(text);
   if ('formatVersion' in json) return parseEvendayJson(json);
   return 'items' in json ? parsePixyJson(json) : null;
