@@ -3,6 +3,8 @@
 import os
 import shutil
 import tempfile
+import time
+from datetime import timedelta
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from pathlib import Path
@@ -52,3 +54,12 @@ async def delete_user_files(user_id: UUID) -> None:
     """Delete the user's recordings and exports. Call it after the user's deletion is committed."""
     with suppress(FileNotFoundError):
         await to_thread.run_sync(shutil.rmtree, get_user_directory(user_id))
+
+
+def delete_old_files(pattern: str, max_age: timedelta) -> None:
+    """Delete the files that match the glob `pattern` and were last written over `max_age` ago."""
+    oldest_timestamp = time.time() - max_age.total_seconds()
+    for path in get_settings().audio_directory.glob(pattern):
+        with suppress(FileNotFoundError):
+            if path.stat().st_mtime < oldest_timestamp:
+                path.unlink()

@@ -7,6 +7,7 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from pydantic import Field
 from pydantic_core import ErrorDetails
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -28,7 +29,7 @@ class FieldError(ApiModel):
 class ErrorResponse(ApiModel):
     code: str
     message: str
-    fields: list[FieldError] = []
+    fields: list[FieldError] = Field(default_factory=list)
 
 
 class ApiError(HTTPException):
