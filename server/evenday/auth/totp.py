@@ -2,16 +2,15 @@
 
 import base64
 import hmac
-from datetime import UTC, datetime
 
 import pyotp
 from cryptography.fernet import Fernet
+from pyotp.exceptions import OTPVerificationError
 
 from evenday.core.settings import get_settings
 
 ISSUER_NAME = "Evenday"
 CODE_LENGTH = 6
-ACCEPTED_STEP_OFFSETS = (1, 0, -1)
 
 
 def create_cipher() -> Fernet:
@@ -34,9 +33,7 @@ def build_otpauth_uri(secret: str, email: str) -> str:
 
 def find_matching_step(secret: str, code: str) -> int | None:
     """Return the time step within one step of now for which `code` is valid."""
-    totp = pyotp.TOTP(secret, digits=CODE_LENGTH)
-    current_step = totp.timecode(datetime.now(UTC))
-    for offset in ACCEPTED_STEP_OFFSETS:
-        if pyotp.utils.strings_equal(code, totp.generate_otp(current_step + offset)):
-            return current_step + offset
-    return None
+    try:
+        return pyotp.TOTP(secret).verify_and_get_timecode(code, valid_window=1)
+    except OTPVerificationError:
+        return None
