@@ -4,9 +4,9 @@ import os
 import shutil
 import tempfile
 import time
-from datetime import timedelta
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
+from datetime import timedelta
 from pathlib import Path
 from typing import IO
 from uuid import UUID

@@ -41,7 +41,9 @@ class CheckInCollection(Collection):
         }
 
     def list_texts(self, version: Version) -> list[str | None]:
-        own_stressors = [text for text in version["stressors"] or [] if text not in PRESET_STRESSORS]
+        own_stressors = [
+            text for text in version["stressors"] or [] if text not in PRESET_STRESSORS
+        ]
         return [version["note"], version["positive_text"], *own_stressors]
 
 

@@ -11,10 +11,14 @@ router = APIRouter(tags=["notes"])
 
 
 @router.put("/notes", response_model=NoteBatchResult)
-async def push_notes(batch: NoteBatch, database: DatabaseSession, session: CurrentSession) -> PushResult:
+async def push_notes(
+    batch: NoteBatch, database: DatabaseSession, session: CurrentSession
+) -> PushResult:
     return await push_records(database, session, NOTES, batch.records)
 
 
 @router.get("/notes", response_model=NotePage)
-async def pull_notes(query: PullParameters, database: DatabaseSession, session: CurrentSession) -> PullResult:
+async def pull_notes(
+    query: PullParameters, database: DatabaseSession, session: CurrentSession
+) -> PullResult:
     return await pull_records(database, session.user_id, NOTES, query)
