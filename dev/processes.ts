@@ -22,7 +22,8 @@ export interface ManagedProcess {
   pid: number | undefined;
   /** Resolves when the process ends, with its last lines of output. */
   exit: Promise<{ exitCode: number | null; output: string }>;
-  stop(): Promise<void>;
+  /** Sends `signal` (default SIGTERM), then SIGKILL if the process has not ended in 5 seconds. */
+  stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
 export function startProcess(options: ProcessOptions): ManagedProcess {
@@ -51,8 +52,8 @@ export function startProcess(options: ProcessOptions): ManagedProcess {
     });
   });
 
-  async function stop(): Promise<void> {
-    child.kill('SIGTERM');
+  async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
+    child.kill(signal);
     const timer = setTimeout(killChild, STOP_TIMEOUT_MILLISECONDS);
     await exit;
     clearTimeout(timer);

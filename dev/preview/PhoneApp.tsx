@@ -1,0 +1,15 @@
+import { App } from '../../src/App';
+import { createPreviewPlatform } from '../standIns';
+import { PhoneScreen } from './PhoneScreen';
+import { useTextScale } from './useTextScale';
+
+const platform = createPreviewPlatform({ apiUrl: import.meta.env.API_URL });
+
+export function PhoneApp() {
+  const textScale = useTextScale();
+  return (
+    <PhoneScreen>
+      <App platform={platform} textScale={textScale} />
+    </PhoneScreen>
+  );
+}

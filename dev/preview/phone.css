@@ -1,0 +1,55 @@
+html {
+  height: 100%;
+  overflow: hidden;
+  font-synthesis: none;
+  -webkit-font-smoothing: antialiased;
+}
+
+body {
+  height: 100%;
+  margin: 0;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+  height: 100%;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/* White in difference mode contrasts with both appearances of the app. */
+.status-bar,
+.home-indicator {
+  position: fixed;
+  color: white;
+  mix-blend-mode: difference;
+  pointer-events: none;
+}
+
+.status-bar {
+  inset: 0 0 auto;
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  padding: 0 7% 0 9%;
+  font: 15px Pretendard-SemiBold;
+}
+
+.status-bar::before {
+  content: attr(data-time);
+}
+
+.home-indicator {
+  inset: auto 33% 8px;
+  height: 5px;
+  border-radius: 3px;
+  background: currentColor;
+}

@@ -1,0 +1,105 @@
+import path from 'node:path';
+
+import { getConfiguredDatabaseUrl, queryDatabase } from '../backend/database';
+import {
+  type BackendSettings,
+  migrateDatabase,
+  seedContent,
+  startApi,
+  startCelery,
+} from '../backend/services';
+import { startSmtpSink } from '../backend/smtpSink';
+import { seedDemoAccounts } from '../demo/demoAccounts';
+import { PROJECT_DIRECTORY, VITE_CONFIG_PATH, VITE_PATH } from '../paths';
+import { LOOPBACK_HOST } from '../ports';
+import { type ManagedProcess, startProcess, waitForServer } from '../processes';
+import { printLine, printMail, printSummary } from './output';
+import { checkServerPackages, getFreePort } from './prerequisites';
+
+const REACT_NATIVE_CLI_PATH = path.join(PROJECT_DIRECTORY, 'node_modules/react-native/cli.js');
+
+const processes: ManagedProcess[] = [];
+let isStopping = false;
+
+async function stopEverything(error?: Error): Promise<void> {
+  if (isStopping) return;
+  isStopping = true;
+  if (error) console.error(error.message);
+  await Promise.all(processes.map(child => child.stop()));
+  process.exit(error ? 1 : 0);
+}
+
+function superviseProcess(child: ManagedProcess): ManagedProcess {
+  processes.push(child);
+  void child.exit.then(({ exitCode }) =>
+    stopEverything(new Error(`${child.name} exited with code ${exitCode}.`)),
+  );
+  return child;
+}
+
+function startPreview(port: number, apiUrl: string): ManagedProcess {
+  const options = `--host ${LOOPBACK_HOST} --port ${port} --strictPort --logLevel warn`.split(' ');
+  return startProcess({
+    name: 'preview',
+    command: [process.execPath, VITE_PATH, '--config', VITE_CONFIG_PATH, ...options],
+    directory: PROJECT_DIRECTORY,
+    environment: { API_URL: apiUrl },
+    onOutput: printLine,
+  });
+}
+
+function startMetro(port: number): ManagedProcess {
+  const options = `--host ${LOOPBACK_HOST} --port ${port} --no-interactive`.split(' ');
+  return startProcess({
+    name: 'metro',
+    command: [process.execPath, REACT_NATIVE_CLI_PATH, 'start', ...options],
+    directory: PROJECT_DIRECTORY,
+    onOutput: printLine,
+  });
+}
+
+async function startEverything(): Promise<void> {
+  checkServerPackages();
+  const apiPort = await getFreePort('API_PORT', 8000);
+  const previewPort = await getFreePort('PREVIEW_PORT', 5173);
+  const metroPort = await getFreePort('RCT_METRO_PORT', 8081);
+  const apiUrl = `http://localhost:${apiPort}`;
+  const previewUrl = `http://localhost:${previewPort}`;
+  const metroUrl = `http://localhost:${metroPort}`;
+
+  const smtpSink = await startSmtpSink(printMail);
+  const settings: BackendSettings = {
+    databaseUrl: getConfiguredDatabaseUrl(),
+    apiPort,
+    publicUrl: apiUrl,
+    smtpPort: smtpSink.port,
+    audioDirectory: path.join(PROJECT_DIRECTORY, '.dev-data/audio'),
+    previewUrl,
+    onOutput: printLine,
+  };
+  await migrateDatabase(settings);
+
+  const api = superviseProcess(startApi(settings));
+  const preview = superviseProcess(startPreview(previewPort, apiUrl));
+  const metro = superviseProcess(startMetro(metroPort));
+  startCelery(settings).forEach(superviseProcess);
+
+  await Promise.all([seedContent(settings), waitForServer(api, `${apiUrl}/health`)]);
+  const users = await queryDatabase(settings.databaseUrl, 'SELECT email FROM users');
+  await seedDemoAccounts(
+    apiUrl,
+    users.map(user => user.email),
+  );
+  await waitForServer(preview, previewUrl);
+  await waitForServer(metro, `${metroUrl}/status`);
+
+  printSummary({
+    Preview: previewUrl,
+    API: apiUrl,
+    Metro: metroUrl,
+    'SMTP sink': `localhost:${smtpSink.port} (each mail's link is printed here)`,
+  });
+}
+
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopEverything());
+startEverything().catch(stopEverything);
