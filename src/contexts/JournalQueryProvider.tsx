@@ -1,0 +1,87 @@
+import {
+  focusManager,
+  onlineManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import type { CollectionName } from '../domain/records';
+import { ApiError } from '../services/api/apiError';
+import type { UserStore } from '../services/store/userStore';
+import { usePlatform } from './PlatformContext';
+
+export type LocalSource = CollectionName | 'drafts' | 'settings';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `sources` names the stored data that a query reads; a change to it reruns the query. */
+    queryMeta: { sources?: readonly LocalSource[] };
+  }
+}
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // Offline, a request fails at once, so that a screen shows its error and not a spinner.
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: (failureCount, error) =>
+          failureCount < 1 && error instanceof ApiError && (error.status ?? 0) >= 500,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+function refreshQueries(queryClient: QueryClient, source: LocalSource): void {
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({ predicate: query => query.meta?.sources?.includes(source) ?? false });
+  for (const query of queries) {
+    // An unobserved result is dropped, so that no screen ever opens on outdated records.
+    if (query.getObserversCount() === 0) {
+      queryClient.getQueryCache().remove(query);
+    } else {
+      const filters = { queryKey: query.queryKey, exact: true };
+      // Invalidation alone would keep the result of a first read that began before the change.
+      void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+    }
+  }
+}
+
+interface JournalQueryProviderProps {
+  store: UserStore | null;
+  children: ReactNode;
+}
+
+/** Provides one account's query client, and reruns its local queries when `store` changes. */
+export function JournalQueryProvider({ store, children }: JournalQueryProviderProps) {
+  const { appState, network } = usePlatform();
+  const [queryClient] = useState(createQueryClient);
+
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+
+  useEffect(() => {
+    onlineManager.setEventListener(setOnline => {
+      setOnline(network.isOnline());
+      return network.subscribe(setOnline);
+    });
+    focusManager.setEventListener(setFocused =>
+      appState.subscribe(status => setFocused(status === 'active')),
+    );
+  }, [appState, network]);
+
+  useEffect(() => {
+    if (!store) return undefined;
+    const subscriptions = [
+      store.tables.changes.subscribe(collection => refreshQueries(queryClient, collection)),
+      store.drafts.changes.subscribe(() => refreshQueries(queryClient, 'drafts')),
+      store.settings.changes.subscribe(() => refreshQueries(queryClient, 'settings')),
+    ];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, [queryClient, store]);
+
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+}

@@ -1,0 +1,15 @@
+import { useAuthContext, useUserSession } from '../contexts/AuthContext';
+import type { ApiClient } from '../services/api/client';
+
+export { ApiError, type FieldError } from '../services/api/apiError';
+export { describeError } from '../services/describeError';
+
+/** The signed-in user's client. */
+export function useApi(): ApiClient {
+  return useUserSession().api;
+}
+
+/** A client that sends no token. It also works while signed out. */
+export function usePublicApi(): ApiClient {
+  return useAuthContext().manager.publicApi;
+}

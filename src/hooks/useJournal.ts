@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+
+import { useUserSession } from '../contexts/AuthContext';
+import type { JournalReader } from '../services/store/journalReader';
+import type { JournalWriter } from '../services/store/journalWriter';
+
+export type {
+  ImportedRecords,
+  JournalChanges,
+  RecordCounts,
+  SaveOptions,
+} from '../services/store/journalWriter';
+
+export type JournalActions = Pick<
+  JournalWriter,
+  'save' | 'remove' | 'importMissing' | 'countMissing'
+> &
+  Pick<JournalReader, 'readAll'>;
+
+/** Each write is atomic and local. Show a rejection with `describeError`. */
+export function useJournal(): JournalActions {
+  const { reader, writer } = useUserSession().store;
+  return useMemo(
+    () => ({
+      save: writer.save.bind(writer),
+      remove: writer.remove.bind(writer),
+      importMissing: writer.importMissing.bind(writer),
+      countMissing: writer.countMissing.bind(writer),
+      readAll: reader.readAll.bind(reader),
+    }),
+    [reader, writer],
+  );
+}

@@ -1,0 +1,26 @@
+import { useMemo, useSyncExternalStore } from 'react';
+
+import { useUserSession } from '../contexts/AuthContext';
+import type { SyncEngine } from '../services/sync/syncEngine';
+import type { SyncStatus } from '../services/sync/syncStatus';
+
+export type { Refusal } from '../services/sync/backlog';
+export type { FirstSyncProgress } from '../services/sync/recordSync';
+export type { SyncState } from '../services/sync/syncStatus';
+
+export type SyncControls = SyncStatus &
+  Pick<SyncEngine, 'syncNow' | 'retryRefusal' | 'discardRefusal'>;
+
+export function useSyncStatus(): SyncControls {
+  const { sync } = useUserSession();
+  const status = useSyncExternalStore(sync.status.subscribe, sync.status.get);
+  const actions = useMemo(
+    () => ({
+      syncNow: sync.syncNow.bind(sync),
+      retryRefusal: sync.retryRefusal.bind(sync),
+      discardRefusal: sync.discardRefusal.bind(sync),
+    }),
+    [sync],
+  );
+  return { ...status, ...actions };
+}

@@ -1,0 +1,14 @@
+import type { ApiClient } from './client';
+
+/** Allows a five-minute recording (about 2 MB) to upload at 60 kbit/s. */
+const UPLOAD_TIMEOUT_MS = 300_000;
+
+/** `formData` holds the parts `id` and `file`. */
+export async function uploadRecording(api: ApiClient, formData: FormData): Promise<void> {
+  await api.post('/audio', { body: formData, timeoutMs: UPLOAD_TIMEOUT_MS });
+}
+
+/** Returns a signed link. Rejects with status 404 until the recording has been uploaded. */
+export async function fetchRecordingUrl(api: ApiClient, audioKey: string): Promise<string> {
+  return (await api.get('/audio/{key}', { path: { key: audioKey } })).url;
+}

@@ -1,0 +1,10 @@
+/** Runs asynchronous operations one at a time, in call order. */
+export class SerialQueue {
+  private lastOperation: Promise<unknown> = Promise.resolve();
+
+  run<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = this.lastOperation.then(operation);
+    this.lastOperation = result.catch(() => undefined);
+    return result;
+  }
+}

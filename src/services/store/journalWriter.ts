@@ -1,0 +1,199 @@
+import { v4 as createUuid } from 'uuid';
+
+import type { CollectionName } from '../../domain/records';
+import { removeUnstorableCharacters } from '../../domain/text';
+import { Emitter } from '../emitter';
+import type { Entries } from './database';
+import type { RecordBatch } from './recordBatch';
+import type { RecordTables } from './recordTables';
+import type { ServerClock } from './serverClock';
+import {
+  COLLECTION_NAMES,
+  type Content,
+  CONTENT_SCHEMAS,
+  getAudioKey,
+  getRecordKey,
+  type Identity,
+  type StoredRecord,
+} from './storedRecord';
+import { createUploadEntry } from './uploadQueue';
+import type { ValueStore } from './valueStore';
+
+const IMPORT_CHUNK_SIZE = 500;
+
+export type JournalChanges = { [Name in CollectionName]?: Content<Name>[] };
+export type ImportedRecords = {
+  [Name in CollectionName]?: (Content<Name> & { createdAt?: string })[];
+};
+export type RecordCounts = Record<CollectionName, number>;
+
+export interface SaveOptions {
+  /** The key of a draft to remove in the same atomic write. */
+  dropDraft?: string;
+  /**
+   * The `updatedAt` of the record when its editor opened, or null if there was none. If another
+   * device changed the record since, the server keeps that device's words as a conflict copy.
+   */
+  openedVersions?: { checkIn?: string | null; note?: string | null };
+}
+
+function cleanValue(value: unknown): unknown {
+  if (Array.isArray(value)) return value.map(cleanValue);
+  return typeof value === 'string' ? removeUnstorableCharacters(value) : value;
+}
+
+/** Drops unknown fields and unstorable characters. Throws for content that could not be read back. */
+function normalizeContent(collection: CollectionName, content: Content): Content {
+  const fields = Object.entries(content).map(([name, value]) => [name, cleanValue(value)]);
+  return CONTENT_SCHEMAS[collection].parse(Object.fromEntries(fields));
+}
+
+function listRecordKeys(collection: CollectionName, contents: Content[]): string[] {
+  return contents.map(content => getRecordKey(collection, content));
+}
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
+
+/** Local edits. Each method is one atomic write, and rejects with a `StoreError` if that fails. */
+export class JournalWriter {
+  /** Emits after each committed edit. */
+  readonly edits = new Emitter();
+
+  constructor(
+    private readonly tables: RecordTables,
+    private readonly drafts: ValueStore,
+    private readonly clock: ServerClock,
+  ) {}
+
+  save(changes: JournalChanges, { dropDraft, openedVersions }: SaveOptions = {}): Promise<void> {
+    const openedVersionByCollection: Partial<Record<CollectionName, string | null>> = {
+      checkIns: openedVersions?.checkIn,
+      notes: openedVersions?.note,
+    };
+    return this.tables.database.runExclusive(async () => {
+      const entries = dropDraft === undefined ? {} : this.drafts.createRemovalEntry(dropDraft);
+      const batches: RecordBatch[] = [];
+      for (const collection of COLLECTION_NAMES) {
+        const contents: Content[] = changes[collection] ?? [];
+        const batch = await this.tables.openBatch(collection, listRecordKeys(collection, contents));
+        for (const content of contents) {
+          this.putContent(batch, content, entries, {
+            openedVersion: openedVersionByCollection[collection],
+          });
+        }
+        batches.push(batch);
+      }
+      await this.commit(batches, entries);
+      if (dropDraft !== undefined) this.drafts.changes.emit(dropDraft);
+    });
+  }
+
+  remove<Name extends CollectionName>(collection: Name, identity: Identity<Name>): Promise<void> {
+    return this.tables.database.runExclusive(async () => {
+      const key = getRecordKey(collection, identity);
+      const batch = await this.tables.openBatch<CollectionName>(collection, [key]);
+      const previous = batch.get(key);
+      if (!previous?.content) return;
+      batch.put(this.stampRecord(key, null, previous));
+      await this.commit([batch], {});
+    });
+  }
+
+  /** Adds the records that are absent or deleted, and returns their counts. */
+  importMissing(
+    records: ImportedRecords,
+    onProgress?: (fraction: number) => void,
+  ): Promise<RecordCounts> {
+    const totalCount = COLLECTION_NAMES.reduce(
+      (sum, name) => sum + (records[name]?.length ?? 0),
+      0,
+    );
+    return this.tables.database.runExclusive(async () => {
+      const counts = { checkIns: 0, notes: 0, habits: 0, habitLogs: 0 };
+      const entries: Entries = {};
+      const batches: RecordBatch[] = [];
+      let processedCount = 0;
+      for (const collection of COLLECTION_NAMES) {
+        const contents = records[collection] ?? [];
+        const batch = await this.tables.openBatch(collection, listRecordKeys(collection, contents));
+        for (const content of contents) {
+          if (!batch.get(getRecordKey(collection, content))?.content) {
+            this.putContent(batch, content, entries, { createdAt: content.createdAt });
+            counts[collection] += 1;
+          }
+          processedCount += 1;
+          if (processedCount % IMPORT_CHUNK_SIZE === 0) {
+            onProgress?.(processedCount / totalCount);
+            await yieldToEventLoop();
+          }
+        }
+        batches.push(batch);
+      }
+      await this.commit(batches, entries);
+      onProgress?.(1);
+      return counts;
+    });
+  }
+
+  /** Returns the counts that `importMissing` would return, without writing. */
+  countMissing(records: ImportedRecords): Promise<RecordCounts> {
+    return this.tables.database.runExclusive(async () => {
+      const counts = { checkIns: 0, notes: 0, habits: 0, habitLogs: 0 };
+      for (const collection of COLLECTION_NAMES) {
+        const keys = [...new Set(listRecordKeys(collection, records[collection] ?? []))];
+        const batch = await this.tables.openBatch(collection, keys);
+        counts[collection] = keys.filter(key => !batch.get(key)?.content).length;
+      }
+      return counts;
+    });
+  }
+
+  /** Adds `content` to `batch`, and its recording, if that is new, to `entries` for upload. */
+  private putContent(
+    batch: RecordBatch,
+    content: Content,
+    entries: Entries,
+    { openedVersion, createdAt }: { openedVersion?: string | null; createdAt?: string },
+  ): void {
+    const key = getRecordKey(batch.collection, content);
+    const previous = batch.get(key);
+    const normalizedContent = normalizeContent(batch.collection, content);
+    const record = this.stampRecord(key, normalizedContent, previous, openedVersion);
+    batch.put(createdAt ? { ...record, createdAt: new Date(createdAt).toISOString() } : record);
+    if (getAudioKey(record) !== getAudioKey(previous)) {
+      Object.assign(entries, createUploadEntry(record));
+    }
+  }
+
+  private stampRecord(
+    key: string,
+    content: Content | null,
+    previous: StoredRecord | undefined,
+    openedVersion?: string | null,
+  ): StoredRecord {
+    const earliestTime = previous ? Date.parse(previous.updatedAt) + 1 : 0;
+    const updatedAt = new Date(Math.max(this.clock.now(), earliestTime)).toISOString();
+    const revision = previous?.revision ?? null;
+    const baseRevision = previous?.pending ? previous.pending.baseRevision : revision;
+    const isEditorStale = openedVersion !== undefined && openedVersion !== previous?.updatedAt;
+    return {
+      key,
+      content,
+      createdAt: previous?.content ? previous.createdAt : updatedAt,
+      updatedAt,
+      revision,
+      pending: {
+        writeId: createUuid(),
+        baseRevision: isEditorStale ? null : baseRevision,
+        refusal: null,
+      },
+    };
+  }
+
+  private async commit(batches: RecordBatch[], entries: Entries): Promise<void> {
+    await this.tables.commit(batches, entries);
+    this.edits.emit();
+  }
+}

@@ -1,0 +1,47 @@
+import type { CollectionName } from '../../domain/records';
+import { getIdentity, getLocalDate, type StoredRecord } from './storedRecord';
+
+const MONTH_PATTERN = /\/(\d{4}-\d{2})(?:\/|$)/;
+
+export function getMonth(localDate: string): string {
+  return localDate.slice(0, 7);
+}
+
+export function getPartitionPrefix(collection: CollectionName): string {
+  return `records/${collection}/`;
+}
+
+/**
+ * Returns the storage key of the array that holds `record`. The month in the key lets a date range
+ * be read alone. Notes and logs are split further, so that no value approaches the 2 MB limit.
+ */
+export function getPartitionKey(
+  collection: CollectionName,
+  record: Pick<StoredRecord, 'key' | 'content'>,
+): string {
+  const prefix = getPartitionPrefix(collection);
+  switch (collection) {
+    case 'checkIns':
+      return prefix + getMonth(record.key);
+    case 'habits':
+      return `${prefix}all`;
+    case 'habitLogs': {
+      const { localDate, habitId } = getIdentity(collection, record.key);
+      return `${prefix}${getMonth(localDate)}/${habitId}`;
+    }
+    case 'notes': {
+      const localDate = getLocalDate(record);
+      return `${prefix}${localDate ? getMonth(localDate) : 'deleted'}/${record.key}`;
+    }
+  }
+}
+
+/** Returns null for the partitions of habits and of deleted notes. */
+export function getPartitionMonth(partitionKey: string): string | null {
+  return MONTH_PATTERN.exec(partitionKey)?.[1] ?? null;
+}
+
+/** Returns the note id or habit id that ends the key of a note or log partition. */
+export function getPartitionSuffix(partitionKey: string): string {
+  return partitionKey.slice(partitionKey.lastIndexOf('/') + 1);
+}

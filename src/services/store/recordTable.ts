@@ -1,0 +1,139 @@
+import { z } from 'zod';
+
+import type { CollectionName } from '../../domain/records';
+import { Emitter } from '../emitter';
+import { createQuarantineEntry, type Database, type Entries } from './database';
+import { parseJson } from './parseJson';
+import { getPartitionKey, getPartitionPrefix, getPartitionSuffix } from './partitions';
+import { RecordBatch } from './recordBatch';
+import { RECORD_SCHEMAS, type StoredRecord } from './storedRecord';
+import { StoreError } from './storeError';
+
+/** The key `pending/<partition key>` exists while that partition holds a pending write. */
+const PENDING_PREFIX = 'pending/';
+
+const arraySchema = z.array(z.unknown());
+
+/** The partitions of one collection: validated when first read, then served from memory. */
+export class RecordTable<Name extends CollectionName = CollectionName> {
+  /** Emits when a read finds a partition that fails validation. */
+  readonly corruptions = new Emitter();
+
+  private readonly partitions = new Map<string, readonly StoredRecord<Name>[]>();
+  private readonly unreadableTexts = new Map<string, string>();
+
+  constructor(
+    readonly collection: Name,
+    private readonly database: Database,
+  ) {}
+
+  listPartitionKeys(): string[] {
+    return this.database.listKeys(getPartitionPrefix(this.collection));
+  }
+
+  /** Returns the keys of the partitions that can hold `recordKeys`. */
+  locatePartitions(recordKeys: string[]): string[] {
+    if (this.collection === 'notes') {
+      const ids = new Set(recordKeys);
+      return this.listPartitionKeys().filter(key => ids.has(getPartitionSuffix(key)));
+    }
+    const keys = recordKeys.map(key => getPartitionKey(this.collection, { key, content: null }));
+    return [...new Set(keys)];
+  }
+
+  /**
+   * Returns one consistent snapshot of the partitions that `selectKeys` names. A write during the
+   * load can add or move partitions, so the selection is repeated until all of it is in memory.
+   */
+  async read(selectKeys: () => string[]): Promise<StoredRecord<Name>[]> {
+    let keys = selectKeys();
+    while (keys.some(key => !this.isLoaded(key))) {
+      await this.load(keys);
+      keys = selectKeys();
+    }
+    return keys.flatMap(key => this.getPartition(key));
+  }
+
+  /** Skips unreadable partitions, so that they block no other write. */
+  async readPending(): Promise<StoredRecord<Name>[]> {
+    const keys = this.database
+      .listKeys(PENDING_PREFIX + getPartitionPrefix(this.collection))
+      .map(key => key.slice(PENDING_PREFIX.length));
+    await this.load(keys);
+    return keys.flatMap(key => this.partitions.get(key)?.filter(record => record.pending) ?? []);
+  }
+
+  /** Loads `partitionKeys` for editing. Call it inside `Database.runExclusive`. */
+  async openBatch(partitionKeys: string[]): Promise<RecordBatch<Name>> {
+    await this.load(partitionKeys);
+    return new RecordBatch(
+      this.collection,
+      new Map(partitionKeys.map(key => [key, this.getPartition(key)])),
+    );
+  }
+
+  /** Returns the storage entries of `batch`, and the function to call once they are written. */
+  prepareCommit(batch: RecordBatch<Name>): { entries: Entries; updateCache(): void } {
+    const partitions = batch.getChangedPartitions();
+    const entries: Entries = {};
+    for (const [key, records] of partitions) {
+      entries[key] = records.length > 0 ? JSON.stringify(records) : null;
+      entries[PENDING_PREFIX + key] = records.some(record => record.pending) ? 'true' : null;
+    }
+    return {
+      entries,
+      updateCache: () => partitions.forEach((records, key) => this.partitions.set(key, records)),
+    };
+  }
+
+  hasUnreadablePartitions(): boolean {
+    return this.unreadableTexts.size > 0;
+  }
+
+  /**
+   * Moves each unreadable value to a quarantine key and keeps its valid records, in one write with
+   * `extraEntries`. Call it inside `Database.runExclusive`.
+   */
+  async quarantineUnreadable(extraEntries: Entries): Promise<void> {
+    const unreadableTexts = [...this.unreadableTexts];
+    const entries = { ...extraEntries };
+    for (const [key, text] of unreadableTexts) {
+      Object.assign(entries, createQuarantineEntry(key, text));
+      entries[key] = JSON.stringify(this.parsePartition(text).records);
+    }
+    await this.database.write(entries);
+    for (const [key] of unreadableTexts) this.unreadableTexts.delete(key);
+  }
+
+  async load(partitionKeys: string[]): Promise<void> {
+    const keys = partitionKeys.filter(key => !this.isLoaded(key));
+    const texts = await this.database.readMany(keys);
+    const wasReadable = !this.hasUnreadablePartitions();
+    for (const key of keys) {
+      // A write that finished during the read holds the newer value.
+      if (this.isLoaded(key)) continue;
+      const text = texts.get(key) ?? '[]';
+      const { records, isValid } = this.parsePartition(text);
+      if (isValid) this.partitions.set(key, records);
+      else this.unreadableTexts.set(key, text);
+    }
+    if (wasReadable && this.hasUnreadablePartitions()) this.corruptions.emit();
+  }
+
+  private isLoaded(key: string): boolean {
+    return this.partitions.has(key) || this.unreadableTexts.has(key);
+  }
+
+  private getPartition(key: string): readonly StoredRecord<Name>[] {
+    const records = this.partitions.get(key);
+    if (!records) throw new StoreError('unreadable', `The value of "${key}" failed validation`);
+    return records;
+  }
+
+  private parsePartition(text: string): { records: StoredRecord<Name>[]; isValid: boolean } {
+    const items = parseJson(text, arraySchema);
+    const schema = RECORD_SCHEMAS[this.collection] as z.ZodType<StoredRecord<Name>>;
+    const records = (items ?? []).flatMap(item => schema.safeParse(item).data ?? []);
+    return { records, isValid: records.length === items?.length };
+  }
+}

@@ -1,0 +1,164 @@
+import { z } from 'zod';
+
+import type { CollectionName } from '../../domain/records';
+import type { Entries } from './database';
+import { parseJson } from './parseJson';
+import { getPartitionSuffix } from './partitions';
+import type { RecordBatch } from './recordBatch';
+import type { RecordTables } from './recordTables';
+import { getIdentity, type PendingWrite, type StoredRecord } from './storedRecord';
+import { createUploadEntry } from './uploadQueue';
+
+export type PendingRecord = StoredRecord & { pending: PendingWrite };
+export type ServerRecord = StoredRecord & { revision: number };
+
+const cursorSchema = z.object({
+  /** The highest revision that has been pulled. */
+  revision: z.number(),
+  /** Whether a pull has reached the end of the collection at least once. */
+  hasReachedEnd: z.boolean(),
+});
+
+export type Cursor = z.infer<typeof cursorSchema>;
+
+function getCursorKey(collection: CollectionName): string {
+  return `cursors/${collection}`;
+}
+
+function createCursorEntry(collection: CollectionName, cursor: Cursor): Entries {
+  return { [getCursorKey(collection)]: JSON.stringify(cursor) };
+}
+
+/** Makes the next pull read the whole collection again. */
+function createRewindEntry(collection: CollectionName): Entries {
+  return createCursorEntry(collection, { revision: 0, hasReachedEnd: true });
+}
+
+/** Keeps the local content object if it is equal, so that screens do not render again. */
+function putServerRecord(batch: RecordBatch, record: ServerRecord): void {
+  const local = batch.get(record.key);
+  const isEqual =
+    local?.updatedAt === record.updatedAt &&
+    local.createdAt === record.createdAt &&
+    JSON.stringify(local.content) === JSON.stringify(record.content);
+  batch.put(isEqual ? { ...record, content: local.content } : record);
+}
+
+/** The sync engine's view of the records: pending writes, server versions and pull cursors. */
+export class Replica {
+  constructor(private readonly tables: RecordTables) {}
+
+  /** Includes refused records. */
+  readPending(collection: CollectionName): Promise<PendingRecord[]> {
+    return this.tables.get(collection).readPending() as Promise<PendingRecord[]>;
+  }
+
+  /** Leaves out refused records, and the logs of a habit that the server has never accepted. */
+  async readPushable(collection: CollectionName): Promise<PendingRecord[]> {
+    const records = (await this.readPending(collection)).filter(({ pending }) => !pending.refusal);
+    if (collection !== 'habitLogs') return records;
+    const newHabits = (await this.readPending('habits')).filter(habit => habit.revision === null);
+    const newHabitIds = new Set(newHabits.map(habit => habit.key));
+    return records.filter(log => !newHabitIds.has(getIdentity(collection, log.key).habitId));
+  }
+
+  /** Replaces each record of `sentRecords` with the server's, unless it was edited meanwhile. */
+  acknowledge(
+    collection: CollectionName,
+    sentRecords: PendingRecord[],
+    serverRecords: ServerRecord[],
+  ): Promise<void> {
+    const sentWriteIds = new Set(sentRecords.map(record => record.pending.writeId));
+    const keys = serverRecords.map(record => record.key);
+    return this.tables.database.runExclusive(async () => {
+      const batch = await this.tables.openBatch(collection, keys);
+      for (const record of serverRecords) {
+        const local = batch.get(record.key);
+        if (!local?.pending) continue;
+        if (sentWriteIds.has(local.pending.writeId)) putServerRecord(batch, record);
+        else batch.put({ ...local, revision: record.revision });
+      }
+      await this.tables.commit([batch]);
+    });
+  }
+
+  /** A null `refusal` queues the write again. Does nothing if the record was edited since. */
+  setRefusal(
+    collection: CollectionName,
+    key: string,
+    writeId: string,
+    refusal: string | null,
+  ): Promise<void> {
+    return this.tables.database.runExclusive(async () => {
+      const batch = await this.tables.openBatch(collection, [key]);
+      const local = batch.get(key);
+      if (local?.pending?.writeId !== writeId) return;
+      batch.put({ ...local, pending: { ...local.pending, refusal } });
+      // The server purges the recording of a note that it did not accept.
+      await this.tables.commit([batch], refusal === null ? createUploadEntry(local) : {});
+    });
+  }
+
+  /** Drops a pending write. The next pull restores the server's version, if there is one. */
+  discard(collection: CollectionName, key: string, writeId: string): Promise<void> {
+    return this.tables.database.runExclusive(async () => {
+      const batch = await this.tables.openBatch(collection, [key]);
+      const local = batch.get(key);
+      if (local?.pending?.writeId !== writeId) return;
+      batch.evict(local);
+      const batches: RecordBatch[] = [batch];
+      const entries = createRewindEntry(collection);
+      if (collection === 'habits' && local.revision === null) {
+        batches.push(await this.evictLogs(key));
+        Object.assign(entries, createRewindEntry('habitLogs'));
+      }
+      await this.tables.commit(batches, entries);
+    });
+  }
+
+  async readCursor(collection: CollectionName): Promise<Cursor> {
+    const text = await this.tables.database.read(getCursorKey(collection));
+    return parseJson(text, cursorSchema) ?? { revision: 0, hasReachedEnd: false };
+  }
+
+  /**
+   * Stores a pulled page, except over pending edits, and moves the cursor from `advance.from` to
+   * `advance.to`. Returns false if the cursor was rewound instead, so that the pull must go on.
+   */
+  applyPage(
+    collection: CollectionName,
+    serverRecords: ServerRecord[],
+    advance?: { from: Cursor; to: Cursor },
+  ): Promise<boolean> {
+    const table = this.tables.get(collection);
+    return this.tables.database.runExclusive(async () => {
+      const partitionKeys = table.locatePartitions(serverRecords.map(record => record.key));
+      await table.load(partitionKeys);
+      if (table.hasUnreadablePartitions()) {
+        await table.quarantineUnreadable(createRewindEntry(collection));
+        this.tables.changes.emit(collection);
+        return false;
+      }
+      if (advance && (await this.readCursor(collection)).revision !== advance.from.revision) {
+        return false;
+      }
+
+      const batch = await table.openBatch(partitionKeys);
+      for (const record of serverRecords) {
+        const local = batch.get(record.key);
+        if (!local?.pending && local?.revision !== record.revision) putServerRecord(batch, record);
+      }
+      const hasMoved = advance && JSON.stringify(advance.from) !== JSON.stringify(advance.to);
+      await this.tables.commit([batch], hasMoved ? createCursorEntry(collection, advance.to) : {});
+      return true;
+    });
+  }
+
+  private async evictLogs(habitId: string): Promise<RecordBatch> {
+    const table = this.tables.get('habitLogs');
+    const keys = table.listPartitionKeys().filter(key => getPartitionSuffix(key) === habitId);
+    const batch = await table.openBatch(keys);
+    for (const log of batch.list()) batch.evict(log);
+    return batch;
+  }
+}

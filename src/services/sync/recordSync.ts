@@ -1,0 +1,94 @@
+import { addDays, getLocalTime } from '../../domain/localDate';
+import type { CollectionName } from '../../domain/records';
+import type { ApiClient } from '../api/client';
+import { COLLECTION_NAMES } from '../store/storedRecord';
+import type { UserStore } from '../store/userStore';
+import { pullCollection, pullRecentDates } from './pull';
+import { pushCollection } from './push';
+
+/** Covers the usual range that Today shows, with a margin. */
+const RECENT_DAY_COUNT = 45;
+
+/** A write can make the server add a conflict copy, or tombstone the logs of a habit. */
+const AFFECTED_COLLECTIONS: Record<CollectionName, CollectionName[]> = {
+  checkIns: ['checkIns', 'notes'],
+  notes: ['notes'],
+  habits: ['habits', 'habitLogs'],
+  habitLogs: ['habitLogs'],
+};
+
+export interface FirstSyncProgress {
+  receivedCount: number;
+  /** An estimate, from 0 to 1. */
+  fraction: number;
+}
+
+/** One round of sync for the four collections: push what is pending, then pull what is stale. */
+export class RecordSync {
+  /** Null once every collection has been pulled to its end on this device. */
+  firstSync: FirstSyncProgress | null = null;
+
+  private readonly staleCollections = new Set<CollectionName>(COLLECTION_NAMES);
+  private highestRecentRevision: number | null = null;
+
+  constructor(
+    private readonly api: ApiClient,
+    private readonly store: UserStore,
+    private readonly onProgress: () => void,
+  ) {}
+
+  markStale(collections: readonly CollectionName[]): void {
+    for (const collection of collections) this.staleCollections.add(collection);
+  }
+
+  async detectFirstSync(): Promise<void> {
+    const cursors = await Promise.all(
+      COLLECTION_NAMES.map(collection => this.store.replica.readCursor(collection)),
+    );
+    const isComplete = cursors.every(cursor => cursor.hasReachedEnd);
+    this.firstSync = isComplete ? null : (this.firstSync ?? { receivedCount: 0, fraction: 0 });
+    this.onProgress();
+  }
+
+  async run(): Promise<void> {
+    for (const collection of COLLECTION_NAMES) {
+      await pushCollection(this.api, this.store, collection, () => {
+        this.markStale(AFFECTED_COLLECTIONS[collection]);
+        this.onProgress();
+      });
+    }
+    if (this.firstSync) this.highestRecentRevision ??= await this.pullRecent();
+    for (const collection of COLLECTION_NAMES) {
+      if (this.staleCollections.delete(collection)) await this.pull(collection);
+    }
+    this.firstSync = null;
+  }
+
+  private async pullRecent(): Promise<number> {
+    const { clock } = this.store;
+    const today = getLocalTime(clock.deviceClock.now(), clock.deviceClock.getTimeZone()).date;
+    const fromDate = addDays(today, -RECENT_DAY_COUNT);
+    let highestRevision = 0;
+    for (const collection of COLLECTION_NAMES) {
+      const revision = await pullRecentDates(this.api, this.store, collection, fromDate);
+      highestRevision = Math.max(highestRevision, revision);
+    }
+    return highestRevision;
+  }
+
+  private async pull(collection: CollectionName): Promise<void> {
+    try {
+      await pullCollection(this.api, this.store, collection, ({ records }) => {
+        if (!this.firstSync) return;
+        // Each write takes one revision, so the highest revision approximates the record count.
+        const receivedCount = this.firstSync.receivedCount + records.length;
+        const expectedCount = Math.max(this.highestRecentRevision ?? 0, receivedCount + 1);
+        this.firstSync = { receivedCount, fraction: receivedCount / expectedCount };
+        this.onProgress();
+      });
+    } catch (error) {
+      this.markStale([collection]);
+      throw error;
+    }
+  }
+}
