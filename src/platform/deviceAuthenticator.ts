@@ -7,6 +7,6 @@ export interface DeviceAuthenticator {
    * app `inactive` on iOS and can make it `background` on Android: do not lock again meanwhile.
    */
   authenticate(promptTitle: string): Promise<boolean>;
-  /** Hides the app's content in the app switcher. The setting is not persisted. */
+  /** Hides the app's content in the app switcher. Call it on each launch. */
   setPreviewHidden(isHidden: boolean): void;
 }

@@ -22,13 +22,13 @@ export interface ExportFiles {
   clear(): Promise<void>;
 }
 
-/** Opens the share sheet, and returns false if the user dismissed it. */
+/** Opens the share sheet. Resolves once the files can be removed: false if it was dismissed. */
 export type ShareFiles = (files: ExportFile[]) => Promise<boolean>;
 
 export type PaperSize = 'A4' | 'Letter';
 
 export interface PdfRequest {
-  /** A self-contained document. The printer sets the page size and margins. */
+  /** A self-contained document with no `@page` rule: the printer sets page size and margins. */
   html: string;
   paperSize: PaperSize;
   /** Ends in `.pdf`. */
@@ -56,7 +56,7 @@ export interface PickedDocument {
   name: string;
   /** Null if the document's provider does not report it. */
   sizeBytes: number | null;
-  /** Decodes the file as UTF-8. Other encodings reject, or yield U+FFFD or NUL characters. */
+  /** Call once. Decodes UTF-8; other encodings reject, or yield U+FFFD or NUL characters. */
   readText(): Promise<string>;
 }
 
