@@ -1,6 +1,7 @@
 // Defines crypto.getRandomValues, which uuid needs and Hermes lacks.
 import 'react-native-get-random-values';
 
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -11,10 +12,10 @@ import { createNativePlatform } from './src/platform/native';
 const platform = createNativePlatform();
 
 function Root() {
-  return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <App platform={platform} />
-    </SafeAreaProvider>
+  return createElement(
+    SafeAreaProvider,
+    { initialMetrics: initialWindowMetrics },
+    createElement(App, { platform }),
   );
 }
 

@@ -1,6 +1,6 @@
 /** The system prompt for biometrics or the device passcode, used by the app lock. */
 export interface DeviceAuthenticator {
-  /** Returns whether the device has a passcode, without which there is no prompt. */
+  /** Returns whether the prompt can be shown. It needs a device passcode, and Android 11 or later. */
   isAvailable(): Promise<boolean>;
   /**
    * Shows the prompt, and returns false if it is cancelled or fails. The prompt itself makes the

@@ -2,7 +2,7 @@ import { createSound } from 'react-native-nitro-sound';
 
 import { type AudioPlayer, type PlaybackListener, PROGRESS_INTERVAL_MILLISECONDS } from '../audio';
 import type { AppState } from '../device';
-import { createSerialQueue } from './serialQueue';
+import { createSerialQueue } from '../serialQueue';
 
 interface Playback {
   sound: ReturnType<typeof createSound>;

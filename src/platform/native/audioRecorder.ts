@@ -8,7 +8,7 @@ import {
 } from '../audio';
 import type { AppState } from '../device';
 import { TEMPORARY_RECORDING_PATH } from './fileSystem';
-import { createSerialQueue } from './serialQueue';
+import { createSerialQueue } from '../serialQueue';
 
 /** AAC in MP4, the library's default format, at about 1.8 MB for five minutes. */
 const AUDIO_SETTINGS: AudioSet = {

@@ -13,6 +13,9 @@ import type { DeviceAuthenticator } from '../deviceAuthenticator';
 
 const SERVICE = 'app.evenday.appLock';
 
+/** Before Android 11 the prompt cannot offer both strong biometrics and the passcode. */
+const MINIMUM_ANDROID_API_LEVEL = 30;
+
 /** Implemented by AppSwitcherModule.kt. */
 interface AppSwitcherModule extends TurboModule {
   setPreviewHidden(isHidden: boolean): void;
@@ -47,7 +50,10 @@ async function authenticate(promptTitle: string): Promise<boolean> {
 }
 
 export const deviceAuthenticator: DeviceAuthenticator = {
-  isAvailable: isPasscodeAuthAvailable,
+  async isAvailable() {
+    if (Platform.OS === 'android' && Platform.Version < MINIMUM_ANDROID_API_LEVEL) return false;
+    return isPasscodeAuthAvailable();
+  },
   authenticate,
   setPreviewHidden(isHidden) {
     if (Platform.OS === 'ios') {

@@ -4,7 +4,7 @@ import { generatePDF } from 'react-native-html-to-pdf';
 
 import { PDF_MARGIN_POINTS, type PdfPrinter } from '../files';
 import { createExportFile } from './exportFiles';
-import { createSerialQueue } from './serialQueue';
+import { createSerialQueue } from '../serialQueue';
 
 const PAGE_SIZES_IN_POINTS = {
   A4: { width: 595, height: 842 },

@@ -20,7 +20,7 @@ import {
   type ScheduledReminder,
 } from '../pushService';
 import { type BufferedEmitter, createBufferedEmitter } from '../subscription';
-import { createSerialQueue } from './serialQueue';
+import { createSerialQueue } from '../serialQueue';
 
 const CHANNEL = { id: 'reminders', name: 'Check-in reminders' };
 
