@@ -46,7 +46,8 @@ function findHeader(text: string, isHeader: HeaderPredicate): CsvHeader | null {
   for (const [lineIndex, line] of lines.entries()) {
     endIndex += line.length + 1;
     for (const delimiter of DELIMITERS) {
-      const cells = Papa.parse<string[]>(removeQuotePadding(line, delimiter), { delimiter }).data[0] ?? [];
+      const cells =
+        Papa.parse<string[]>(removeQuotePadding(line, delimiter), { delimiter }).data[0] ?? [];
       const columnNames = cells.map(cell => normalizeLabel(cell).replace(/[ -]/g, '_'));
       if (isHeader(columnNames)) {
         const isPadded = line.includes(`${delimiter} `);
@@ -123,7 +124,10 @@ export async function parseCsvTable(
   const header = findHeader(normalizedText, isHeader);
   if (!header) return null;
   const body = normalizedText.slice(header.endIndex);
-  const rows = await parseRows(header.isPadded ? removeQuotePadding(body, header.delimiter) : body, header);
+  const rows = await parseRows(
+    header.isPadded ? removeQuotePadding(body, header.delimiter) : body,
+    header,
+  );
   const table = { columnNames: header.columnNames, rows };
   checkColumns(table);
   return table;
