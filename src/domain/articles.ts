@@ -46,7 +46,9 @@ export function filterByTopic(articles: readonly Article[], topic: TopicId): Art
   ];
 }
 
-export function formatReadingTime(article: Article): string {
+/** Formats the primary topic and the reading time: "Sleep · 3 min read". */
+export function formatByline(article: Article): string {
   const wordCount = article.body.trim().split(/\s+/).length;
-  return `${Math.ceil(wordCount / WORDS_PER_MINUTE)} min read`;
+  const minutes = Math.ceil(wordCount / WORDS_PER_MINUTE);
+  return `${TOPICS[getPrimaryTopic(article)].name} · ${minutes} min read`;
 }

@@ -28,3 +28,17 @@ const SEARCH_ALIASES: Record<string, string> = {
 export function getRegionName(code: string): string {
   return REGIONS.find(region => region.code === code)?.name ?? 'International';
 }
+
+/** Returns the regions with a word in their name or aliases that starts with `query`. */
+export function searchRegions(query: string): Region[] {
+  const prefix = toSearchKey(query).trimEnd();
+  return REGIONS.filter(({ code, name }) =>
+    toSearchKey(`${name} ${SEARCH_ALIASES[code] ?? ''}`).includes(prefix),
+  );
+}
+
+/** Returns the words of `text` in lower case without accents, each after one space. */
+function toSearchKey(text: string): string {
+  const unaccentedText = text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+  return ` ${unaccentedText}`.toLowerCase().replace(/[\s.,'’()&-]+/g, ' ');
+}
