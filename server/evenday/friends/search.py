@@ -42,7 +42,9 @@ async def search_users(database: AsyncSession, viewer_id: UUID, query: str) -> l
         stages.append(findable_users.where(User.search_key == search_key))
     else:
         # A range, because a prepared statement's generic plan cannot use an index for LIKE.
-        has_prefix = User.search_key.between(search_key, search_key + MAX_CODE_POINT)
+        has_prefix = (User.search_key >= search_key) & (
+            User.search_key < search_key + MAX_CODE_POINT
+        )
         stages.append(findable_users.where(has_prefix).order_by(User.search_key))
         stages.append(
             findable_users.where(
