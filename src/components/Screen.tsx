@@ -71,12 +71,19 @@ function useScrollProps(hasFooter: boolean, { onRefresh }: ScrollOptions): Scrol
   };
 }
 
+interface ScreenProps extends FrameProps, ScrollOptions {
+  /** A change remounts the content, scrolled to the top. */
+  scrollKey?: string;
+}
+
 /** A screen whose children scroll, with the standard padding and gap. */
-export function Screen({ header, footer, onRefresh, children }: FrameProps & ScrollOptions) {
+export function Screen({ header, footer, onRefresh, scrollKey, children }: ScreenProps) {
   const scrollProps = useScrollProps(Boolean(footer), { onRefresh });
   return (
     <ScreenFrame header={header} footer={footer}>
-      <ScrollView {...scrollProps}>{children}</ScrollView>
+      <ScrollView key={scrollKey} {...scrollProps}>
+        {children}
+      </ScrollView>
     </ScreenFrame>
   );
 }

@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet, useColorScheme, useWindowDimensions } fr
 
 import { createTheme } from '../theme';
 import type { Theme } from '../theme';
-import type { Appearance } from './PreferencesContext';
+import { usePreferences } from './PreferencesContext';
 import { useRequiredContext } from './useRequiredContext';
 
 const ThemeContext = createContext<Theme | null>(null);
@@ -22,9 +22,10 @@ function useIsMotionReduced(): boolean {
   return isMotionReduced;
 }
 
-type Props = PropsWithChildren<{ appearance?: Appearance; textScale?: number }>;
+type Props = PropsWithChildren<{ textScale?: number }>;
 
-export function ThemeProvider({ appearance = 'system', textScale = 1, children }: Props) {
+export function ThemeProvider({ textScale = 1, children }: Props) {
+  const { appearance } = usePreferences();
   const systemScheme = useColorScheme();
   const { fontScale: systemFontScale } = useWindowDimensions();
   const isMotionReduced = useIsMotionReduced();

@@ -16,3 +16,10 @@ export function trimToNull(text: string | null): string | null {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+/** Returns the message for `text` whose trimmed length exceeds `maxLength`, otherwise undefined. */
+export function describeExcessLength(text: string, maxLength: number): string | undefined {
+  const excessCount = countCodePoints(text.trim()) - maxLength;
+  if (excessCount <= 0) return undefined;
+  return `That’s ${excessCount} over the limit of ${maxLength} characters.`;
+}
