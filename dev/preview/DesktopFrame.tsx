@@ -8,7 +8,9 @@ export function isDesktopViewport(): boolean {
 export function DesktopFrame() {
   return (
     <main className="desktop">
-      <iframe title="Evenday" src={location.href} />
+      <div className="bezel">
+        <iframe title="Evenday" src={location.href} />
+      </div>
     </main>
   );
 }

@@ -9,22 +9,28 @@
     light-dark(#e9eaf9, #191a2c);
 }
 
-.desktop iframe {
+.bezel {
+  position: relative;
   width: 390px;
   height: min(844px, 100vh - 48px);
-  border: 0;
   border-radius: 46px;
   background: light-dark(#f2f2fa, #0f0f16);
-  box-shadow:
-    0 0 0 9px #14141c,
-    0 0 0 11px #55566a,
-    0 40px 80px 8px #262a6659;
+  box-shadow: 0 40px 80px 8px #262a6659;
 }
 
-@media (width < 600px) {
-  .desktop iframe {
-    width: 100%;
-    height: 100vh;
-    border-radius: 0;
-  }
+.bezel iframe {
+  width: 100%;
+  height: 100%;
+  border: 0;
+  clip-path: inset(0 round 46px);
+}
+
+.bezel::after {
+  content: '';
+  position: absolute;
+  inset: -10px;
+  border: 11px solid #14141c;
+  border-radius: 56px;
+  outline: 2px solid #55566a;
+  pointer-events: none;
 }

@@ -19,6 +19,7 @@ import { checkServerPackages, getFreePort } from './prerequisites';
 const REACT_NATIVE_CLI_PATH = path.join(PROJECT_DIRECTORY, 'node_modules/react-native/cli.js');
 
 const processes: ManagedProcess[] = [];
+let isReady = false;
 let isStopping = false;
 
 async function stopEverything(error?: Error): Promise<void> {
@@ -31,8 +32,8 @@ async function stopEverything(error?: Error): Promise<void> {
 
 function superviseProcess(child: ManagedProcess): ManagedProcess {
   processes.push(child);
-  void child.exit.then(({ exitCode }) =>
-    stopEverything(new Error(`${child.name} exited with code ${exitCode}.`)),
+  void child.exit.then(({ exitCode, output }) =>
+    stopEverything(new Error(`${child.name} exited with code ${exitCode}:\n${output}`)),
   );
   return child;
 }
@@ -43,7 +44,8 @@ function startPreview(port: number, apiUrl: string): ManagedProcess {
     name: 'preview',
     command: [process.execPath, VITE_PATH, '--config', VITE_CONFIG_PATH, ...options],
     directory: PROJECT_DIRECTORY,
-    environment: { API_URL: apiUrl },
+    // The warning is about a config loader that this project does not use.
+    environment: { API_URL: apiUrl, VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' },
     onOutput: printLine,
   });
 }
@@ -54,7 +56,8 @@ function startMetro(port: number): ManagedProcess {
     name: 'metro',
     command: [process.execPath, REACT_NATIVE_CLI_PATH, 'start', ...options],
     directory: PROJECT_DIRECTORY,
-    onOutput: printLine,
+    // Metro's start-up output is a banner; it is shown only if Metro exits.
+    onOutput: (name, line) => isReady && printLine(name, line),
   });
 }
 
@@ -78,6 +81,7 @@ async function startEverything(): Promise<void> {
     onOutput: printLine,
   };
   await migrateDatabase(settings);
+  console.log('Starting the servers and seeding the demo accounts…');
 
   const api = superviseProcess(startApi(settings));
   const preview = superviseProcess(startPreview(previewPort, apiUrl));
@@ -93,6 +97,7 @@ async function startEverything(): Promise<void> {
   await waitForServer(preview, previewUrl);
   await waitForServer(metro, `${metroUrl}/status`);
 
+  isReady = true;
   printSummary({
     Preview: previewUrl,
     API: apiUrl,
