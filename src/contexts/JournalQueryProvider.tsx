@@ -46,7 +46,9 @@ function refreshQueries(queryClient: QueryClient, source: LocalSource): void {
     } else {
       const filters = { queryKey: query.queryKey, exact: true };
       // Invalidation alone would keep the result of a first read that began before the change.
-      void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+      void queryClient
+        .cancelQueries(filters)
+        .then(() => queryClient.invalidateQueries({ ...filters, refetchType: 'all' }));
     }
   }
 }

@@ -36,3 +36,9 @@ export function putRecords(
   // The compiler cannot relate the type of `records` to the path.
   return api.put(COLLECTION_PATHS[collection], { body: { records: records as never[] } });
 }
+
+/** Returns the number of records, tombstones included, that a full pull would receive. */
+export async function fetchRecordCount(api: ApiClient): Promise<number> {
+  const statuses = Object.values(await api.get('/sync/status'));
+  return statuses.reduce((sum, status) => sum + status.recordCount, 0);
+}

@@ -1,5 +1,3 @@
-import { v4 as createUuid } from 'uuid';
-
 import type { CollectionName } from '../../domain/records';
 import { removeUnstorableCharacters } from '../../domain/text';
 import { Emitter } from '../emitter';
@@ -7,6 +5,7 @@ import type { Entries } from './database';
 import type { RecordBatch } from './recordBatch';
 import type { RecordTables } from './recordTables';
 import type { ServerClock } from './serverClock';
+import { stampRecord } from './stampRecord';
 import {
   COLLECTION_NAMES,
   type Content,
@@ -14,7 +13,6 @@ import {
   getAudioKey,
   getRecordKey,
   type Identity,
-  type StoredRecord,
 } from './storedRecord';
 import { createUploadEntry } from './uploadQueue';
 import type { ValueStore } from './valueStore';
@@ -96,7 +94,7 @@ export class JournalWriter {
       const batch = await this.tables.openBatch<CollectionName>(collection, [key]);
       const previous = batch.get(key);
       if (!previous?.content) return;
-      batch.put(this.stampRecord(key, null, previous));
+      batch.put(stampRecord({ collection, key, content: null }, previous, this.clock.now()));
       await this.commit([batch], {});
     });
   }
@@ -157,39 +155,15 @@ export class JournalWriter {
     entries: Entries,
     { openedVersion, createdAt }: { openedVersion?: string | null; createdAt?: string },
   ): void {
-    const key = getRecordKey(batch.collection, content);
+    const { collection } = batch;
+    const key = getRecordKey(collection, content);
     const previous = batch.get(key);
-    const normalizedContent = normalizeContent(batch.collection, content);
-    const record = this.stampRecord(key, normalizedContent, previous, openedVersion);
+    const edit = { collection, key, content: normalizeContent(collection, content), openedVersion };
+    const record = stampRecord(edit, previous, this.clock.now());
     batch.put(createdAt ? { ...record, createdAt: new Date(createdAt).toISOString() } : record);
     if (getAudioKey(record) !== getAudioKey(previous)) {
       Object.assign(entries, createUploadEntry(record));
     }
-  }
-
-  private stampRecord(
-    key: string,
-    content: Content | null,
-    previous: StoredRecord | undefined,
-    openedVersion?: string | null,
-  ): StoredRecord {
-    const earliestTime = previous ? Date.parse(previous.updatedAt) + 1 : 0;
-    const updatedAt = new Date(Math.max(this.clock.now(), earliestTime)).toISOString();
-    const revision = previous?.revision ?? null;
-    const baseRevision = previous?.pending ? previous.pending.baseRevision : revision;
-    const isEditorStale = openedVersion !== undefined && openedVersion !== previous?.updatedAt;
-    return {
-      key,
-      content,
-      createdAt: previous?.content ? previous.createdAt : updatedAt,
-      updatedAt,
-      revision,
-      pending: {
-        writeId: createUuid(),
-        baseRevision: isEditorStale ? null : baseRevision,
-        refusal: null,
-      },
-    };
   }
 
   private async commit(batches: RecordBatch[], entries: Entries): Promise<void> {

@@ -29,10 +29,18 @@ export type Identity<Name extends CollectionName = CollectionName> = IdentityByC
 /** In push order: the server needs a habit before its logs. */
 export const COLLECTION_NAMES = ['checkIns', 'notes', 'habits', 'habitLogs'] as const;
 
-export interface PendingWrite {
+export interface Write {
   writeId: string;
   /** The server revision that the edit was made from; null if it was made from none. */
   baseRevision: number | null;
+}
+
+export interface PendingWrite extends Write {
+  /**
+   * The unsent deletion of a check-in that this write makes again. It is sent first; otherwise the
+   * server would merge the deleted note and stressors into a new quick check-in.
+   */
+  priorDeletion?: Write & { deletedAt: string };
   /** The server's message if it refused this write as invalid. */
   refusal: string | null;
 }
@@ -88,6 +96,13 @@ export const CONTENT_SCHEMAS: { [Name in CollectionName]: z.ZodType<Content<Name
   habitLogs: z.object({ habitId: z.string(), localDate, done: z.boolean() }),
 };
 
+const writeSchema = z.object({ writeId: z.string(), baseRevision: z.number().nullable() });
+
+const pendingWriteSchema = writeSchema.extend({
+  priorDeletion: writeSchema.extend({ deletedAt: z.string() }).optional(),
+  refusal: optionalText,
+});
+
 function createRecordSchema(content: z.ZodType<Content>): z.ZodType<StoredRecord> {
   return z.object({
     key: z.string(),
@@ -95,9 +110,7 @@ function createRecordSchema(content: z.ZodType<Content>): z.ZodType<StoredRecord
     createdAt: z.string(),
     updatedAt: z.string().refine(text => !Number.isNaN(Date.parse(text))),
     revision: z.number().nullable(),
-    pending: z
-      .object({ writeId: z.string(), baseRevision: z.number().nullable(), refusal: optionalText })
-      .nullable(),
+    pending: pendingWriteSchema.nullable(),
   });
 }
 

@@ -4,6 +4,7 @@ import { parseJson } from '../store/parseJson';
 import { computeBackoffMs } from './backoff';
 
 const SESSION_ENDED_CLOSE_CODE = 4401;
+const HEARTBEAT_INTERVAL_MS = 25_000;
 
 export const LIVE_TOPICS = [
   'checkins',
@@ -28,6 +29,8 @@ export class LiveConnection {
   private socket: WebSocket | null = null;
   private failureCount = 0;
   private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  private heartbeatTimer: ReturnType<typeof setInterval> | undefined;
+  private isAwaitingMessage = false;
 
   constructor(
     private readonly apiUrl: string,
@@ -40,6 +43,8 @@ export class LiveConnection {
     clearTimeout(this.reconnectTimer);
     const socket = new WebSocket(`${this.apiUrl.replace(/^http/, 'ws')}/live`);
     this.socket = socket;
+    this.isAwaitingMessage = true;
+    this.heartbeatTimer = setInterval(() => this.checkHeartbeat(), HEARTBEAT_INTERVAL_MS);
     socket.onopen = () => socket.send(JSON.stringify({ token: this.token }));
     socket.onmessage = event => this.handleMessage(String(event.data));
     // A close event follows every error, and handles it.
@@ -49,13 +54,25 @@ export class LiveConnection {
 
   disconnect(): void {
     clearTimeout(this.reconnectTimer);
+    clearInterval(this.heartbeatTimer);
     if (!this.socket) return;
     this.socket.onopen = this.socket.onmessage = this.socket.onclose = null;
     this.socket.close();
     this.socket = null;
   }
 
+  /** A connection that a mobile network dropped gives no close event, only silence. */
+  private checkHeartbeat(): void {
+    if (this.isAwaitingMessage) {
+      this.handleClose();
+    } else {
+      this.isAwaitingMessage = true;
+      this.socket?.send(JSON.stringify({ type: 'ping' }));
+    }
+  }
+
   private handleMessage(text: string): void {
+    this.isAwaitingMessage = false;
     const message = parseJson(text, messageSchema);
     if (message?.type === 'changed') this.onTopic(message.topic);
     if (message?.type === 'ready') {
@@ -65,8 +82,8 @@ export class LiveConnection {
     }
   }
 
-  private handleClose(code: number | undefined): void {
-    this.socket = null;
+  private handleClose(code?: number): void {
+    this.disconnect();
     this.failureCount += 1;
     this.reconnectTimer = setTimeout(() => this.connect(), computeBackoffMs(this.failureCount));
     // The answer to the next HTTP request says whether the session expired or the account is gone.

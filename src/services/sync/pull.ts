@@ -57,17 +57,16 @@ export async function pullCollection(
   }
 }
 
-/** Stores the records from `fromDate` on, without moving the cursor. Returns their top revision. */
+/** Stores the records from `fromDate` on, without moving the cursor. */
 export async function pullRecentDates(
   api: ApiClient,
   store: UserStore,
   collection: CollectionName,
   fromDate: LocalDate,
-): Promise<number> {
+): Promise<void> {
   let page: PulledPage | undefined;
   do {
     page = await fetchPage(api, store, collection, page?.lastRevision ?? 0, fromDate);
     await store.replica.applyPage(collection, page.records);
   } while (page.hasMore);
-  return page.lastRevision;
 }

@@ -4,9 +4,9 @@ import type { ApiClient } from '../api/client';
 import { putRecords } from '../api/records';
 import type { PendingRecord } from '../store/replica';
 import type { UserStore } from '../store/userStore';
-import { toRecordWrite, toServerRecord } from './wireFormat';
+import { toRecordWrites, toServerRecord } from './wireFormat';
 
-const MAX_BATCH_RECORDS = 200;
+const MAX_BATCH_WRITES = 200;
 
 /** Far below the 10 MB request limit, so that a batch finishes in time on a slow connection. */
 const MAX_BATCH_CHARACTERS = 120_000;
@@ -14,9 +14,12 @@ const MAX_BATCH_CHARACTERS = 120_000;
 function takeBatch(records: PendingRecord[]): PendingRecord[] {
   const batch: PendingRecord[] = [];
   let characterCount = 0;
-  for (const record of records.slice(0, MAX_BATCH_RECORDS)) {
+  let writeCount = 0;
+  for (const record of records) {
+    writeCount += record.pending.priorDeletion ? 2 : 1;
     characterCount += JSON.stringify(record.content).length;
-    if (batch.length > 0 && characterCount > MAX_BATCH_CHARACTERS) break;
+    const isFull = writeCount > MAX_BATCH_WRITES || characterCount > MAX_BATCH_CHARACTERS;
+    if (isFull && batch.length > 0) break;
     batch.push(record);
   }
   return batch;
@@ -30,7 +33,7 @@ async function pushBatch(
   batch: PendingRecord[],
 ): Promise<void> {
   const requestTime = store.clock.deviceClock.now();
-  const writes = batch.map(record => toRecordWrite(collection, record));
+  const writes = batch.flatMap(record => toRecordWrites(collection, record));
   try {
     const { records, serverTime } = await putRecords(api, collection, writes);
     await store.clock.calibrate(serverTime, requestTime);

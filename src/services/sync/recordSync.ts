@@ -1,6 +1,7 @@
 import { addDays, getLocalTime } from '../../domain/localDate';
 import type { CollectionName } from '../../domain/records';
 import type { ApiClient } from '../api/client';
+import { fetchRecordCount } from '../api/records';
 import { COLLECTION_NAMES } from '../store/storedRecord';
 import type { UserStore } from '../store/userStore';
 import { pullCollection, pullRecentDates } from './pull';
@@ -19,7 +20,7 @@ const AFFECTED_COLLECTIONS: Record<CollectionName, CollectionName[]> = {
 
 export interface FirstSyncProgress {
   receivedCount: number;
-  /** An estimate, from 0 to 1. */
+  /** From 0 to 1. */
   fraction: number;
 }
 
@@ -29,7 +30,8 @@ export class RecordSync {
   firstSync: FirstSyncProgress | null = null;
 
   private readonly staleCollections = new Set<CollectionName>(COLLECTION_NAMES);
-  private highestRecentRevision: number | null = null;
+  /** Null until the recent dates of a first sync have been pulled. */
+  private totalCount: number | null = null;
 
   constructor(
     private readonly api: ApiClient,
@@ -57,33 +59,32 @@ export class RecordSync {
         this.onProgress();
       });
     }
-    if (this.firstSync) this.highestRecentRevision ??= await this.pullRecent();
+    if (this.firstSync && this.totalCount === null) {
+      await this.pullRecent();
+      this.totalCount = await fetchRecordCount(this.api);
+    }
     for (const collection of COLLECTION_NAMES) {
       if (this.staleCollections.delete(collection)) await this.pull(collection);
     }
     this.firstSync = null;
   }
 
-  private async pullRecent(): Promise<number> {
+  private async pullRecent(): Promise<void> {
     const { clock } = this.store;
     const today = getLocalTime(clock.deviceClock.now(), clock.deviceClock.getTimeZone()).date;
     const fromDate = addDays(today, -RECENT_DAY_COUNT);
-    let highestRevision = 0;
     for (const collection of COLLECTION_NAMES) {
-      const revision = await pullRecentDates(this.api, this.store, collection, fromDate);
-      highestRevision = Math.max(highestRevision, revision);
+      await pullRecentDates(this.api, this.store, collection, fromDate);
     }
-    return highestRevision;
   }
 
   private async pull(collection: CollectionName): Promise<void> {
     try {
       await pullCollection(this.api, this.store, collection, ({ records }) => {
         if (!this.firstSync) return;
-        // Each write takes one revision, so the highest revision approximates the record count.
         const receivedCount = this.firstSync.receivedCount + records.length;
-        const expectedCount = Math.max(this.highestRecentRevision ?? 0, receivedCount + 1);
-        this.firstSync = { receivedCount, fraction: receivedCount / expectedCount };
+        const fraction = receivedCount / Math.max(this.totalCount ?? 0, receivedCount, 1);
+        this.firstSync = { receivedCount, fraction };
         this.onProgress();
       });
     } catch (error) {

@@ -54,6 +54,8 @@ export class SyncEngine {
     const { platform, store } = this;
     this.cleanupCandidates = await platform.recordingFiles.listAudioKeys(store.userId);
     await this.recordSync.detectFirstSync();
+    // A failure leaves the refusal listed, where the user can retry it.
+    await this.retryRefusedUploads().catch(() => undefined);
     this.subscriptions = [
       store.writer.edits.subscribe(() => this.requestSync([])),
       platform.network.subscribe(() => this.handleDeviceChange()),
@@ -63,8 +65,6 @@ export class SyncEngine {
       ),
     ];
     this.handleDeviceChange();
-    // A failure leaves the refusal listed, where the user can retry it.
-    this.retryRefusedUploads().catch(() => undefined);
   }
 
   stop(): void {

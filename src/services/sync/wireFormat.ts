@@ -3,16 +3,21 @@ import type { RecordResponse, RecordWrite } from '../api/records';
 import type { PendingRecord, ServerRecord } from '../store/replica';
 import { CONTENT_SCHEMAS, getIdentity, getRecordKey, type Identity } from '../store/storedRecord';
 
-export function toRecordWrite(collection: CollectionName, record: PendingRecord): RecordWrite {
+/** Returns the one or two writes that send `record`, in the order in which they apply. */
+export function toRecordWrites(collection: CollectionName, record: PendingRecord): RecordWrite[] {
+  const { content, createdAt, updatedAt } = record;
+  const { writeId, baseRevision, priorDeletion } = record.pending;
+  const identity = getIdentity(collection, record.key);
+  const deletedAt = content ? null : updatedAt;
+  const write = { ...identity, ...content, createdAt, updatedAt, deletedAt, writeId, baseRevision };
+  const deletion = priorDeletion && {
+    ...identity,
+    ...priorDeletion,
+    createdAt: priorDeletion.deletedAt,
+    updatedAt: priorDeletion.deletedAt,
+  };
   // The compiler cannot relate the content's type to `collection`.
-  return {
-    ...(record.content ?? getIdentity(collection, record.key)),
-    createdAt: record.createdAt,
-    updatedAt: record.updatedAt,
-    deletedAt: record.content ? null : record.updatedAt,
-    writeId: record.pending.writeId,
-    baseRevision: record.pending.baseRevision,
-  } as RecordWrite;
+  return (deletion ? [deletion, write] : [write]) as RecordWrite[];
 }
 
 export function toServerRecord(collection: CollectionName, response: RecordResponse): ServerRecord {

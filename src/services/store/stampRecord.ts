@@ -1,0 +1,50 @@
+import { v4 as createUuid } from 'uuid';
+
+import type { CollectionName } from '../../domain/records';
+import type { Content, PendingWrite, StoredRecord } from './storedRecord';
+
+export interface Edit {
+  collection: CollectionName;
+  key: string;
+  /** Null deletes the record. */
+  content: Content | null;
+  /** The `updatedAt` that the editor opened, or null if it opened no record. */
+  openedVersion?: string | null;
+}
+
+function getBaseRevision({ openedVersion }: Edit, previous?: StoredRecord): number | null {
+  const isEditorStale = openedVersion !== undefined && openedVersion !== previous?.updatedAt;
+  if (!previous || isEditorStale) return null;
+  return previous.pending ? previous.pending.baseRevision : previous.revision;
+}
+
+function getPriorDeletion(edit: Edit, previous?: StoredRecord): PendingWrite['priorDeletion'] {
+  if (edit.collection !== 'checkIns' || !edit.content || !previous?.pending) return undefined;
+  const { writeId, baseRevision, priorDeletion } = previous.pending;
+  return previous.content
+    ? priorDeletion
+    : { writeId, baseRevision, deletedAt: previous.updatedAt };
+}
+
+/** Returns the pending record for `edit`, stamped at `now` but always later than `previous`. */
+export function stampRecord(
+  edit: Edit,
+  previous: StoredRecord | undefined,
+  now: number,
+): StoredRecord {
+  const earliestTime = previous ? Date.parse(previous.updatedAt) + 1 : 0;
+  const updatedAt = new Date(Math.max(now, earliestTime)).toISOString();
+  return {
+    key: edit.key,
+    content: edit.content,
+    createdAt: previous?.content ? previous.createdAt : updatedAt,
+    updatedAt,
+    revision: previous?.revision ?? null,
+    pending: {
+      writeId: createUuid(),
+      baseRevision: getBaseRevision(edit, previous),
+      priorDeletion: getPriorDeletion(edit, previous),
+      refusal: null,
+    },
+  };
+}
