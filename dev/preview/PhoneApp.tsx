@@ -1,9 +1,11 @@
 import { App } from '../../src/App';
 import { createPreviewPlatform } from '../standIns';
+import { storeLaunchSession } from './launchSession';
 import { PhoneScreen } from './PhoneScreen';
 import { useTextScale } from './useTextScale';
 
 const platform = createPreviewPlatform({ apiUrl: import.meta.env.API_URL });
+await storeLaunchSession(platform);
 
 export function PhoneApp() {
   const textScale = useTextScale();

@@ -1,11 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
 import type { CDPSession, Page } from '@playwright/test';
 
 import type { ApiAccount } from '../../dev/demo/apiAccount';
-import { TOKEN_STORAGE_KEY } from '../../dev/standIns/device';
+import type { User } from '../../src/services/api/account';
 
 export interface LaunchOptions {
   /** Without an account, the app opens signed out. */
-  account?: Pick<ApiAccount, 'token'>;
+  account?: ApiAccount;
   /** A deep link, such as `/reset-password?token=abc`. */
   path?: string;
   /** An ISO 8601 instant from which the device's clock runs. Change it later with `page.clock`. */
@@ -22,19 +24,21 @@ export async function setTimeZone(page: Page, timezoneId: string): Promise<void>
   await session.send('Emulation.setTimezoneOverride', { timezoneId });
 }
 
-/** Writes `token` once, so that a sign-out survives a reload. */
-async function storeToken(page: Page, token: string): Promise<void> {
-  await page.route('/blank', route => route.fulfill({ contentType: 'text/html', body: '' }));
-  await page.goto('/blank');
-  await page.unroute('/blank');
-  await page.evaluate(entry => localStorage.setItem(entry.key, entry.token), {
-    key: TOKEN_STORAGE_KEY,
-    token,
-  });
+async function setLaunchSession(page: Page, account: ApiAccount): Promise<void> {
+  const session = { token: account.token, user: await account.request<User>('GET', '/account') };
+  await page.addInitScript(
+    ({ session, launchId }) => {
+      // The session applies to one page load, so that a sign-out survives a reload.
+      if (!location.protocol.startsWith('http') || sessionStorage.getItem(launchId)) return;
+      sessionStorage.setItem(launchId, 'used');
+      window.launchSession = session;
+    },
+    { session, launchId: randomUUID() },
+  );
 }
 
 export async function launchApp(page: Page, options: LaunchOptions = {}): Promise<void> {
-  if (options.account) await storeToken(page, options.account.token);
+  if (options.account) await setLaunchSession(page, options.account);
   if (options.time) await page.clock.install({ time: options.time });
   await page.goto(options.path ?? '/');
   await page.locator('.status-bar').waitFor({ timeout: 60_000 });

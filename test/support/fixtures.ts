@@ -24,7 +24,7 @@ interface Fixtures {
   /** Opens the app in `page`. */
   openApp(options?: LaunchOptions): Promise<void>;
   /** Opens the app with its own storage and, given an account, its own session. */
-  openSecondDevice(options?: LaunchOptions & { account?: ApiAccount }): Promise<Page>;
+  openSecondDevice(options?: LaunchOptions): Promise<Page>;
   /** Returns the mail with this zero-based `index` among those sent to `recipient`. */
   waitForMail(recipient: string, index?: number): Promise<Mail>;
   queryDatabase(statement: string, parameters?: unknown[]): Promise<QueryResultRow[]>;
