@@ -35,19 +35,12 @@ function useContent<Value>(
   const cached = useQuery({
     queryKey: ['content', source.key, 'cached'],
     queryFn: () => readContent(platform, source),
-    networkMode: 'always',
     staleTime: Infinity,
   });
   const fetched = useQuery({
     queryKey: ['content', source.key, 'fetched'],
     queryFn: () => refreshContent(platform, publicApi, source),
-    // Fails while offline instead of pausing, so that screens can say so.
-    networkMode: 'always',
-    retry: false,
-    staleTime: 0,
     refetchOnMount: refreshOnMount,
-    refetchOnReconnect: true,
-    refetchOnWindowFocus: true,
   });
   const value = fetched.data ?? cached.data ?? null;
   return {

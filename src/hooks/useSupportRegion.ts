@@ -27,7 +27,6 @@ export function useSupportRegion(): SupportRegion {
   const { data: choice } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => readContent(platform, CHOICE_ENTRY),
-    networkMode: 'always',
     staleTime: Infinity,
   });
   return {

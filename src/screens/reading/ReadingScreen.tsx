@@ -10,6 +10,7 @@ import { TabHeader } from '../../components/ScreenHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { filterByTopic, TOPIC_IDS, TOPICS } from '../../domain/articles';
 import type { Article, TopicId } from '../../domain/articles';
+import { describeError } from '../../hooks/useApi';
 import { useArticles } from '../../hooks/useContent';
 import type { Content } from '../../hooks/useContent';
 import { spacing } from '../../theme';
@@ -83,7 +84,7 @@ function NoArticles({ content, topic, onShowAll }: NoArticlesProps) {
       <ErrorState
         icon="cloud-off-outline"
         title="No articles saved yet"
-        message="We couldn’t reach Evenday. Once the articles load, they stay on this phone to read offline."
+        message={`${describeError(content.error)} Once loaded, articles can be read offline.`}
         onRetry={content.refresh}
       />
     );
