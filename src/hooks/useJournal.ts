@@ -15,7 +15,7 @@ export type JournalActions = Pick<
   JournalWriter,
   'save' | 'remove' | 'importMissing' | 'countMissing'
 > &
-  Pick<JournalReader, 'readAll'>;
+  Pick<JournalReader, 'readAll' | 'readCheckIns'>;
 
 /** Each write is atomic and local. Show a rejection with `describeError`. */
 export function useJournal(): JournalActions {
@@ -27,6 +27,7 @@ export function useJournal(): JournalActions {
       importMissing: writer.importMissing.bind(writer),
       countMissing: writer.countMissing.bind(writer),
       readAll: reader.readAll.bind(reader),
+      readCheckIns: reader.readCheckIns.bind(reader),
     }),
     [reader, writer],
   );

@@ -24,3 +24,9 @@ export function useSyncStatus(): SyncControls {
   );
   return { ...status, ...actions };
 }
+
+/** The action alone, for a screen that should not render again on each status change. */
+export function useSyncNow(): SyncEngine['syncNow'] {
+  const { sync } = useUserSession();
+  return useMemo(() => sync.syncNow.bind(sync), [sync]);
+}
