@@ -31,8 +31,8 @@ export type RootRoutes = {
 
   // Signed in
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** Without `localDate`, a new check-in takes the date at save time. */
-  CheckIn: { kind: 'quick' | 'full'; localDate?: LocalDate; mood?: Level };
+  /** Without `localDate`, a new check-in takes the date at save time, or `earlierDate` if chosen. */
+  CheckIn: { kind: 'quick' | 'full'; localDate?: LocalDate; mood?: Level; earlierDate?: LocalDate };
   /** Without `noteId`, creates a note on `localDate` (default: today), titled `prompt` if given. */
   NoteEditor: { noteId?: string; localDate?: LocalDate; prompt?: string } | undefined;
   HabitEditor: { habitId: string } | undefined;

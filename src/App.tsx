@@ -1,0 +1,38 @@
+import { StatusBar } from 'react-native';
+
+import { ToastHost } from './components/Toast';
+import { AuthProvider } from './contexts/AuthContext';
+import { LocalTimeProvider } from './contexts/LocalTimeContext';
+import { PlatformProvider } from './contexts/PlatformContext';
+import { PreferencesProvider } from './contexts/PreferencesContext';
+import { ThemeProvider, useTheme } from './contexts/ThemeContext';
+import { RootNavigator } from './navigation/RootNavigator';
+import type { Platform } from './platform';
+
+function ThemedStatusBar() {
+  return <StatusBar barStyle={useTheme().isDark ? 'light-content' : 'dark-content'} />;
+}
+
+interface Props {
+  platform: Platform;
+  /** Multiplies the type scale, on top of the system's text size. */
+  textScale?: number;
+}
+
+export function App({ platform, textScale }: Props) {
+  return (
+    <PlatformProvider platform={platform}>
+      <PreferencesProvider>
+        <ThemeProvider textScale={textScale}>
+          <ThemedStatusBar />
+          <LocalTimeProvider>
+            <AuthProvider>
+              <RootNavigator />
+            </AuthProvider>
+          </LocalTimeProvider>
+          <ToastHost />
+        </ThemeProvider>
+      </PreferencesProvider>
+    </PlatformProvider>
+  );
+}

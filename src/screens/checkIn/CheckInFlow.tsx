@@ -1,0 +1,140 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { InlineError } from '../../components/InlineMessage';
+import { Screen } from '../../components/Screen';
+import { SupportLink } from '../../components/SupportControls';
+import { showToast } from '../../components/Toast';
+import { usePlatform } from '../../contexts/PlatformContext';
+import { SCALE_FIELDS } from '../../domain/areas';
+import { getPageError, hasAllAnswers, listCheckInPages } from '../../domain/checkInDraft';
+import type { CheckInDraft } from '../../domain/checkInDraft';
+import type { LocalDate } from '../../domain/localDate';
+import type { CheckIn, Habit } from '../../domain/records';
+import { useToday } from '../../hooks/useToday';
+import { CheckInHeader } from './CheckInHeader';
+import { CheckInPageContent } from './CheckInPageContent';
+import { EarlierDayChoice } from './EarlierDayChoice';
+import { useCheckInDraft } from './useCheckInDraft';
+import type { DraftStore } from './useCheckInDraft';
+import { useLastSleepHours } from './useLastSleepHours';
+import { useSaveCheckIn } from './useSaveCheckIn';
+import { useStepBack } from './useStepBack';
+
+interface Props {
+  savedContent: CheckInDraft;
+  initialDraft: CheckInDraft;
+  draftStore: DraftStore;
+  recentCheckIns: CheckIn[];
+  habits: Habit[];
+}
+
+export function CheckInFlow({
+  savedContent,
+  initialDraft,
+  draftStore,
+  recentCheckIns,
+  habits,
+}: Props) {
+  const navigation = useNavigation();
+  const { haptics } = usePlatform();
+  const today = useToday();
+  const { draft, updateDraft } = useCheckInDraft(initialDraft, savedContent, draftStore);
+  const [earlierDate, setEarlierDate] = useState<LocalDate | null>(null);
+  const chosenDate = draft.localDate ?? earlierDate;
+  const lastSleepHours = useLastSleepHours(draft.localDate ?? today);
+
+  const pages = listCheckInPages(draft.kind, habits.length > 0 || draft.page === 'habits');
+  const pageIndex = pages.indexOf(draft.page);
+  const previousPage = pages[pageIndex - 1];
+  const nextPage = pages[pageIndex + 1];
+  const isEditing = draft.openedVersion !== null;
+
+  const showPreviousPage = () => updateDraft({ page: previousPage ?? draft.page });
+  const leaveFlow = useStepBack(previousPage !== undefined, showPreviousPage);
+  const { saveCheckIn, saveError } = useSaveCheckIn(() => {
+    leaveFlow();
+    showToast('Check-in saved');
+  });
+
+  function answerAndAdvance(changes: Partial<CheckInDraft>) {
+    haptics.tap();
+    updateDraft({ ...changes, page: nextPage ?? draft.page });
+  }
+
+  function showNextPage() {
+    if (getPageError(draft, draft.page)) return;
+    const isOnSleepHours = draft.page === 'sleepHours';
+    answerAndAdvance(isOnSleepHours ? { sleepHours: draft.sleepHours ?? lastSleepHours } : {});
+  }
+
+  function submitDraft() {
+    const invalidPage = pages.find(page => getPageError(draft, page));
+    if (invalidPage) updateDraft({ page: invalidPage });
+    else void saveCheckIn(draft, chosenDate);
+  }
+
+  function openSupport() {
+    updateDraft({ supportRequested: true });
+    navigation.navigate('Support', { isDuringCheckIn: true });
+  }
+
+  const isPageUnanswered = draft.page === 'positiveMoment' && draft.positiveMoment === null;
+  const hasNextButton = nextPage !== undefined && !SCALE_FIELDS.some(field => field === draft.page);
+  const canUpgrade =
+    draft.kind === 'quick' && hasAllAnswers(draft) && (!nextPage || (isEditing && !previousPage));
+
+  const canChooseDay =
+    draft.localDate === null && draft.startedDate < today && (!previousPage || !nextPage);
+
+  return (
+    <Screen
+      scrollKey={draft.page}
+      header={
+        <CheckInHeader
+          pageNumber={pageIndex + 1}
+          pageCount={pages.length}
+          onBack={previousPage && showPreviousPage}
+          onClose={leaveFlow}
+          onSave={isEditing && nextPage ? submitDraft : undefined}
+        />
+      }
+      footer={
+        <>
+          {saveError && <InlineError message={saveError} />}
+          {hasNextButton && (
+            <Button label="Next" isDisabled={isPageUnanswered} onPress={showNextPage} />
+          )}
+          {!nextPage && <Button label="Save" isDisabled={isPageUnanswered} onPress={submitDraft} />}
+          <SupportLink onPress={openSupport} />
+        </>
+      }
+    >
+      <CheckInPageContent
+        draft={draft}
+        localDate={chosenDate ?? today}
+        lastSleepHours={lastSleepHours}
+        recentCheckIns={recentCheckIns}
+        habits={habits}
+        onChange={updateDraft}
+        onAnswer={answerAndAdvance}
+      />
+      {canUpgrade && (
+        <Button
+          label="Add a full reflection"
+          icon="plus"
+          variant="plain"
+          onPress={() => updateDraft({ kind: 'full', page: 'stressors' })}
+        />
+      )}
+      {canChooseDay && (
+        <EarlierDayChoice
+          startedDate={draft.startedDate}
+          value={earlierDate}
+          onChange={setEarlierDate}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ConfirmDialog } from '../../components/Dialog';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/ScreenHeader';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/Toast';
+import { describeError } from '../../hooks/useApi';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import type { Refusal } from '../../hooks/useSyncStatus';
+import { spacing } from '../../theme';
+import { getSyncStateCopy } from './syncStateCopy';
+
+function showFailure(error: unknown): void {
+  showToast(describeError(error), 'error');
+}
+
+function RefusalCard({ refusal }: { refusal: Refusal }) {
+  const { retryRefusal, discardRefusal } = useSyncStatus();
+  const { formatDate } = useFormatter();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { label, localDate, message } = refusal;
+  return (
+    <Card>
+      <View>
+        <Text variant="subheading">
+          {localDate ? `${label} · ${formatDate(localDate, 'medium')}` : label}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {message}
+        </Text>
+      </View>
+      <View style={styles.buttons}>
+        <Button
+          label="Try again"
+          variant="tonal"
+          isCompact
+          onPress={() => retryRefusal(refusal).catch(showFailure)}
+          style={styles.button}
+        />
+        <Button
+          label="Discard"
+          variant="plainDanger"
+          onPress={() => setIsConfirming(true)}
+          style={styles.button}
+        />
+      </View>
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title="Discard this change?"
+        message="It exists only on this phone and can’t be brought back."
+        confirmLabel="Discard change"
+        onConfirm={() => discardRefusal(refusal).catch(showFailure)}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Card>
+  );
+}
+
+export function BackupScreen() {
+  const { state, pendingCount, refusals, syncNow } = useSyncStatus();
+  const { icon, title, explanation } = getSyncStateCopy(state, pendingCount);
+
+  async function syncAndReport() {
+    if (await syncNow()) showToast('Up to date');
+    else showToast('Not everything could sync yet. Evenday will keep trying.', 'error');
+  }
+
+  return (
+    <Screen
+      header={<StackHeader title="Backup" />}
+      footer={<Button label="Sync now" isBusy={state === 'syncing'} onPress={syncAndReport} />}
+    >
+      <EmptyState icon={icon} title={title} message={explanation} />
+      {refusals.map(refusal => (
+        <RefusalCard key={refusal.id} refusal={refusal} />
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
+import { View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { HistorySupportLabel } from '../../components/HistorySupportLabel';
+import { AreaTile } from '../../components/IconTile';
+import { RangeBand } from '../../components/RangeBand';
+import { Text } from '../../components/Text';
+import { createThemedStyles } from '../../contexts/ThemeContext';
+import { AREAS, formatAnswer, formatPositiveMoment } from '../../domain/areas';
+import type { AreaId } from '../../domain/areas';
+import type { LocalDate } from '../../domain/localDate';
+import type { CheckIn } from '../../domain/records';
+import {
+  computeFieldSignal,
+  computePositiveMomentSignal,
+  describeFieldSignal,
+  describePositiveMomentSignal,
+  getHistorySupport,
+} from '../../domain/signals';
+import { spacing } from '../../theme';
+
+interface Reading {
+  answer: string | null;
+  description: string;
+  dayCount: number;
+  band?: ComponentProps<typeof RangeBand>;
+}
+
+/** Returns one reading per field of `area`: two for sleep, otherwise one. */
+function listReadings(area: AreaId, checkIns: CheckIn[], today: LocalDate): Reading[] {
+  if (area === 'positiveMoments') {
+    const signal = computePositiveMomentSignal(checkIns, today);
+    return [
+      {
+        answer: signal.value === null ? null : formatPositiveMoment(signal.value),
+        description: describePositiveMomentSignal(signal),
+        dayCount: signal.dayCount,
+      },
+    ];
+  }
+  return AREAS[area].fields.map(field => {
+    const signal = computeFieldSignal(checkIns, field, today);
+    return {
+      answer: signal.value === null ? null : formatAnswer(field, signal.value),
+      description: describeFieldSignal(field, signal),
+      dayCount: signal.dayCount,
+      band: { field, value: signal.value, usualRange: signal.usualRange },
+    };
+  });
+}
+
+interface Props {
+  area: AreaId;
+  checkIns: CheckIn[];
+  today: LocalDate;
+  style: StyleProp<ViewStyle>;
+}
+
+/** The three signals of one area: today's answer, its comparison and the history behind it. */
+export function AreaCard({ area, checkIns, today, style }: Props) {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const readings = listReadings(area, checkIns, today);
+  const dayCount = Math.max(...readings.map(reading => reading.dayCount));
+  return (
+    <Card onPress={() => navigation.navigate('AreaDetail', { area })} style={[styles.card, style]}>
+      <View style={styles.header}>
+        <AreaTile area={area} size={28} />
+        <Text variant="captionStrong" color="textSecondary" style={styles.name}>
+          {AREAS[area].name}
+        </Text>
+      </View>
+      <View style={styles.readings}>
+        {readings.map(({ answer, description, band }) => (
+          <View key={band?.field ?? area} style={styles.reading}>
+            <Text variant="heading" color={answer ? 'text' : 'textTertiary'}>
+              {answer ?? 'Not yet'}
+            </Text>
+            {band && <RangeBand {...band} />}
+            <Text variant="caption">{description}</Text>
+          </View>
+        ))}
+      </View>
+      <HistorySupportLabel historySupport={getHistorySupport(dayCount)} />
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ isLargeText }) => ({
+  card: { padding: 14, gap: 4 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight, paddingBottom: 2 },
+  name: { flex: 1 },
+  readings: {
+    flexGrow: 1,
+    flexDirection: isLargeText ? 'column' : 'row',
+    columnGap: 42,
+    rowGap: spacing.gap,
+  },
+  reading: { flex: isLargeText ? undefined : 1, gap: 5 },
+}));

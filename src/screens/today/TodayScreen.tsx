@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { IconButton } from '../../components/IconButton';
+import { JournalQuery } from '../../components/JournalQuery';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/ScreenHeader';
+import { getSignalRange } from '../../domain/usualRange';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useCheckIns } from '../../hooks/useRecords';
+import { useSyncNow } from '../../hooks/useSyncStatus';
+import { useToday } from '../../hooks/useToday';
+import { AdBanner } from '../ads/AdBanner';
+import { AreaCards } from './AreaCards';
+import { CheckInPrompt } from './CheckInPrompt';
+import { FirstSyncCard } from './FirstSyncCard';
+import { ScoreCard } from './ScoreCard';
+import { UnfinishedCheckIns } from './UnfinishedCheckIns';
+import { YesterdayCard } from './YesterdayCard';
+
+export function TodayScreen() {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { formatDate } = useFormatter();
+  const syncNow = useSyncNow();
+  const checkInsQuery = useCheckIns(getSignalRange(today));
+  const noteButton = (
+    <IconButton
+      icon="note-edit-outline"
+      accessibilityLabel="Write a note"
+      onPress={() => navigation.navigate('NoteEditor')}
+    />
+  );
+  return (
+    <>
+      <Screen
+        header={
+          <TabHeader title="Today" overline={formatDate(today, 'long')} actions={noteButton} />
+        }
+        onRefresh={syncNow}
+      >
+        <FirstSyncCard />
+        <JournalQuery queries={[checkInsQuery]} skeletonHeights={[190, 130, 146, 146]}>
+          {checkIns => {
+            const todayCheckIn = checkIns.find(checkIn => checkIn.localDate === today);
+            return (
+              <>
+                {todayCheckIn ? (
+                  <ScoreCard checkIn={todayCheckIn} recentCheckIns={checkIns} />
+                ) : (
+                  <CheckInPrompt />
+                )}
+                <UnfinishedCheckIns />
+                <YesterdayCard checkIns={checkIns} />
+                <AreaCards checkIns={checkIns} today={today} />
+              </>
+            );
+          }}
+        </JournalQuery>
+      </Screen>
+      <AdBanner />
+    </>
+  );
+}
