@@ -4,7 +4,7 @@ import base64
 import hmac
 
 import pyotp
-from cryptography.fernet import Fernet
+from cryptography.fernet import Fernet, InvalidToken
 from pyotp.exceptions import OTPVerificationError
 
 from evenday.core.settings import get_settings
@@ -23,8 +23,14 @@ def encrypt_secret(secret: str) -> str:
     return create_cipher().encrypt(secret.encode()).decode()
 
 
-def decrypt_secret(encrypted_secret: str) -> str:
-    return create_cipher().decrypt(encrypted_secret).decode()
+def decrypt_secret(encrypted_secret: str | None) -> str | None:
+    """Return None if there is no secret, or it was encrypted under a previous SECRET_KEY."""
+    if encrypted_secret is None:
+        return None
+    try:
+        return create_cipher().decrypt(encrypted_secret).decode()
+    except InvalidToken:
+        return None
 
 
 def build_otpauth_uri(secret: str, email: str) -> str:

@@ -37,9 +37,8 @@ def require_disabled(user: User) -> None:
 
 
 def consume_totp_code(user: User, code: str) -> bool:
-    if user.encrypted_totp_secret is None:
-        return False
-    step = totp.find_matching_step(totp.decrypt_secret(user.encrypted_totp_secret), code)
+    secret = totp.decrypt_secret(user.encrypted_totp_secret)
+    step = totp.find_matching_step(secret, code) if secret else None
     if step is None or step <= user.last_totp_step:
         return False
     user.last_totp_step = step
@@ -71,9 +70,8 @@ async def start_setup(database: AsyncSession, user: User) -> TwoFactorSetup:
     """
     await lock_user(database, user.id)
     require_disabled(user)
-    if user.encrypted_totp_secret is None:
-        user.encrypted_totp_secret = totp.encrypt_secret(pyotp.random_base32())
-    secret = totp.decrypt_secret(user.encrypted_totp_secret)
+    secret = totp.decrypt_secret(user.encrypted_totp_secret) or pyotp.random_base32()
+    user.encrypted_totp_secret = totp.encrypt_secret(secret)
     await database.commit()
     return TwoFactorSetup(secret=secret, otpauth_uri=totp.build_otpauth_uri(secret, user.email))
 

@@ -4,12 +4,14 @@ from datetime import UTC, datetime
 
 import pyotp
 import pytest
+from pydantic import SecretStr
 from sqlalchemy import select
 
 from evenday.accounts.models import User
 from evenday.auth.models import RecoveryCode
 from evenday.auth.password_reset import create_reset_token
 from evenday.auth.rate_limits import CODE_PER_ACCOUNT
+from evenday.core.settings import get_settings
 from tests.auth.support import NEW_PASSWORD, get_error, sign_in
 from tests.fixtures.accounts import PASSWORD, build_headers
 
@@ -163,6 +165,16 @@ async def test_recovery_code_of_another_user_is_rejected(client, enrollment, cre
     response = await sign_in_with_code(client, user_b, enrollment.recovery_codes[0])
 
     assert response.status_code == 401
+
+
+async def test_only_recovery_codes_survive_a_change_of_the_secret_key(
+    client, account, enrollment, monkeypatch
+):
+    monkeypatch.setattr(get_settings(), "secret_key", SecretStr("x" * 32))
+
+    assert (await sign_in_with_code(client, account, enrollment.unused_code)).status_code == 401
+    response = await sign_in_with_code(client, account, enrollment.recovery_codes[0])
+    assert response.status_code == 200
 
 
 async def test_new_recovery_codes_replace_the_previous_ones(client, account, enrollment):
