@@ -1,9 +1,10 @@
-/** Returns a function that runs each task after the previous one has settled. */
-export function createSerialQueue(): <Result>(task: () => Promise<Result>) => Promise<Result> {
-  let lastTask: Promise<unknown> = Promise.resolve();
-  return task => {
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => undefined);
+/** Runs asynchronous operations one at a time, in call order. */
+export class SerialQueue {
+  private lastOperation: Promise<unknown> = Promise.resolve();
+
+  run<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = this.lastOperation.then(operation);
+    this.lastOperation = result.catch(() => undefined);
     return result;
-  };
+  }
 }

@@ -2,7 +2,7 @@ import { createSound } from 'react-native-nitro-sound';
 
 import { type AudioPlayer, type PlaybackListener, PROGRESS_INTERVAL_MILLISECONDS } from '../audio';
 import type { AppState } from '../device';
-import { createSerialQueue } from '../serialQueue';
+import { SerialQueue } from '../serialQueue';
 
 interface Playback {
   sound: ReturnType<typeof createSound>;
@@ -11,7 +11,7 @@ interface Playback {
 
 export function createAudioPlayer(appState: AppState): AudioPlayer {
   // On iOS a stop that overtakes a loading source is ignored, and the source then plays.
-  const enqueue = createSerialQueue();
+  const queue = new SerialQueue();
   let currentPlayback: Playback | null = null;
 
   async function endPlayback(playback: Playback | null): Promise<void> {
@@ -29,15 +29,15 @@ export function createAudioPlayer(appState: AppState): AudioPlayer {
     const playback = { sound, listener };
     sound.setSubscriptionDuration(PROGRESS_INTERVAL_MILLISECONDS / 1000);
     sound.addPlayBackListener(({ currentPosition }) => listener.onProgress(currentPosition / 1000));
-    sound.addPlaybackEndListener(() => void enqueue(() => endPlayback(playback)));
+    sound.addPlaybackEndListener(() => void queue.run(() => endPlayback(playback)));
     await sound.startPlayer(uri);
     currentPlayback = playback;
   }
 
-  const stop = () => enqueue(() => endPlayback(currentPlayback));
+  const stop = () => queue.run(() => endPlayback(currentPlayback));
 
   const controlSound = (command: (sound: Playback['sound']) => Promise<string>) =>
-    enqueue(async () => {
+    queue.run(async () => {
       if (currentPlayback) await command(currentPlayback.sound);
     });
 
@@ -47,7 +47,7 @@ export function createAudioPlayer(appState: AppState): AudioPlayer {
   });
 
   return {
-    play: (uri, listener) => enqueue(() => startPlayback(uri, listener)),
+    play: (uri, listener) => queue.run(() => startPlayback(uri, listener)),
     pause: () => controlSound(sound => sound.pausePlayer()),
     resume: () => controlSound(sound => sound.resumePlayer()),
     seek: positionSeconds => controlSound(sound => sound.seekToPlayer(positionSeconds * 1000)),

@@ -8,7 +8,7 @@ import {
 } from '../audio';
 import type { AppState } from '../device';
 import { TEMPORARY_RECORDING_PATH } from './fileSystem';
-import { createSerialQueue } from '../serialQueue';
+import { SerialQueue } from '../serialQueue';
 
 /** AAC in MP4, the library's default format, at about 1.8 MB for five minutes. */
 const AUDIO_SETTINGS: AudioSet = {
@@ -80,18 +80,18 @@ async function startSession(appState: AppState, listener: RecordingListener) {
 }
 
 export function createAudioRecorder(appState: AppState): AudioRecorder {
-  const enqueue = createSerialQueue();
+  const queue = new SerialQueue();
   let session: Awaited<ReturnType<typeof startSession>> | null = null;
   return {
     start: listener =>
-      enqueue(async () => {
+      queue.run(async () => {
         if (session) throw new Error('A recording is already in progress');
         session = await startSession(appState, listener);
       }),
-    pause: () => enqueue(async () => session?.setPaused(true)),
-    resume: () => enqueue(async () => session?.setPaused(false)),
+    pause: () => queue.run(async () => session?.setPaused(true)),
+    resume: () => queue.run(async () => session?.setPaused(false)),
     stop: () =>
-      enqueue(async () => {
+      queue.run(async () => {
         if (!session) throw new Error('No recording is in progress');
         const recording = session.stop();
         session = null;

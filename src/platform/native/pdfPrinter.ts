@@ -4,7 +4,7 @@ import { generatePDF } from 'react-native-html-to-pdf';
 
 import { PDF_MARGIN_POINTS, type PdfPrinter } from '../files';
 import { createExportFile } from './exportFiles';
-import { createSerialQueue } from '../serialQueue';
+import { SerialQueue } from '../serialQueue';
 
 const PAGE_SIZES_IN_POINTS = {
   A4: { width: 595, height: 842 },
@@ -18,11 +18,11 @@ const PAPER_COLOR = '#FFFFFF';
 const ANDROID_PAGE_STYLE = `<style>@page { margin: ${PDF_MARGIN_POINTS}pt; }</style>`;
 
 /** The library converts one document at a time. */
-const enqueue = createSerialQueue();
+const queue = new SerialQueue();
 
 export const pdfPrinter: PdfPrinter = {
   print: ({ html, paperSize, fileName }) =>
-    enqueue(() =>
+    queue.run(() =>
       createExportFile({ name: fileName, mimeType: 'application/pdf' }, async path => {
         const { filePath } = await generatePDF({
           html: Platform.OS === 'android' ? html + ANDROID_PAGE_STYLE : html,

@@ -20,7 +20,7 @@ import {
   type ScheduledReminder,
 } from '../pushService';
 import { type BufferedEmitter, createBufferedEmitter } from '../subscription';
-import { createSerialQueue } from '../serialQueue';
+import { SerialQueue } from '../serialQueue';
 
 const CHANNEL = { id: 'reminders', name: 'Check-in reminders' };
 
@@ -111,10 +111,10 @@ function observeTaps(): BufferedEmitter<ReminderTap> {
 
 /** Call while the entry point loads: notifee needs its background handler before the first render. */
 export function createPushService(clock: Clock): PushService {
-  const enqueue = createSerialQueue();
+  const queue = new SerialQueue();
   return {
     permission,
-    replaceReminders: reminders => enqueue(() => replaceReminders(reminders, clock)),
+    replaceReminders: reminders => queue.run(() => replaceReminders(reminders, clock)),
     async dismissReminder(localDate) {
       for (const { id, notification } of await notifee.getDisplayedNotifications()) {
         if (id && notification.data?.localDate === localDate) {
@@ -122,7 +122,7 @@ export function createPushService(clock: Clock): PushService {
         }
       }
     },
-    cancelReminders: () => enqueue(() => notifee.cancelAllNotifications()),
+    cancelReminders: () => queue.run(() => notifee.cancelAllNotifications()),
     subscribeToTaps: observeTaps().subscribe,
   };
 }
