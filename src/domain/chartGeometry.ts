@@ -1,7 +1,6 @@
-import type { NumericField } from './areas';
 import type { LocalDate } from './localDate';
 import { buildMonotonePath, type Point } from './monotoneCurve';
-import { LEVELS } from './records';
+import { LEVELS, type Answers } from './records';
 import type { DailyValue } from './statistics';
 import type { UsualRange } from './usualRange';
 
@@ -15,7 +14,7 @@ export interface Rectangle extends Point {
 }
 
 export interface ChartInput {
-  field: NumericField;
+  field: keyof Answers;
   /** One entry per consecutive date, as `listDailyValues` returns. */
   days: readonly DailyValue[];
   usualRange: UsualRange | null;
@@ -48,7 +47,8 @@ export interface ChartGeometry {
 }
 
 /** Returns ascending tick values that enclose `values`. */
-function listTickValues(field: NumericField, values: readonly number[]): readonly number[] {
+function listTickValues(field: keyof Answers, values: readonly number[]): readonly number[] {
+  if (field === 'positiveMoment') return [0, 1];
   if (field !== 'sleepHours') return LEVELS;
   const min = values.reduce((a, b) => Math.min(a, b), DEFAULT_SLEEP_AXIS.min);
   const max = values.reduce((a, b) => Math.max(a, b), DEFAULT_SLEEP_AXIS.max);

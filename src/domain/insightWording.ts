@@ -4,9 +4,10 @@ import { getHabitPredictor, SLEEP_HOURS_THRESHOLD, type Predictor } from './insi
 import type { Insight } from './insights';
 import type { HabitContent } from './records';
 
-export const NO_CAUSE_STATEMENT = 'A pattern in your own check-ins; this does not show a cause.';
-export const EARLY_PATTERN_STATEMENT =
-  'Early patterns are often chance and may fade as you add more days.';
+export const EVIDENCE_STATEMENTS: Record<EvidenceLevel, string> = {
+  early: 'Early patterns are often chance and may fade; this does not show a cause.',
+  consistent: 'A pattern in your own check-ins; this does not show a cause.',
+};
 
 export const EVIDENCE_LABELS: Record<EvidenceLevel, string> = {
   early: 'Early pattern',

@@ -1,5 +1,10 @@
 import { addDays } from './localDate';
-import { computeReminderSchedule, DEFAULT_REMINDER_SETTINGS, findOfferedDate } from './reminders';
+import {
+  computeReminderSchedule,
+  DEFAULT_REMINDER_SETTINGS,
+  describeWeekdays,
+  findOfferedDate,
+} from './reminders';
 
 function computeSchedule(now, { timeZone = 'Europe/Berlin', checkInDates = [], ...settings } = {}) {
   return computeReminderSchedule({
@@ -74,4 +79,14 @@ test.each([
   ['two days later', '2026-03-12', [], null],
 ])('the offered date for a reminder tapped %s', (_, today, checkInDates, expected) => {
   expect(findOfferedDate('2026-03-10', today, checkInDates)).toBe(expected);
+});
+
+test.each([
+  [[0, 1, 2, 3, 4, 5, 6], 'Every day'],
+  [[1, 2, 3, 4, 5], 'Weekdays'],
+  [[6, 0], 'Weekends'],
+  [[0, 1, 2, 3, 4], '5 days a week'],
+  [[3], '1 day a week'],
+])('weekdays %j read "%s"', (weekdays, expected) => {
+  expect(describeWeekdays(weekdays)).toBe(expected);
 });

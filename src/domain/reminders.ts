@@ -1,5 +1,8 @@
-import { addDays, getLocalTime, getWeekday, type LocalDate, type Weekday } from './localDate';
-import { createWallTimeResolver, type WallTime } from './wallTime';
+import { z } from 'zod';
+
+import { addDays, getLocalTime, getWeekday, type LocalDate } from './localDate';
+import { formatCount } from './text';
+import { createWallTimeResolver } from './wallTime';
 
 /**
  * The last entries of a schedule are a week apart. The system limits pending notifications, and
@@ -7,11 +10,13 @@ import { createWallTimeResolver, type WallTime } from './wallTime';
  */
 const WEEKLY_TAIL_COUNT = 8;
 
-export interface ReminderSettings {
-  isEnabled: boolean;
-  time: WallTime;
-  weekdays: Weekday[];
-}
+export const reminderSettingsSchema = z.object({
+  isEnabled: z.boolean(),
+  time: z.object({ hour: z.int().min(0).max(23), minute: z.int().min(0).max(59) }),
+  weekdays: z.array(z.literal([0, 1, 2, 3, 4, 5, 6])),
+});
+
+export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
 
 export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = {
   isEnabled: false,
@@ -72,4 +77,13 @@ export function findOfferedDate(
   const isMissedYesterday =
     reminderDate === addDays(today, -1) && !checkInDates.includes(reminderDate);
   return isMissedYesterday ? reminderDate : null;
+}
+
+/** Returns "Every day", "Weekdays", "Weekends" or a count, such as "3 days a week". */
+export function describeWeekdays(weekdays: ReminderSettings['weekdays']): string {
+  const weekendCount = weekdays.filter(weekday => weekday === 0 || weekday === 6).length;
+  if (weekdays.length === 7) return 'Every day';
+  if (weekdays.length === 5 && weekendCount === 0) return 'Weekdays';
+  if (weekdays.length === 2 && weekendCount === 2) return 'Weekends';
+  return `${formatCount(weekdays.length, 'day')} a week`;
 }

@@ -39,9 +39,20 @@ export function createWallTimeResolver(
     const timeAsUtc = toUtcDate(date).getTime() + (hour * 60 + minute) * MILLISECONDS_PER_MINUTE;
     const offsetBefore = getUtcOffset(timeAsUtc - MILLISECONDS_PER_DAY);
     const offsetAfter = getUtcOffset(timeAsUtc + MILLISECONDS_PER_DAY);
+    if (offsetBefore === offsetAfter) return timeAsUtc - offsetBefore;
     const offset = [offsetBefore, offsetAfter].find(
       candidate => getUtcOffset(timeAsUtc - candidate) === candidate,
     );
     return timeAsUtc - (offset ?? offsetBefore);
   };
+}
+
+/** Formats `time` as `HH:mm`. */
+export function serializeWallTime({ hour, minute }: WallTime): string {
+  return [hour, minute].map(part => String(part).padStart(2, '0')).join(':');
+}
+
+/** Parses `HH:mm`. */
+export function parseWallTime(text: string): WallTime {
+  return { hour: Number(text.slice(0, 2)), minute: Number(text.slice(3, 5)) };
 }

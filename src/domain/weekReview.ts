@@ -1,4 +1,5 @@
 import { SCALE_FIELDS, type NumericField } from './areas';
+import { listGoodMoments, type GoodMoment } from './goodMoments';
 import {
   addDays,
   getStartOfWeek,
@@ -49,7 +50,7 @@ export interface WeekReview {
   days: { date: LocalDate; mood: Level | null; hasCheckIn: boolean }[];
   fields: WeekFieldSummary[];
   positiveMomentCount: PositiveMomentCount;
-  goodMoments: { date: LocalDate; text: string }[];
+  goodMoments: GoodMoment[];
   /** Habits with one tick or more in `range`. */
   habitCounts: { habit: HabitContent; dayCount: number }[];
   prompt: string;
@@ -101,9 +102,7 @@ export function computeWeekReview(
       usualRange: computeUsualRange(checkIns, field, today),
     })),
     positiveMomentCount: countPositiveMoments(checkIns, range),
-    goodMoments: days.flatMap(({ date, checkIn }) =>
-      checkIn?.positiveMoment && checkIn.positiveText ? { date, text: checkIn.positiveText } : [],
-    ),
+    goodMoments: listGoodMoments(checkIns, range),
     habitCounts: habits
       .map(habit => ({ habit, dayCount: ticks.filter(tick => tick.habitId === habit.id).length }))
       .filter(({ dayCount }) => dayCount > 0),

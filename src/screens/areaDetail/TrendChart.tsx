@@ -1,0 +1,132 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
+import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
+
+import { useTheme } from '../../contexts/ThemeContext';
+import { computeChartGeometry, findNearestPoint } from '../../domain/chartGeometry';
+import type { LocalDate } from '../../domain/localDate';
+import { describeTrend } from '../../domain/trend';
+import type { Trend, TrendField } from '../../domain/trend';
+import { useFormatter } from '../../hooks/useFormatter';
+import { fonts } from '../../theme';
+
+export const BAND_OPACITY = 0.16;
+
+const MARGIN = { top: 10, right: 6, bottom: 32, left: 34 };
+/** Above this many days, the line is thinner and only isolated days get a dot. */
+const SPARSE_DAY_COUNT = 28;
+
+interface Props {
+  trend: Trend;
+  color: string;
+  selectedDate: LocalDate | undefined;
+  onSelectDate: (date: LocalDate) => void;
+}
+
+function formatValueTick(field: TrendField, value: number): string {
+  if (field === 'positiveMoment') return value === 1 ? 'Yes' : 'No';
+  return field === 'sleepHours' ? `${value} h` : String(value);
+}
+
+/** A line over the usual-range band. Touching or dragging selects the nearest answered day. */
+export function TrendChart({ trend, color, selectedDate, onSelectDate }: Props) {
+  const { colors } = useTheme();
+  const { formatDate, formatDecimal } = useFormatter();
+  const [width, setWidth] = useState(0);
+  const { field, days, usualRange } = trend;
+  const height = field === 'positiveMoment' ? 124 : 196;
+  const plot = useMemo(
+    () => ({
+      x: MARGIN.left,
+      y: MARGIN.top,
+      width: width - MARGIN.left - MARGIN.right,
+      height: height - MARGIN.top - MARGIN.bottom,
+    }),
+    [width, height],
+  );
+  const geometry = useMemo(
+    () => computeChartGeometry({ field, days, usualRange, plot }),
+    [field, days, usualRange, plot],
+  );
+  const selectedPoint = geometry.points.find(point => point.date === selectedDate);
+  const isDense = days.length > SPARSE_DAY_COUNT;
+  const labelProps = { fill: colors.textTertiary, fontFamily: fonts.medium, fontSize: 12 };
+
+  function selectTouchedDay({ nativeEvent }: GestureResponderEvent) {
+    const point = findNearestPoint(geometry.points, nativeEvent.locationX);
+    if (point) onSelectDate(point.date);
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={describeTrend(trend, formatDecimal)}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={selectTouchedDay}
+      onResponderMove={selectTouchedDay}
+      style={{ height }}
+    >
+      {plot.width > 0 && (
+        <View style={styles.drawing}>
+          <Svg width={width} height={height} aria-hidden>
+            {geometry.valueTicks.map(({ value, y }) => (
+              <G key={value}>
+                <Line x1={plot.x} x2={plot.x + plot.width} y1={y} y2={y} stroke={colors.border} />
+                <SvgText x={0} y={y + 4} {...labelProps}>
+                  {formatValueTick(field, value)}
+                </SvgText>
+              </G>
+            ))}
+            {geometry.dateTicks.map(({ date, x, textAnchor }) => (
+              <SvgText key={date} x={x} y={height - 6} textAnchor={textAnchor} {...labelProps}>
+                {textAnchor === 'end' ? 'Today' : formatDate(date, 'short')}
+              </SvgText>
+            ))}
+            {geometry.band && (
+              <Rect {...geometry.band} rx={7} fill={color} opacity={BAND_OPACITY} />
+            )}
+            <Path
+              d={geometry.linePath}
+              fill="none"
+              stroke={color}
+              strokeWidth={isDense ? 1.6 : 2.4}
+              strokeLinecap="round"
+            />
+            {(isDense ? geometry.lonePoints : geometry.points).map(({ date, x, y }) => (
+              <Circle key={date} cx={x} cy={y} r={isDense ? 1.8 : 2.6} fill={color} />
+            ))}
+            {selectedPoint && (
+              <G>
+                <Line
+                  x1={selectedPoint.x}
+                  x2={selectedPoint.x}
+                  y1={plot.y}
+                  y2={plot.y + plot.height}
+                  stroke={color}
+                  strokeDasharray="2 4"
+                  opacity={0.6}
+                />
+                <Circle
+                  cx={selectedPoint.x}
+                  cy={selectedPoint.y}
+                  r={6}
+                  fill={color}
+                  stroke={colors.card}
+                  strokeWidth={2.5}
+                />
+              </G>
+            )}
+          </Svg>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Keeps `locationX` relative to the chart rather than to the touched shape.
+  drawing: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});
