@@ -3,6 +3,7 @@
 import asyncio
 import re
 
+import pytest
 from sqlalchemy import func, select, update
 
 from evenday.core.celery import celery_app, get_task_name
@@ -14,6 +15,12 @@ from tests.fixtures.processes import run_module
 from tests.support import TIMEOUT_SECONDS, wait_until
 
 OUTAGE_ATTEMPT_COUNT = 2
+
+
+@pytest.fixture(autouse=True)
+def purge_broker():
+    """Messages left by earlier tests would delay the worker."""
+    celery_app.control.purge()
 
 
 def run_worker():
