@@ -29,8 +29,7 @@ def build_api() -> FastAPI:
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: to_camel(route.name),
         # The interactive documentation pages load scripts from a third-party host.
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
     )
     private_router = APIRouter(dependencies=[Depends(get_current_session)])
     for module in import_feature_modules("router"):

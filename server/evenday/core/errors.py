@@ -8,6 +8,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import Field
+from pydantic.alias_generators import to_camel
 from pydantic_core import ErrorDetails
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -69,7 +70,8 @@ class NotFoundError(ApiError):
 def convert_validation_error(error: ErrorDetails) -> FieldError:
     """Keep the path and message of `error`. Its input is dropped, as it may be a password."""
     source, *path = (str(segment) for segment in error["loc"])
-    keys = [segment for segment in path if not segment.startswith(UNION_TAG_PREFIX)]
+    # Pydantic reports an error in a default value under the attribute name, not the alias.
+    keys = [to_camel(segment) for segment in path if not segment.startswith(UNION_TAG_PREFIX)]
     field = ".".join(keys) if keys and error["type"] != "json_invalid" else source
     return FieldError(field=field, message=error["msg"].removeprefix("Value error, "))
 

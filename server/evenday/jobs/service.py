@@ -15,7 +15,8 @@ logger = logging.getLogger(__name__)
 
 JobHandler = Callable[[AsyncSession, Job], Awaitable[None]]
 
-MAX_ATTEMPT_COUNT = 5
+# With a doubling delay, the attempts span about two hours.
+MAX_ATTEMPT_COUNT = 9
 RETRY_DELAY = timedelta(seconds=30)
 JOB_RETENTION = timedelta(hours=24)
 
