@@ -1,0 +1,61 @@
+import { TOPIC_IDS, TOPICS } from '../../src/domain/articles';
+import { blockApi, FEATURED_ARTICLE_TITLE, getArticleCard, openReading } from '../support/content';
+import { test } from '../support/fixtures';
+
+test('Reading with articles', async ({ page, backend, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount() });
+  await openReading(page);
+  await getArticleCard(page, FEATURED_ARTICLE_TITLE).waitFor();
+  await captureState('list');
+
+  await getArticleCard(page, FEATURED_ARTICLE_TITLE).click();
+  await captureState('article', { includesFullHeight: true });
+
+  await blockApi(page, backend.apiUrl);
+  await openApp();
+  await openReading(page);
+  await page.getByText('saved on this phone').waitFor();
+  await captureState('offline');
+});
+
+test('Reading by topic', async ({ page, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount() });
+  await openReading(page);
+  for (const topic of TOPIC_IDS) {
+    await page.getByRole('radio', { name: TOPICS[topic].shortName }).click();
+    await captureState(`topic-${topic}`);
+  }
+
+  await getArticleCard(page, 'What writing it down can do').click();
+  await captureState('article-with-list', {
+    prepareVariant: () => page.getByText('What I could use now').scrollIntoViewIfNeeded(),
+  });
+});
+
+test('Reading without articles', async ({
+  page,
+  backend,
+  createAccount,
+  openApp,
+  captureState,
+}) => {
+  const articlesUrl = `${backend.apiUrl}/articles`;
+  await page.route(articlesUrl, route => route.abort());
+  await openApp({ account: await createAccount() });
+  await openReading(page);
+  await page.getByText('No articles saved yet').waitFor();
+  await captureState('error');
+
+  await page.route(articlesUrl, route => route.fulfill({ json: { articles: [] } }));
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByText('Nothing to read yet').waitFor();
+  await captureState('empty');
+});
+
+test('Reading while loading', async ({ page, backend, createAccount, openApp, captureState }) => {
+  // The handler never answers, so the request stays pending.
+  await page.route(`${backend.apiUrl}/articles`, () => {});
+  await openApp({ account: await createAccount() });
+  await openReading(page);
+  await captureState('loading');
+});

@@ -1,0 +1,20 @@
+import { openSupport, selectSupportRegion } from '../support/content';
+import { test } from '../support/fixtures';
+
+test('Support', async ({ page, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount({ region: 'US' }) });
+  await openSupport(page);
+  await captureState('listed-region', { includesFullHeight: true });
+
+  await selectSupportRegion(page, 'Switzerland');
+  await captureState('long-name');
+
+  await selectSupportRegion(page, 'Iceland');
+  await captureState('unlisted-region');
+
+  await page.getByRole('button', { name: 'Change region' }).click();
+  await captureState('region-picker');
+
+  await page.getByLabel('Search countries').fill('Atlantis');
+  await captureState('region-picker-no-match');
+});
