@@ -9,7 +9,7 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const REPLACEMENT_CHARACTER = '\uFFFD';
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
-export const UNREADABLE_TEXT_MESSAGE =
+const UNREADABLE_TEXT_MESSAGE =
   'This file isn’t saved as UTF-8 text, so some letters would be lost. Use the original export, or save it again as “CSV UTF-8”.';
 const UNKNOWN_FORMAT_MESSAGE =
   'This doesn’t look like an export from Evenday, Daylio or Pixy. Choose the JSON file from Evenday or Pixy, or the CSV file from Daylio.';

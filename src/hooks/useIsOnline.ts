@@ -1,0 +1,8 @@
+import { useSyncExternalStore } from 'react';
+
+import { usePlatform } from '../contexts/PlatformContext';
+
+export function useIsOnline(): boolean {
+  const { network } = usePlatform();
+  return useSyncExternalStore(network.subscribe, network.isOnline);
+}

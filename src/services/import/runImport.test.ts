@@ -1,0 +1,138 @@
+import { createFakePlatform } from '../../../test/fakes/platform';
+import { readImportFixture } from '../../../test/fixtures/importFiles';
+import { buildCheckIn, buildHabit } from '../../../test/support/records';
+import { LIMITS } from '../../domain/limits';
+import { openUserStore } from '../store/userStore';
+import { readImportFile } from './readImportFile';
+import { runImport } from './runImport';
+
+const TODAY = '2026-03-10';
+const PIXY_TEXT = readImportFixture('pixy.json');
+
+function pickText(text: string, sizeBytes: number | null = null) {
+  return { name: 'export', sizeBytes, readText: jest.fn(async () => text) };
+}
+
+async function setUpImport() {
+  const platform = createFakePlatform();
+  const store = await openUserStore(platform, 'user');
+  const sync = { syncNow: jest.fn(async () => true) };
+  async function importText(text: string) {
+    const { source, preview } = await readImportFile(pickText(text), TODAY);
+    const choices = { moodLevels: new Map(), activities: preview.activities };
+    return runImport({ platform, store, sync }, source, choices);
+  }
+  return { platform, store, sync, importText };
+}
+
+test('keeps a check-in that the first sync brings, and still adds that day’s note', async () => {
+  const { store, sync, importText } = await setUpImport();
+  const checkIn = buildCheckIn('2025-08-09', { mood: 1 });
+  sync.syncNow.mockImplementation(() =>
+    store.writer.save({ checkIns: [checkIn] }).then(() => true),
+  );
+
+  const summary = await importText(PIXY_TEXT);
+
+  expect(summary).toMatchObject({ keptDayCount: 1, addedCounts: { checkIns: 1, notes: 1 } });
+  expect((await store.reader.readCheckIns())[0]).toMatchObject(checkIn);
+});
+
+test('a second import restores only what was deleted, stamped with the import time', async () => {
+  const { platform, store, importText } = await setUpImport();
+  await importText(PIXY_TEXT);
+  await store.writer.remove('checkIns', { localDate: '2025-08-12' });
+  platform.clock.setTime('2026-03-10T15:00:00Z');
+
+  const { addedCounts } = await importText(PIXY_TEXT);
+
+  expect(addedCounts).toEqual({ checkIns: 1, notes: 0, habits: 0, habitLogs: 0 });
+  expect((await store.reader.readCheckIns())[1]?.updatedAt).toBe('2026-03-10T15:00:00.000Z');
+});
+
+test('ticks an existing habit of the same name', async () => {
+  const { store, importText } = await setUpImport();
+  const habit = buildHabit({ name: 'swimming' });
+  await store.writer.save({ habits: [habit] });
+
+  await importText(PIXY_TEXT);
+
+  expect(await store.reader.readAll()).toMatchObject({
+    habits: [habit],
+    habitLogs: [{ habitId: habit.id }],
+  });
+});
+
+test('an import that would pass the habit limit changes nothing', async () => {
+  const { store, importText } = await setUpImport();
+  await store.writer.save({
+    habits: Array.from({ length: LIMITS.habitCount }, () => buildHabit()),
+  });
+  const journal = await store.reader.readAll();
+
+  await expect(importText(PIXY_TEXT)).rejects.toThrow(/200 habits/);
+
+  expect(await store.reader.readAll()).toEqual(journal);
+});
+
+test('an import whose write fails changes nothing', async () => {
+  const platform = createFakePlatform();
+  const storage = platform.openStorage('journal');
+  const store = await openUserStore({ ...platform, openStorage: () => storage }, 'user');
+  const { source } = await readImportFile(pickText(PIXY_TEXT), TODAY);
+  jest.spyOn(storage, 'setMany').mockRejectedValue(new Error('Disk full'));
+  const context = { platform, store, sync: { syncNow: async () => true } };
+
+  await expect(
+    runImport(context, source, { moodLevels: new Map(), activities: [] }),
+  ).rejects.toMatchObject({ code: 'write_failed' });
+
+  expect(Object.values(await store.reader.readAll()).flat()).toEqual([]);
+});
+
+describe('recordings', () => {
+  function buildExportText(expiresAt: string): string {
+    const file = JSON.parse(readImportFixture('evenday-v1.json'));
+    const audioKey = file.notes[0].id;
+    Object.assign(file.notes[0], { audioKey, audioSeconds: 30 });
+    const url = 'https://other.example/downloads/recording?token=a.b';
+    return JSON.stringify({ ...file, recordings: [{ audioKey, url, expiresAt }] });
+  }
+
+  test('an expired link gives the note without its recording', async () => {
+    const { store, importText } = await setUpImport();
+
+    const { recordings } = await importText(buildExportText('2026-03-10T11:59:00Z'));
+
+    expect(recordings).toEqual({ restoredCount: 0, unavailableCount: 1 });
+    expect(await store.reader.readNotes()).toMatchObject([{ title: 'Evening', audioKey: null }]);
+  });
+
+  test('a link is requested from the app’s own server only', async () => {
+    const { platform, importText } = await setUpImport();
+    const download = jest.spyOn(platform.recordingFiles, 'download').mockResolvedValue();
+
+    await importText(buildExportText('2026-03-11T00:00:00Z'));
+
+    expect(download.mock.calls[0]?.[2]).toBe(`${platform.apiUrl}/downloads/recording?token=a.b`);
+  });
+});
+
+describe('readImportFile', () => {
+  test('refuses an oversized file without reading it', async () => {
+    const picked = pickText('', LIMITS.importFileBytes + 1);
+
+    await expect(readImportFile(picked, TODAY)).rejects.toThrow(/50 MB/);
+
+    expect(picked.readText).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['2026-03-12', /in the future/],
+    ['0026-03-01', /before 1970/],
+  ])('refuses an entry dated %s', async (date, expectedMessage) => {
+    const picked = pickText(`full_date,mood\n${date},good`);
+
+    await expect(readImportFile(picked, TODAY)).rejects.toThrow(expectedMessage);
+  });
+});
