@@ -17,6 +17,8 @@ export interface ChartInput {
   field: keyof Answers;
   /** One entry per consecutive date, as `listDailyValues` returns. */
   days: readonly DailyValue[];
+  /** A second series on the dates of `days`, within their extremes. */
+  averageDays?: readonly DailyValue[];
   usualRange: UsualRange | null;
   /** Extreme values lie on its edges: leave 7 units or more around it for the band and dots. */
   plot: Rectangle;
@@ -38,6 +40,8 @@ export interface ChartGeometry {
   points: ChartPoint[];
   /** SVG path data, with one subpath per run of two or more consecutive answered days. */
   linePath: string;
+  /** As `linePath`, for `averageDays`. */
+  averagePath: string;
   /** Points with a gap on both sides, which `linePath` omits. */
   lonePoints: ChartPoint[];
   band: Rectangle | null;
@@ -84,25 +88,35 @@ function splitAtGaps(points: readonly (ChartPoint | null)[]): ChartPoint[][] {
   return runs.filter(run => run.length > 0);
 }
 
-export function computeChartGeometry({ field, days, usualRange, plot }: ChartInput): ChartGeometry {
+function buildLinePath(runs: readonly ChartPoint[][]): string {
+  return runs
+    .filter(run => run.length > 1)
+    .map(buildMonotonePath)
+    .join('');
+}
+
+export function computeChartGeometry(input: ChartInput): ChartGeometry {
+  const { field, days, averageDays = [], usualRange, plot } = input;
   const bounds = usualRange ? [usualRange.lowerBound, usualRange.upperBound] : [];
   const tickValues = listTickValues(field, [...days.flatMap(day => day.value ?? []), ...bounds]);
   const axisMin = Math.min(...tickValues);
   const axisMax = Math.max(...tickValues);
   const getY = (value: number) => plot.y + (plot.height * (axisMax - value)) / (axisMax - axisMin);
 
-  const runs = splitAtGaps(
-    days.map(({ date, value }, index) =>
-      value === null ? null : { date, value, x: getDayX(plot, days.length, index), y: getY(value) },
-    ),
-  );
+  const listRuns = (series: readonly DailyValue[]) =>
+    splitAtGaps(
+      series.map(({ date, value }, index) =>
+        value === null
+          ? null
+          : { date, value, x: getDayX(plot, days.length, index), y: getY(value) },
+      ),
+    );
+  const runs = listRuns(days);
 
   return {
     points: runs.flat(),
-    linePath: runs
-      .filter(run => run.length > 1)
-      .map(buildMonotonePath)
-      .join(''),
+    linePath: buildLinePath(runs),
+    averagePath: buildLinePath(listRuns(averageDays)),
     lonePoints: runs.filter(run => run.length === 1).flat(),
     band: usualRange && {
       x: plot.x,

@@ -1,5 +1,10 @@
 import { buildDailyCheckIns } from '../../test/fixtures/dailyCheckIns';
-import { countPositiveMoments, listDailyValues, summarizeField } from './statistics';
+import {
+  computeMovingAverage,
+  countPositiveMoments,
+  listDailyValues,
+  summarizeField,
+} from './statistics';
 
 const range = { from: '2026-03-08', to: '2026-03-10' };
 const checkInsWithGap = buildDailyCheckIns(range.to, [{ sleepHours: 8 }, null, { sleepHours: 6 }]);
@@ -33,4 +38,14 @@ test('positive moments are counted over answered days only', () => {
     [true, null, false].map(positiveMoment => ({ positiveMoment })),
   );
   expect(countPositiveMoments(checkIns, range)).toEqual({ yesCount: 1, dayCount: 2 });
+});
+
+test.each([
+  ['spans a missed day', [2, null, 4, 3], [3, 3, 3, 3]],
+  ['needs three answers', [2, 4, null], [null, null, null]],
+  ['does not extend past the answers', [null, 2, 4, 3, null], [null, 3, 3, 3, null]],
+  ['covers three days on each side', [5, 1, 1, 1, 1], [2, 1.8, 1.8, 1.8, 1]],
+])('the moving average %s', (_, values, expected) => {
+  const days = values.map(value => ({ date: range.to, value }));
+  expect(computeMovingAverage(days).map(day => day.value)).toEqual(expected);
 });

@@ -2,6 +2,9 @@ import type { NumericField } from './areas';
 import { isInRange, listDates, type DateRange, type LocalDate } from './localDate';
 import type { Answers } from './records';
 
+const MOVING_AVERAGE_RADIUS = 3;
+const MIN_MOVING_AVERAGE_COUNT = 3;
+
 /** The part of a check-in that statistics read. */
 export type DatedAnswers = Answers & { localDate: LocalDate };
 
@@ -74,4 +77,21 @@ export function countPositiveMoments(
 ): PositiveMomentCount {
   const answers = listAnswers(checkIns, 'positiveMoment', range);
   return { yesCount: answers.filter(Boolean).length, dayCount: answers.length };
+}
+
+/**
+ * Returns the mean of the 7 days centred on each of `days`. It is null where fewer than 3 of them
+ * are answered, and before the first or after the last answer within them.
+ */
+export function computeMovingAverage(days: readonly DailyValue[]): DailyValue[] {
+  const listValues = (start: number, end: number) =>
+    days.slice(Math.max(0, start), end).flatMap(day => day.value ?? []);
+  return days.map(({ date, value }, index) => {
+    const before = listValues(index - MOVING_AVERAGE_RADIUS, index);
+    const after = listValues(index + 1, index + 1 + MOVING_AVERAGE_RADIUS);
+    const values = [...before, ...(value === null ? [] : [value]), ...after];
+    const isEnclosed = value !== null || (before.length > 0 && after.length > 0);
+    const hasAverage = isEnclosed && values.length >= MIN_MOVING_AVERAGE_COUNT;
+    return { date, value: hasAverage ? computeMean(values) : null };
+  });
 }

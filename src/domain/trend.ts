@@ -12,6 +12,7 @@ import {
 } from './signals';
 import {
   computeMean,
+  computeMovingAverage,
   computeSum,
   listDailyValues,
   type DailyValue,
@@ -40,6 +41,8 @@ export interface Trend extends TrendSignal {
   days: DailyValue[];
   /** The non-null values of `days`. */
   answers: number[];
+  /** The 7-day moving average; empty where the daily line is readable on its own. */
+  averageDays: DailyValue[];
 }
 
 export function listTrendFields(area: AreaId): readonly TrendField[] {
@@ -54,7 +57,7 @@ export function getFieldName(field: TrendField): string {
 
 export function formatTrendValue(field: TrendField, value: number): string {
   if (field !== 'positiveMoment') return formatAnswer(field, value);
-  return value === 1 ? 'A good moment' : 'Not that day';
+  return value === 1 ? 'A good moment' : 'No';
 }
 
 /** Formats `average` as "7 h 20 min" for `sleepHours`, otherwise as "3.4 of 5". */
@@ -103,7 +106,10 @@ export function computeTrend(
 ): Trend {
   const days = listDailyValues(checkIns, field, getTrailingRange(today, dayCount));
   const answers = days.flatMap(day => day.value ?? []);
-  return { field, days, answers, ...computeTrendSignal(checkIns, field, today) };
+  const isDense = dayCount > (field === 'positiveMoment' ? 7 : 28);
+  const movingAverage = isDense ? computeMovingAverage(days) : [];
+  const averageDays = movingAverage.some(day => day.value !== null) ? movingAverage : [];
+  return { field, days, answers, averageDays, ...computeTrendSignal(checkIns, field, today) };
 }
 
 /** Returns the text that a screen reader speaks in place of the chart. */

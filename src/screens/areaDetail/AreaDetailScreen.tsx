@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { Fragment, useState } from 'react';
 
+import { EmptyState } from '../../components/EmptyState';
 import { GoodMomentList } from '../../components/GoodMomentList';
 import { JournalQuery } from '../../components/JournalQuery';
 import { Screen } from '../../components/Screen';
@@ -15,6 +17,7 @@ import { computeTrend, getFieldName, listTrendFields, TREND_DAY_COUNTS } from '.
 import { HISTORY_DAY_COUNT } from '../../domain/usualRange';
 import { useCheckIns } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
+import { areaIcons } from '../../theme';
 import { RelatedArticles } from '../reading/RelatedArticles';
 import type { ScreenProps } from '../routes';
 import { TrendCard } from './TrendCard';
@@ -30,8 +33,23 @@ interface AreaTrendsProps {
 }
 
 function AreaTrends({ area, checkIns, dayCount }: AreaTrendsProps) {
+  const navigation = useNavigation();
   const today = useToday();
   const trends = listTrendFields(area).map(field => computeTrend(checkIns, field, today, dayCount));
+  if (trends.every(trend => trend.answers.length === 0)) {
+    return (
+      <EmptyState
+        icon={areaIcons[area]}
+        title={`No answers in these ${dayCount} days`}
+        message="Each check-in adds a day to this chart."
+        action={{
+          label: 'Quick check-in',
+          onPress: () => navigation.navigate('CheckIn', { kind: 'quick' }),
+        }}
+      />
+    );
+  }
+
   const moments = listGoodMoments(checkIns, getTrailingRange(today, dayCount));
   return (
     <>

@@ -60,6 +60,14 @@ export function TrendCard({ area, trend }: { area: AreaId; trend: Trend }) {
         selectedDate={selectedDay?.date}
         onSelectDate={setTouchedDate}
       />
+      {trend.averageDays.length > 0 && (
+        <View style={styles.legend}>
+          <View style={[styles.lineSwatch, { backgroundColor: color }]} />
+          <Text variant="caption" color="textSecondary" style={styles.filling}>
+            7-day average, over your daily answers
+          </Text>
+        </View>
+      )}
       {trend.rangeText && (
         <View style={styles.legend}>
           {trend.usualRange && <View style={[styles.swatch, { backgroundColor: color }]} />}
@@ -77,7 +85,7 @@ export function TrendCard({ area, trend }: { area: AreaId; trend: Trend }) {
           onSelectDate={setTouchedDate}
         />
       ) : (
-        <Text color="textSecondary">No check-ins in these {trend.days.length} days.</Text>
+        <Text color="textSecondary">No answers in these {trend.days.length} days.</Text>
       )}
     </Card>
   );
@@ -95,6 +103,7 @@ const styles = StyleSheet.create({
   },
   legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight },
   swatch: { width: 22, height: 12, borderRadius: 5, opacity: BAND_OPACITY },
+  lineSwatch: { width: 22, height: 3, borderRadius: 2 },
   filling: { flex: 1 },
   shrinking: { flexShrink: 1 },
 });

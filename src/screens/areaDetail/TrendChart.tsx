@@ -14,8 +14,6 @@ import { fonts } from '../../theme';
 export const BAND_OPACITY = 0.16;
 
 const MARGIN = { top: 10, right: 6, bottom: 32, left: 34 };
-/** Above this many days, the line is thinner and only isolated days get a dot. */
-const SPARSE_DAY_COUNT = 28;
 
 interface Props {
   trend: Trend;
@@ -34,7 +32,7 @@ export function TrendChart({ trend, color, selectedDate, onSelectDate }: Props) 
   const { colors } = useTheme();
   const { formatDate, formatDecimal } = useFormatter();
   const [width, setWidth] = useState(0);
-  const { field, days, usualRange } = trend;
+  const { field, days, averageDays, usualRange } = trend;
   const height = field === 'positiveMoment' ? 124 : 196;
   const plot = useMemo(
     () => ({
@@ -46,11 +44,12 @@ export function TrendChart({ trend, color, selectedDate, onSelectDate }: Props) 
     [width, height],
   );
   const geometry = useMemo(
-    () => computeChartGeometry({ field, days, usualRange, plot }),
-    [field, days, usualRange, plot],
+    () => computeChartGeometry({ field, days, averageDays, usualRange, plot }),
+    [field, days, averageDays, usualRange, plot],
   );
   const selectedPoint = geometry.points.find(point => point.date === selectedDate);
-  const isDense = days.length > SPARSE_DAY_COUNT;
+  const hasAverage = averageDays.length > 0;
+  const lineProps = { fill: 'none', stroke: color, strokeLinecap: 'round' } as const;
   const labelProps = { fill: colors.textTertiary, fontFamily: fonts.medium, fontSize: 12 };
 
   function selectTouchedDay({ nativeEvent }: GestureResponderEvent) {
@@ -88,16 +87,13 @@ export function TrendChart({ trend, color, selectedDate, onSelectDate }: Props) 
             {geometry.band && (
               <Rect {...geometry.band} rx={7} fill={color} opacity={BAND_OPACITY} />
             )}
-            <Path
-              d={geometry.linePath}
-              fill="none"
-              stroke={color}
-              strokeWidth={isDense ? 1.6 : 2.4}
-              strokeLinecap="round"
-            />
-            {(isDense ? geometry.lonePoints : geometry.points).map(({ date, x, y }) => (
-              <Circle key={date} cx={x} cy={y} r={isDense ? 1.8 : 2.6} fill={color} />
-            ))}
+            <G opacity={hasAverage ? 0.35 : 1}>
+              <Path d={geometry.linePath} {...lineProps} strokeWidth={hasAverage ? 1 : 2.4} />
+              {geometry.points.map(({ date, x, y }) => (
+                <Circle key={date} cx={x} cy={y} r={days.length > 28 ? 1.6 : 2.6} fill={color} />
+              ))}
+            </G>
+            {hasAverage && <Path d={geometry.averagePath} {...lineProps} strokeWidth={2.6} />}
             {selectedPoint && (
               <G>
                 <Line

@@ -65,7 +65,7 @@ function InsightList({ insights, habits }: InsightResult) {
             <Button label="Show more" variant="secondary" onPress={() => setIsExpanded(true)} />
           )}
           <InlineMessage
-            message={`Averages from 1 to 5, over your last ${INSIGHT_WINDOW_DAY_COUNT} days. A pattern is called consistent when it is unlikely to be chance, even allowing for weekends and how you felt the day before.`}
+            message={`Averages from 1 to 5, over your last ${INSIGHT_WINDOW_DAY_COUNT} days. A pattern is called consistent when chance rarely gives one as clear, even allowing for weekends and how you felt the day before.`}
           />
         </>
       }

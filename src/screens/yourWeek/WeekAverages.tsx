@@ -65,7 +65,7 @@ export function WeekAverages({ review: { fields, positiveMomentCount } }: { revi
           onPress={() => navigation.navigate('AreaDetail', { area: 'positiveMoments' })}
         />
       </ListGroup>
-      <InlineMessage message="The dot is last week’s average. The band is your usual range." />
+      <InlineMessage message="Dot: last week’s average. Band: your usual range." />
     </>
   );
 }

@@ -30,7 +30,12 @@ function WeekSections({ review }: { review: WeekReview }) {
           <SectionHeader title="Habits" />
           <ListGroup>
             {habitCounts.map(({ habit, dayCount }) => (
-              <ListRow key={habit.id} label={habit.name} value={formatCount(dayCount, 'day')} />
+              <ListRow
+                key={habit.id}
+                icon="sprout"
+                label={habit.name}
+                value={formatCount(dayCount, 'day')}
+              />
             ))}
           </ListGroup>
         </>
