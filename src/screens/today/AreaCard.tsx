@@ -8,7 +8,7 @@ import { HistorySupportLabel } from '../../components/HistorySupportLabel';
 import { AreaTile } from '../../components/IconTile';
 import { RangeBand } from '../../components/RangeBand';
 import { Text } from '../../components/Text';
-import { createThemedStyles } from '../../contexts/ThemeContext';
+import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
 import { AREAS, formatAnswer, formatPositiveMoment } from '../../domain/areas';
 import type { AreaId } from '../../domain/areas';
 import type { LocalDate } from '../../domain/localDate';
@@ -52,6 +52,11 @@ function listReadings(area: AreaId, checkIns: CheckIn[], today: LocalDate): Read
   });
 }
 
+/** Prevents a line break inside "8 h". */
+function joinNumbersToUnits(text: string): string {
+  return text.replace(/(\d) (h|min)\b/g, '$1\u00A0$2');
+}
+
 interface Props {
   area: AreaId;
   checkIns: CheckIn[];
@@ -62,9 +67,12 @@ interface Props {
 /** The three signals of one area: today's answer, its comparison and the history behind it. */
 export function AreaCard({ area, checkIns, today, style }: Props) {
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   const styles = useStyles();
   const readings = listReadings(area, checkIns, today);
   const dayCount = Math.max(...readings.map(reading => reading.dayCount));
+  const historyLabel = <HistorySupportLabel historySupport={getHistorySupport(dayCount)} />;
+  const hasRoomInHeader = readings.length > 1 && !isLargeText;
   return (
     <Card onPress={() => navigation.navigate('AreaDetail', { area })} style={[styles.card, style]}>
       <View style={styles.header}>
@@ -72,6 +80,7 @@ export function AreaCard({ area, checkIns, today, style }: Props) {
         <Text variant="captionStrong" color="textSecondary" style={styles.name}>
           {AREAS[area].name}
         </Text>
+        {hasRoomInHeader && historyLabel}
       </View>
       <View style={styles.readings}>
         {readings.map(({ answer, description, band }) => (
@@ -80,11 +89,11 @@ export function AreaCard({ area, checkIns, today, style }: Props) {
               {answer ?? 'Not yet'}
             </Text>
             {band && <RangeBand {...band} />}
-            <Text variant="caption">{description}</Text>
+            <Text variant="caption">{joinNumbersToUnits(description)}</Text>
           </View>
         ))}
       </View>
-      <HistorySupportLabel historySupport={getHistorySupport(dayCount)} />
+      {!hasRoomInHeader && historyLabel}
     </Card>
   );
 }

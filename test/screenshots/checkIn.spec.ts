@@ -1,0 +1,58 @@
+import { answerQuestions, getAnswer, getButton, saveCheckIn } from '../support/checkInFlow';
+import { test } from '../support/fixtures';
+import { buildCheckIn, buildHabit } from '../support/records';
+
+test('quick check-in', async ({ page, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount() });
+  await getButton(page, 'Good').click();
+  await getButton(page, 'Previous question').click();
+  await captureState('mood');
+  await getAnswer(page, 'Good').click();
+  await getButton(page, 'Half an hour more').click();
+  await captureState('sleep-hours');
+  await getButton(page, 'Next').click();
+  await getAnswer(page, 'Slept well').click();
+  await getAnswer(page, 'Steady').click();
+  await captureState('scale');
+  for (const answer of ['Calm', 'Okay', 'Close', 'Yes']) await getAnswer(page, answer).click();
+  await page.getByLabel('What was it?').fill('Coffee with an old friend');
+  await captureState('positive-moment');
+  await saveCheckIn(page);
+  await captureState('saved');
+});
+
+test('full reflection', async ({ page, createAccount, openApp, captureState }) => {
+  const habits = [buildHabit(), buildHabit({ name: 'Late scrolling', type: 'reduce' })];
+  await openApp({ account: await createAccount({ journal: { habits } }) });
+  await getButton(page, 'Full reflection').click();
+  await answerQuestions(page);
+  await getButton(page, 'Next').click();
+  await page.getByRole('checkbox', { name: 'Work' }).click();
+  await captureState('stressors');
+  await getButton(page, 'Next').click();
+  await page.getByRole('checkbox', { name: 'Evening walk' }).click();
+  await captureState('habits');
+  await getButton(page, 'Next').click();
+  await captureState('note');
+  await page.getByLabel('Your note').fill('A long day, and a longer evening. '.repeat(300));
+  await captureState('note-too-long');
+});
+
+test('editing', async ({ page, today, createAccount, openApp, captureState }) => {
+  const checkIns = [buildCheckIn(today)];
+  await openApp({ account: await createAccount({ journal: { checkIns } }) });
+  await getButton(page, "Edit today's check-in").click();
+  await captureState('edit');
+});
+
+test('after midnight', async ({ page, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount() });
+  await getButton(page, 'Quick check-in').click();
+  await answerQuestions(page);
+  await page.clock.install();
+  await page.clock.setSystemTime(Date.now() + 10 * 3_600_000);
+  await page.evaluate(() => window.previewControls.setAppStatus('background'));
+  await page.evaluate(() => window.previewControls.setAppStatus('active'));
+  await getAnswer(page, 'Today').waitFor();
+  await captureState('earlier-day');
+});

@@ -1,0 +1,32 @@
+import { getButton, getHeading } from '../support/checkInFlow';
+import { test } from '../support/fixtures';
+
+test('welcome and sign-up', async ({ page, openApp, captureState }) => {
+  await openApp();
+  await getButton(page, 'Create account').waitFor();
+  await captureState('welcome');
+  await getButton(page, 'Create account').click();
+  await captureState('sign-up');
+  await getButton(page, 'Create account').click();
+  await captureState('sign-up-invalid');
+});
+
+test('sign-in', async ({ page, context, openApp, captureState }) => {
+  await openApp();
+  await getButton(page, 'Sign in').click();
+  await page.getByLabel('E-mail').fill('demo@example.com');
+  await page.getByLabel('Password').fill('not the password');
+  await getButton(page, 'Sign in').click();
+  await page.getByRole('alert').waitFor();
+  await captureState('sign-in-refused');
+  await context.setOffline(true);
+  await getButton(page, 'Sign in').click();
+  await page.getByText('Check your connection').waitFor();
+  await captureState('sign-in-offline');
+});
+
+test('disclaimer', async ({ page, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount({ hasAcceptedDisclaimer: false }) });
+  await getHeading(page, 'Before you start').waitFor();
+  await captureState('disclaimer');
+});
