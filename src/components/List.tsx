@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { createThemedStyles, useTheme } from '../contexts/ThemeContext';
-import { spacing } from '../theme';
+import { applyOpacity, spacing } from '../theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
@@ -149,6 +149,7 @@ export function SwitchRow({
         onValueChange={onChange}
         disabled={isDisabled}
         color={colors.accent}
+        trackColor={{ true: applyOpacity(colors.accent, 0.45), false: colors.inputBorder }}
         hitSlop={12}
       />
     </View>

@@ -31,7 +31,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   return (
     <AuthLayout
       title="Start your journal"
-      subtitle="Only you can see what you write."
+      subtitle="Your answers and notes stay private."
       alternative={
         <Button
           label="Have an account? Sign in"
