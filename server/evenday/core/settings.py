@@ -13,7 +13,8 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: str = "postgresql:///evenday"
-    database_pool_size: int = Field(default=10, ge=1)
+    # An export job holds three connections at once.
+    database_pool_size: int = Field(default=10, ge=3)
 
     @property
     def sqlalchemy_url(self) -> URL:

@@ -25,7 +25,7 @@ from evenday.notes.schemas import NoteRecord
 from evenday.sync.models import SyncedRecord
 from evenday.sync.schemas import LiveRecord
 
-ROWS_PER_FETCH = 500
+ROWS_PER_FETCH = 100
 SYNC_FIELDS = {"revision", "deleted_at"}
 
 ProgressListener = Callable[[float], Awaitable[None]]
