@@ -1,11 +1,22 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// Metro's watcher exits if a directory disappears while it is being added, which happens in these.
+const UNWATCHED_DIRECTORIES = [
+  'server',
+  'screenshots',
+  'test-results',
+  '\\.dev-data',
+  'node_modules/\\.[^/]+',
+];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+const defaultConfig = getDefaultConfig(__dirname);
+const projectPattern = __dirname.replace(/[^\w/]/g, '\\$&');
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    blockList: [
+      defaultConfig.resolver.blockList,
+      new RegExp(`^${projectPattern}/(${UNWATCHED_DIRECTORIES.join('|')})(/|$)`),
+    ].flat(),
+  },
+});

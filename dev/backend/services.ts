@@ -10,6 +10,7 @@ import {
 import { createDatabaseIfMissing } from './database';
 
 const DEVELOPMENT_SECRET_KEY = 'development-only-secret-key-0123456789abcdef';
+const CELERY_COMMAND = 'celery --quiet --app evenday.worker';
 
 export interface BackendSettings {
   databaseUrl: string;
@@ -76,10 +77,10 @@ export function startApi(settings: BackendSettings): ManagedProcess {
   );
 }
 
-export function startCelery(settings: BackendSettings): ManagedProcess[] {
-  const celery = 'celery --quiet --app evenday.worker';
-  return [
-    startModule(settings, 'worker', `${celery} worker --pool solo --loglevel warning`),
-    startModule(settings, 'beat', `${celery} beat --loglevel warning`),
-  ];
+export function startWorker(settings: BackendSettings): ManagedProcess {
+  return startModule(settings, 'worker', `${CELERY_COMMAND} worker --pool solo --loglevel warning`);
+}
+
+export function startBeat(settings: BackendSettings): ManagedProcess {
+  return startModule(settings, 'beat', `${CELERY_COMMAND} beat --loglevel warning`);
 }

@@ -6,7 +6,8 @@ import {
   migrateDatabase,
   seedContent,
   startApi,
-  startCelery,
+  startBeat,
+  startWorker,
 } from '../backend/services';
 import { startSmtpSink } from '../backend/smtpSink';
 import { seedDemoAccounts } from '../demo/demoAccounts';
@@ -85,8 +86,11 @@ async function startEverything(): Promise<void> {
 
   const api = superviseProcess(startApi(settings));
   const preview = superviseProcess(startPreview(previewPort, apiUrl));
-  const metro = superviseProcess(startMetro(metroPort));
-  startCelery(settings).forEach(superviseProcess);
+  superviseProcess(startWorker(settings));
+  superviseProcess(startBeat(settings));
+  // The preview does not need Metro, so Metro's exit stops nothing else.
+  const metro = startMetro(metroPort);
+  processes.push(metro);
 
   await Promise.all([seedContent(settings), waitForServer(api, `${apiUrl}/health`)]);
   const users = await queryDatabase(settings.databaseUrl, 'SELECT email FROM users');
@@ -95,13 +99,16 @@ async function startEverything(): Promise<void> {
     users.map(user => user.email),
   );
   await waitForServer(preview, previewUrl);
-  await waitForServer(metro, `${metroUrl}/status`);
+  const metroAddress = await waitForServer(metro, `${metroUrl}/status`).then(
+    () => metroUrl,
+    String,
+  );
 
   isReady = true;
   printSummary({
     Preview: previewUrl,
     API: apiUrl,
-    Metro: metroUrl,
+    Metro: metroAddress,
     'SMTP sink': `localhost:${smtpSink.port} (each mail's link is printed here)`,
   });
 }

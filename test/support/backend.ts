@@ -14,7 +14,7 @@ import {
   migrateDatabase,
   seedContent,
   startApi,
-  startCelery,
+  startWorker,
 } from '../../dev/backend/services';
 import { startSmtpSink } from '../../dev/backend/smtpSink';
 import { findFreePort, LOOPBACK_HOST } from '../../dev/ports';
@@ -26,7 +26,7 @@ export interface BackendOptions {
   /** Defaults to a free port. */
   apiPort?: number;
   previewUrl?: string;
-  /** False leaves out the Celery worker and beat, which saves start-up time. */
+  /** False leaves out the Celery worker. Beat never runs: its tasks have server tests. */
   hasCelery?: boolean;
   /** Server settings that override the development values. */
   environment?: NodeJS.ProcessEnv;
@@ -83,7 +83,7 @@ export async function startBackend(options: BackendOptions = {}): Promise<Backen
 
   try {
     await migrateDatabase(settings);
-    if (options.hasCelery ?? true) processes.push(...startCelery(settings));
+    if (options.hasCelery ?? true) processes.push(startWorker(settings));
     await seedContent(settings);
     await waitForServer(api, `${apiUrl}/health`);
   } catch (error) {
