@@ -1,0 +1,20 @@
+import { useCallback } from 'react';
+
+import { showToast } from '../components/Toast';
+import { usePlatform } from '../contexts/PlatformContext';
+import type { HabitLogContent } from '../domain/records';
+import { describeError } from './useApi';
+import { useJournal } from './useJournal';
+
+/** Returns a function that saves a habit log with a haptic, and shows a toast if that fails. */
+export function useHabitTick(): (log: HabitLogContent) => void {
+  const { haptics } = usePlatform();
+  const journal = useJournal();
+  return useCallback(
+    log => {
+      haptics.tap();
+      journal.save({ habitLogs: [log] }).catch(error => showToast(describeError(error), 'error'));
+    },
+    [haptics, journal],
+  );
+}
