@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 
-import { showToast } from '../components/Toast';
-import { usePlatform } from '../contexts/PlatformContext';
-import type { HabitLogContent } from '../domain/records';
-import { describeError } from './useApi';
-import { useJournal } from './useJournal';
+import { showToast } from '../../components/Toast';
+import { usePlatform } from '../../contexts/PlatformContext';
+import type { HabitLogContent } from '../../domain/records';
+import { describeError } from '../../hooks/useApi';
+import { useJournal } from '../../hooks/useJournal';
 
 /** Returns a function that saves a habit log with a haptic, and shows a toast if that fails. */
 export function useHabitTick(): (log: HabitLogContent) => void {
