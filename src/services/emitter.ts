@@ -12,19 +12,3 @@ export class Emitter<Event = void> {
     for (const listener of [...this.listeners]) listener(event);
   }
 }
-
-/** A value in the shape that `useSyncExternalStore` reads. */
-export class ObservableValue<Value> {
-  private readonly changes = new Emitter();
-
-  constructor(private value: Value) {}
-
-  readonly subscribe = this.changes.subscribe;
-
-  readonly get = (): Value => this.value;
-
-  set(value: Value): void {
-    this.value = value;
-    this.changes.emit();
-  }
-}

@@ -1,4 +1,6 @@
 import type { Platform } from '../../platform';
+import { SerialQueue } from '../../platform/serialQueue';
+import { createObservableValue } from '../../platform/subscription';
 import type { User } from '../api/account';
 import {
   answerChallenge,
@@ -11,8 +13,6 @@ import {
   type VerifyTwoFactorRequest,
 } from '../api/auth';
 import { type ApiClient, createApiClient } from '../api/client';
-import { ObservableValue } from '../emitter';
-import { SerialQueue } from '../serialQueue';
 import { getUserStorageName } from '../store/userStore';
 import {
   DEVICE_STORAGE_NAME,
@@ -35,7 +35,7 @@ export type AuthState =
 
 /** Owns who is signed in on this device, and what happens to their data when that changes. */
 export class SessionManager {
-  readonly state = new ObservableValue<AuthState>({ status: 'loading' });
+  readonly state = createObservableValue<AuthState>({ status: 'loading' });
   /** Sends no token. */
   readonly publicApi: ApiClient;
 

@@ -2,7 +2,7 @@ import { getLocalTime } from '../../domain/localDate';
 import type { Platform, Unsubscribe } from '../../platform';
 import { fetchProfile, patchProfile, type ProfileUpdate, type User } from '../api/account';
 import { type ApiClient, createApiClient, type SessionEndCode } from '../api/client';
-import { SerialQueue } from '../serialQueue';
+import { SerialQueue } from '../../platform/serialQueue';
 import { adoptOwnedLegacyNotes } from '../store/legacyNotes';
 import { openUserStore, type UserStore } from '../store/userStore';
 import { readBacklog } from '../sync/backlog';

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import type { KeyValueStorage } from '../../platform';
-import { SerialQueue } from '../serialQueue';
+import { SerialQueue } from '../../platform/serialQueue';
 import { StoreError } from './storeError';
 
 export const FORMAT_VERSION = 1;

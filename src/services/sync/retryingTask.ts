@@ -1,5 +1,5 @@
 import { ApiError } from '../api/apiError';
-import { SerialQueue } from '../serialQueue';
+import { SerialQueue } from '../../platform/serialQueue';
 import { computeBackoffMs } from './backoff';
 
 /** Runs one operation at a time, coalesces requests, and retries a failure with backoff. */

@@ -1,8 +1,9 @@
 import type { CollectionName } from '../../domain/records';
 import type { Platform, Unsubscribe } from '../../platform';
+import { createObservableValue } from '../../platform/subscription';
 import { ApiError, UNREACHABLE_CODE } from '../api/apiError';
 import type { ApiClient } from '../api/client';
-import { Emitter, ObservableValue } from '../emitter';
+import { Emitter } from '../emitter';
 import { COLLECTION_NAMES } from '../store/storedRecord';
 import type { UserStore } from '../store/userStore';
 import { readBacklog, type Refusal } from './backlog';
@@ -20,7 +21,7 @@ export type SyncPlatform = Pick<Platform, 'apiUrl' | 'network' | 'appState' | 'r
 
 /** Decides when records and recordings sync, and reports the state. */
 export class SyncEngine {
-  readonly status = new ObservableValue(INITIAL_SYNC_STATUS);
+  readonly status = createObservableValue(INITIAL_SYNC_STATUS);
   /** Emits each topic that the server reports as changed, and every topic after a reconnect. */
   readonly topics = new Emitter<LiveTopic>();
 

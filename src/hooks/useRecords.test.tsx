@@ -1,0 +1,73 @@
+import { act, renderHook, waitFor } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+import type { FakePlatform } from '../../test/fakes/platform';
+import { createSignedInPlatform } from '../../test/fakes/storedSession';
+import { buildCheckIn } from '../../test/support/records';
+import { AuthProvider } from '../contexts/AuthContext';
+import { PlatformProvider } from '../contexts/PlatformContext';
+import { useAuth } from './useAuth';
+import { useDraft } from './useDraft';
+import { useJournal } from './useJournal';
+import { useCheckIns } from './useRecords';
+
+const MARCH = { from: '2026-03-01', to: '2026-03-31' };
+const draftSchema = z.string();
+
+function SignedInGate({ children }: { children: ReactNode }) {
+  return useAuth().status === 'signedIn' ? children : null;
+}
+
+async function renderJournal(platform: FakePlatform) {
+  const view = renderHook(
+    () => ({
+      journal: useJournal(),
+      march: useCheckIns(MARCH).data,
+      all: useCheckIns().data,
+      ...useDraft('checkIn', draftSchema),
+    }),
+    {
+      wrapper: ({ children }) => (
+        <PlatformProvider platform={platform}>
+          <AuthProvider>
+            <SignedInGate>{children}</SignedInGate>
+          </AuthProvider>
+        </PlatformProvider>
+      ),
+    },
+  );
+  await waitFor(() => expect(view.result.current).toMatchObject({ isLoaded: true, march: [] }));
+  return view;
+}
+
+it('shows a save while offline', async () => {
+  const { result } = await renderJournal(await createSignedInPlatform());
+  await act(() => result.current.journal.save({ checkIns: [buildCheckIn('2026-03-10')] }));
+  await waitFor(() => expect(result.current.march).toHaveLength(1));
+});
+
+it('keeps the array of a range that a save does not touch', async () => {
+  const { result } = await renderJournal(await createSignedInPlatform());
+  await act(() => result.current.journal.save({ checkIns: [buildCheckIn('2026-03-10')] }));
+  await waitFor(() => expect(result.current.march).toHaveLength(1));
+  const { march } = result.current;
+
+  await act(() => result.current.journal.save({ checkIns: [buildCheckIn('2026-01-22')] }));
+
+  await waitFor(() => expect(result.current.all).toHaveLength(2));
+  expect(result.current.march).toBe(march);
+});
+
+it('restores a draft after a restart, and drops it with the save', async () => {
+  const platform = await createSignedInPlatform();
+  const firstLaunch = await renderJournal(platform);
+  await act(() => firstLaunch.result.current.saveDraft('Typed text'));
+  firstLaunch.unmount();
+
+  const { result } = await renderJournal(platform);
+  expect(result.current.draft).toBe('Typed text');
+
+  await act(() => result.current.journal.save({}, { dropDraft: 'checkIn' }));
+  await waitFor(() => expect(result.current.draft).toBeNull());
+});

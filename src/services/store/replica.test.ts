@@ -1,0 +1,62 @@
+import { openTestStore } from '../../../test/fakes/userStore';
+import { buildCheckIn } from '../../../test/support/records';
+import type { Level } from '../../domain/records';
+
+const DATE = '2026-03-10';
+
+function buildServerRecord(mood: Level, revision: number) {
+  const time = '2026-03-10T12:00:00.000Z';
+  const content = buildCheckIn(DATE, { mood });
+  return { key: DATE, content, createdAt: time, updatedAt: time, revision, pending: null };
+}
+
+it('never overwrites a pending edit with a pulled record', async () => {
+  const { store } = await openTestStore();
+  await store.writer.save({ checkIns: [buildCheckIn(DATE, { mood: 2 })] });
+
+  await store.replica.applyPage('checkIns', [buildServerRecord(5, 7)]);
+
+  expect(await store.reader.readCheckIns()).toMatchObject([{ mood: 2 }]);
+});
+
+it('keeps an edit made during a push pending, on its original base revision', async () => {
+  const { store } = await openTestStore();
+  await store.replica.applyPage('checkIns', [buildServerRecord(1, 1)]);
+  await store.writer.save({ checkIns: [buildCheckIn(DATE, { mood: 2 })] });
+  const sentRecords = await store.replica.readPushable('checkIns');
+  await store.writer.save({ checkIns: [buildCheckIn(DATE, { mood: 3 })] });
+
+  await store.replica.acknowledge('checkIns', sentRecords, [buildServerRecord(5, 7)]);
+
+  expect(await store.replica.readPushable('checkIns')).toMatchObject([
+    { content: { mood: 3 }, pending: { baseRevision: 1 } },
+  ]);
+});
+
+it('reports no change when the server acknowledges a write as sent', async () => {
+  const { store } = await openTestStore();
+  await store.writer.save({ checkIns: [buildCheckIn(DATE)] });
+  const [before] = await store.reader.readCheckIns();
+  const [sent] = await store.replica.readPushable('checkIns');
+  const onChange = jest.fn();
+  store.tables.changes.subscribe(onChange);
+
+  const stored = { ...sent!, content: { ...sent!.content! }, revision: 1, pending: null };
+  await store.replica.acknowledge('checkIns', [sent!], [stored]);
+
+  expect(onChange).not.toHaveBeenCalled();
+  expect((await store.reader.readCheckIns())[0]).toBe(before);
+  expect(await store.replica.readPending('checkIns')).toEqual([]);
+});
+
+it('does not move the cursor when a page cannot be stored', async () => {
+  const { store, storage } = await openTestStore();
+  const from = await store.replica.readCursor('checkIns');
+  jest.spyOn(storage, 'setMany').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+  const advance = { from, to: { revision: 7, hasReachedEnd: true } };
+  const applying = store.replica.applyPage('checkIns', [buildServerRecord(5, 7)], advance);
+
+  await expect(applying).rejects.toThrow();
+  expect(await store.replica.readCursor('checkIns')).toEqual(from);
+});
