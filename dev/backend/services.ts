@@ -1,4 +1,4 @@
-import { PYTHON_PATH, SERVER_DIRECTORY } from '../paths';
+import { BYTECODE_CACHE_DIRECTORY, PYTHON_PATH, SERVER_DIRECTORY } from '../paths';
 import { LOOPBACK_HOST } from '../ports';
 import {
   type ManagedProcess,
@@ -50,6 +50,9 @@ function describeModule(settings: BackendSettings, name: string, command: string
       SMTP_PASSWORD: '',
       // Development containers often run as root, which Celery reports at length.
       PYTHONWARNINGS: "ignore:You're running the worker with superuser privileges",
+      // Without cached bytecode, each process spends most of its start-up compiling packages.
+      PYTHONDONTWRITEBYTECODE: '',
+      PYTHONPYCACHEPREFIX: BYTECODE_CACHE_DIRECTORY,
       ...settings.environment,
     },
   };
