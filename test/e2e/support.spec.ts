@@ -74,3 +74,20 @@ test("an editor's new resource reaches the app and stays available offline", asy
   await openSupport(page);
   await expect(callButton).toBeVisible();
 });
+
+test('every action is reachable at 320 points wide with 200% text', async ({ page, openApp }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp();
+  await openSupport(page);
+  await page.evaluate(() =>
+    window.dispatchEvent(new CustomEvent('textscalechange', { detail: 2 })),
+  );
+
+  const actions = getSupportSheet(page).getByRole('button', { name: /^(Call|Text|Open website)/ });
+
+  await expect(actions).toHaveCount(7);
+  for (const action of await actions.all()) {
+    await action.scrollIntoViewIfNeeded();
+    await expect(action).toBeInViewport({ ratio: 0.95 });
+  }
+});

@@ -1,4 +1,4 @@
-import { TOPIC_IDS, TOPICS } from '../../src/domain/articles';
+import { type Article, filterByTopic, TOPIC_IDS, TOPICS } from '../../src/domain/articles';
 import { blockApi, FEATURED_ARTICLE_TITLE, getArticleCard, openReading } from '../support/content';
 import { test } from '../support/fixtures';
 
@@ -50,6 +50,33 @@ test('Reading without articles', async ({
   await page.getByRole('button', { name: 'Try again' }).click();
   await page.getByText('Nothing to read yet').waitFor();
   await captureState('empty');
+});
+
+test('Reading after articles are withdrawn', async ({
+  page,
+  backend,
+  createAccount,
+  openApp,
+  captureState,
+}) => {
+  await openApp({ account: await createAccount() });
+  await openReading(page);
+  await page.getByRole('radio', { name: 'Sleep' }).click();
+  await getArticleCard(page, FEATURED_ARTICLE_TITLE).click();
+
+  await page.route(`${backend.apiUrl}/articles`, async route => {
+    const { articles }: { articles: Article[] } = await (await route.fetch()).json();
+    await route.fulfill({ json: { articles: filterByTopic(articles, 'calm') } });
+  });
+  await page.evaluate(() => {
+    window.previewControls.setAppStatus('background');
+    window.previewControls.setAppStatus('active');
+  });
+  await page.getByText('This article isn’t here').waitFor();
+  await captureState('article-withdrawn');
+
+  await page.getByRole('button', { name: 'Go back' }).click();
+  await captureState('empty-topic');
 });
 
 test('Reading while loading', async ({ page, backend, createAccount, openApp, captureState }) => {

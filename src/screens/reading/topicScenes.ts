@@ -38,8 +38,8 @@ function fillSparkle(x: number, y: number, radius: number, tone: number): Shape 
   );
 }
 
-function fillCloud(x: number, y: number, tone: number): Shape {
-  return fillPath(`M${x} ${y}a9 9 0 0 1 1-18a15 15 0 0 1 28-4a11 11 0 0 1 5 22Z`, tone);
+function fillCloud(x: number, y: number): Shape {
+  return fillPath(`M${x} ${y}a9 9 0 0 1 1-18a15 15 0 0 1 28-4a11 11 0 0 1 5 22Z`, 0.3);
 }
 
 function createSprout(x: number, height: number, tone: number): Shape[] {
@@ -76,23 +76,22 @@ export const TOPIC_SCENES: Record<TopicId, Shape[]> = {
     fillCircle(180, 88, 68, 0.22),
     fillCircle(180, 88, 51, 0.38),
     fillCircle(180, 88, 34, 1),
-    fillCloud(66, 60, 0),
-    fillCloud(226, 68, 0),
+    fillCloud(56, 60),
+    fillCloud(262, 52),
     { ...FAR_HILLS, tone: 0.46 },
     { ...NEAR_HILLS, tone: 0.64 },
   ],
   energyBalance: [
-    fillGround('M0 104L52 62Q58 57 64 62L136 120H214L292 50Q298 45 304 50L360 98', 0.28),
+    fillGround('M0 104L52 62Q58 57 64 62L146 132H200L292 50Q298 45 304 50L360 98', 0.28),
     fillCircle(180, 60, 40, 0.22),
-    fillPath('M187 32L161 65H177L173 88L199 54H183Z', 1),
-    strokePath('M187 32L161 65H177L173 88L199 54H183Z', 1, 4),
-    fillCloud(88, 42, 0),
+    fillPath('M188 29L157 67H176L172 91L203 53H184Z', 1),
+    fillCloud(88, 42),
     NEAR_HILLS,
   ],
   calm: [
     fillCircle(180, 74, 54, 0.2),
-    fillCloud(58, 52, 0),
-    fillCloud(272, 66, 0),
+    fillCloud(58, 52),
+    fillCloud(272, 66),
     fillGround('M0 102Q30 92 60 102T120 102T180 102T240 102T300 102T360 102', 0.3),
     strokePath('M160 101H200', 1, 24),
     strokePath('M168 77H190', 0.8, 20),
@@ -139,7 +138,7 @@ export const TOPIC_SCENES: Record<TopicId, Shape[]> = {
   ],
   habits: [
     fillCircle(250, 62, 46, 0.2),
-    fillCloud(62, 50, 0),
+    fillCloud(62, 50),
     FAR_HILLS,
     ...createSprout(84, 18, 0.6),
     ...createSprout(132, 32, 0.72),

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -21,8 +22,13 @@ interface Props {
 export function SupportList({ directory, region, onChangeRegion }: Props) {
   const support = selectRegionSupport(directory, region);
   const hasLocalResources = support.localResources.length > 0;
+  // Moves the sheet's bottom padding into the content, so that cards scroll to the screen's edge.
+  const bottomPadding = useSafeAreaInsets().bottom + spacing.gap;
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView
+      style={{ marginBottom: -bottomPadding }}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
+    >
       <EmergencyNotice emergencyNumber={support.emergencyNumber} />
       <SectionHeader
         title={getRegionName(region)}

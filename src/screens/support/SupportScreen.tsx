@@ -35,7 +35,7 @@ export function SupportScreen({ navigation, route }: ScreenProps<'Support'>) {
       subtitle={
         route.params?.isDuringCheckIn
           ? 'Your answers are kept. Nobody is notified.'
-          : 'People you can talk to. Nobody is notified.'
+          : 'Nobody is notified that you’re here.'
       }
       onClose={navigation.goBack}
     >
