@@ -1,5 +1,6 @@
 import type { CollectionName } from '../../domain/records';
 import { removeUnstorableCharacters } from '../../domain/text';
+import { yieldToEventLoop } from '../chunking';
 import { Emitter } from '../emitter';
 import type { Entries } from './database';
 import type { RecordBatch } from './recordBatch';
@@ -48,10 +49,6 @@ function normalizeContent(collection: CollectionName, content: Content): Content
 
 function listRecordKeys(collection: CollectionName, contents: Content[]): string[] {
   return contents.map(content => getRecordKey(collection, content));
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
 }
 
 /** Local edits. Each method is one atomic write, and rejects with a `StoreError` if that fails. */

@@ -4,17 +4,17 @@ import { createTestAccount } from '../../support/accounts';
 import { type Backend, startBackend } from '../../support/backend';
 import { TestDevice } from './testDevice';
 
-export function startSyncBackend(): Promise<Backend> {
-  return startBackend({ hasCelery: false, environment: { RATE_LIMIT_MULTIPLIER: '1000' } });
+export function startSyncBackend({ hasCelery = false } = {}): Promise<Backend> {
+  return startBackend({ hasCelery, environment: { RATE_LIMIT_MULTIPLIER: '1000' } });
 }
 
 /** Runs the real server for the tests of the calling suite, and stops each test's devices. */
-export function setUpHarness() {
+export function setUpHarness({ hasCelery = false } = {}) {
   let backend: Backend;
   const devices: TestDevice[] = [];
 
   before(async () => {
-    backend = await startSyncBackend();
+    backend = await startSyncBackend({ hasCelery });
   });
   afterEach(() => Promise.all(devices.splice(0).map(device => device.stop())));
   after(() => backend.stop());
