@@ -64,7 +64,7 @@ export function TrendCard({ area, trend }: { area: AreaId; trend: Trend }) {
         <View style={styles.legend}>
           <View style={[styles.lineSwatch, { backgroundColor: color }]} />
           <Text variant="caption" color="textSecondary" style={styles.filling}>
-            7-day average, over your daily answers
+            7-day average
           </Text>
         </View>
       )}
