@@ -3,7 +3,6 @@
 import sqlalchemy as sa
 from alembic import op
 
-
 revision = "0184bd01ce03"
 down_revision = "9777421a631f"
 

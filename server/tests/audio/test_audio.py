@@ -1,6 +1,5 @@
 import time
 from datetime import timedelta
-from uuid import uuid4
 
 import pytest
 from itsdangerous import TimestampSigner
@@ -10,16 +9,9 @@ from evenday.audio.models import Recording
 from evenday.audio.storage import MAX_RECORDING_BYTES, get_recording_path, get_user_directory
 from evenday.audio.tasks import purge_unreferenced_recordings
 from tests.audio.containers import build_box, build_mp4, build_webm
+from tests.audio.uploads import AUDIO_KEY, RECORDING, upload_recording
 from tests.fixtures.journal import build_deletion, build_note
 from tests.support import list_invalid_fields
-
-AUDIO_KEY = str(uuid4())
-RECORDING = build_mp4()
-
-
-async def upload_recording(device, content=RECORDING, audio_key=AUDIO_KEY):
-    files = {"file": ("recording.m4a", content, "audio/mp4")}
-    return await device.request("POST", "/audio", data={"id": audio_key}, files=files)
 
 
 async def get_link(device):

@@ -11,7 +11,7 @@ from evenday.audio.storage import get_export_path, get_user_directory
 from evenday.exports import document, tasks
 from evenday.jobs.models import Job
 from evenday.jobs.service import run_job
-from tests.audio.test_audio import AUDIO_KEY, RECORDING, upload_recording
+from tests.audio.uploads import AUDIO_KEY, RECORDING, upload_recording
 from tests.fixtures.journal import (
     build_check_in,
     build_deletion,
@@ -19,7 +19,7 @@ from tests.fixtures.journal import (
     build_habit_log,
     build_note,
 )
-from tests.insights.test_insights import INSIGHT, replace_insights
+from tests.insights.requests import INSIGHT, replace_insights
 from tests.support import wait_until
 
 

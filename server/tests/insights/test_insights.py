@@ -2,19 +2,8 @@ import asyncio
 
 import pytest
 
+from tests.insights.requests import INSIGHT, replace_insights
 from tests.support import list_invalid_fields
-
-INSIGHT = {
-    "area": "mood",
-    "predictor": "sleepHours",
-    "pairCount": 14,
-    "meanDifference": -0.5,
-    "evidenceLevel": "early",
-}
-
-
-async def replace_insights(device, *insights):
-    return await device.request("PUT", "/insights", json={"insights": insights})
 
 
 async def list_areas(device):

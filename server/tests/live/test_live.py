@@ -12,7 +12,7 @@ from websockets.exceptions import ConnectionClosed
 
 from evenday.auth.models import UserSession
 from evenday.live.events import CHANNEL, Topic
-from tests.audio.test_audio import upload_recording
+from tests.audio.uploads import upload_recording
 from tests.fixtures.journal import (
     build_check_in,
     build_deletion,
