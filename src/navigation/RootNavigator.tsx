@@ -9,13 +9,13 @@ import { useContentPrefetch } from '../hooks/useContent';
 import { DisclaimerScreen } from '../screens/auth/DisclaimerScreen';
 import { CheckInScreen } from '../screens/checkIn/CheckInScreen';
 import { SupportScreen } from '../screens/support/SupportScreen';
-import { MainTabs } from './MainTabs';
 import { RootStack } from './RootStack';
 import { accountRoutes, signedOutRoutes } from './routeGroups/account';
 import { dataRoutes } from './routeGroups/data';
 import { journalRoutes } from './routeGroups/journal';
 import { patternsRoutes } from './routeGroups/patterns';
 import { readingRoutes } from './routeGroups/reading';
+import { SignedInHome } from './SignedInHome';
 
 const SIGN_IN_AGAIN_STATE = { index: 1, routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
 
@@ -23,7 +23,7 @@ const disclaimerRoute = <RootStack.Screen name="Disclaimer" component={Disclaime
 
 const signedInRoutes = (
   <>
-    <RootStack.Screen name="Tabs" component={MainTabs} />
+    <RootStack.Screen name="Tabs" component={SignedInHome} />
     <RootStack.Screen name="CheckIn" component={CheckInScreen} />
     {journalRoutes}
     {patternsRoutes}

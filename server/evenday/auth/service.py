@@ -82,7 +82,7 @@ async def confirm_password(database: AsyncSession, user: User, password: str, fi
 async def sign_in(database: AsyncSession, request: SignInRequest) -> tuple[User, UserSession]:
     user = await authenticate_password(database, request.email, request.password)
     if user is None:
-        raise InvalidCredentialsError("That e-mail or password isn't right.")
+        raise InvalidCredentialsError("That e-mail and password don't match.")
     session = await create_session(
         database, user.id, request.device_name, is_two_factor_pending=user.two_factor_enabled
     )

@@ -4,6 +4,7 @@ import { ListGroup, ListRow } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { usePreferences } from '../../contexts/PreferencesContext';
+import { useReminderSettings } from '../../hooks/useReminderSettings';
 import { useSyncNow } from '../../hooks/useSyncStatus';
 import { APPEARANCE_OPTIONS } from './AppearanceScreen';
 import { ProfileCard } from './ProfileCard';
@@ -12,6 +13,7 @@ import { SignOutRow } from './SignOutRow';
 export function MeScreen() {
   const navigation = useNavigation();
   const { appearance } = usePreferences();
+  const reminders = useReminderSettings();
   const syncNow = useSyncNow();
   return (
     <Screen header={<TabHeader title="Me" />} onRefresh={syncNow}>
@@ -20,6 +22,7 @@ export function MeScreen() {
         <ListRow
           icon="bell-outline"
           label="Reminders"
+          value={reminders.summary}
           onPress={() => navigation.navigate('Reminders')}
         />
         <ListRow

@@ -10,6 +10,8 @@ import { useCheckIns } from '../../hooks/useRecords';
 import { useSyncNow } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import { AdBanner } from '../ads/AdBanner';
+import { InsightsEntry } from '../insights/InsightsEntry';
+import { YourWeekEntry } from '../yourWeek/YourWeekEntry';
 import { AreaCards } from './AreaCards';
 import { CheckInPrompt } from './CheckInPrompt';
 import { FirstSyncCard } from './FirstSyncCard';
@@ -51,7 +53,9 @@ export function TodayScreen() {
                 )}
                 <UnfinishedCheckIns />
                 <YesterdayCard checkIns={checkIns} />
+                <InsightsEntry />
                 <AreaCards checkIns={checkIns} today={today} />
+                <YourWeekEntry />
               </>
             );
           }}
