@@ -1,4 +1,5 @@
-const CHUNK_SIZE = 250;
+/** The longest that a chunk keeps the JavaScript thread, give or take one item. */
+const CHUNK_DURATION_MS = 40;
 
 /** Resolves in a later task, so that touches and rendering are handled in between. */
 export function yieldToEventLoop(): Promise<void> {
@@ -12,11 +13,13 @@ export async function mapInChunks<Item, Result>(
   onProgress?: (fraction: number) => void,
 ): Promise<Result[]> {
   const results: Result[] = [];
+  let chunkEndTime = Date.now() + CHUNK_DURATION_MS;
   for (const item of items) {
     results.push(transform(item, results.length));
-    if (results.length % CHUNK_SIZE === 0) {
+    if (Date.now() >= chunkEndTime) {
       onProgress?.(results.length / items.length);
       await yieldToEventLoop();
+      chunkEndTime = Date.now() + CHUNK_DURATION_MS;
     }
   }
   return results;

@@ -1,0 +1,147 @@
+import type { Page } from '@playwright/test';
+
+import { generateJournal } from '../../dev/demo/generateJournal';
+import { PDF_PRINT_PATH } from '../../dev/standIns/pdfPrintPath';
+import { getTrailingRange, listDates, type LocalDate } from '../../src/domain/localDate';
+import { readImportFixture } from '../fixtures/importFiles';
+import { chooseImportFile, openMeRow, shareFile } from '../support/dataTransfer';
+import { expect, test } from '../support/fixtures';
+
+const MOODS = ['good', 'meh', 'cosy', 'rad', 'good', 'completely wiped out after work', 'bad'];
+const ACTIVITIES = ['work', 'friends', 'family', 'reading', 'good sleep', 'cooking', 'movies & tv'];
+
+function buildDaylioCsv(today: LocalDate): string {
+  const rows = listDates(getTrailingRange(today, 400)).map((date, index) =>
+    [date, MOODS[index % 7], ACTIVITIES[index % 7], 'Water: 6', index % 3 ? '' : 'A note'].join(),
+  );
+  return ['full_date,mood,activities,scales,note', ...rows].join('\n');
+}
+
+/** Holds requests to `urlPattern` until the returned function is called. */
+async function holdRequests(page: Page, urlPattern: string | RegExp): Promise<() => void> {
+  let release = () => {};
+  const released = new Promise<void>(resolve => (release = resolve));
+  await page.route(urlPattern, route => released.then(() => route.continue()));
+  return release;
+}
+
+test('report', async ({ page, today, createAccount, openApp, captureState, consoleLog }) => {
+  consoleLog.allowMessage(/Failed to load resource/);
+  const journal = generateJournal({ seed: 3, dayCount: 60, lastDate: today });
+  await openApp({ account: await createAccount({ journal }) });
+  await openMeRow(page, 'Export report');
+  await expect(page.getByText(/· \d+ check-ins/)).toBeVisible();
+  await captureState('report-options', { includesFullHeight: true });
+  await page.getByRole('radio', { name: 'Custom' }).click();
+  await captureState('report-custom-range');
+
+  await page.route(`**${PDF_PRINT_PATH}`, route => route.abort(), { times: 1 });
+  await page.getByRole('button', { name: 'Preview report' }).click();
+  await expect(page.getByText('The report couldn’t be made')).toBeVisible();
+  await captureState('report-error');
+
+  const releasePrint = await holdRequests(page, `**${PDF_PRINT_PATH}`);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await captureState('report-loading');
+  releasePrint();
+  await expect(page.getByText(/\d+ pages/)).toBeVisible({ timeout: 60_000 });
+  await captureState('report-preview');
+});
+
+test('export data', async ({
+  page,
+  context,
+  today,
+  createAccount,
+  openApp,
+  captureState,
+  consoleLog,
+}) => {
+  consoleLog.allowMessage(/Failed to load resource/);
+  const journal = generateJournal({ seed: 3, dayCount: 60, lastDate: today });
+  await openApp({ account: await createAccount({ journal }) });
+  await openMeRow(page, 'Export data');
+  await expect(page.getByText(/· \d+ check-ins/)).toBeVisible();
+  await captureState('export-idle', { includesFullHeight: true });
+  await shareFile(page, 'Export everything');
+  await captureState('export-shared');
+
+  const json = { id: 'job', status: 'pending', progress: 0.4, url: null };
+  await page.route(/\/export\/[\w-]+$/, route => route.fulfill({ json }));
+  await page.getByRole('button', { name: 'Export everything' }).click();
+  await expect(page.getByText(/40%/)).toBeVisible();
+  await captureState('export-progress');
+  json.status = 'failed';
+  await expect(page.getByText(/couldn’t finish/)).toBeVisible();
+  await captureState('export-error');
+
+  await context.setOffline(true);
+  await shareFile(page, 'Export check-ins');
+  await captureState('export-offline', { includesFullHeight: true });
+});
+
+test('import', async ({ page, today, createAccount, openApp, captureState, consoleLog }) => {
+  consoleLog.allowMessage(/Failed to load resource/);
+  const journal = generateJournal({ seed: 3, dayCount: 10, lastDate: today });
+  await openApp({ account: await createAccount({ journal }) });
+  await openMeRow(page, 'Import');
+  await captureState('import-intro');
+
+  await chooseImportFile(page, 'diary.csv', 'full_date;mood\n02.01.2025;gut');
+  await expect(page.getByText(/tells day from month/)).toBeVisible();
+  await captureState('import-refused');
+
+  await chooseImportFile(page, 'daylio_export.csv', buildDaylioCsv(today));
+  await page.getByRole('radiogroup', { name: 'cosy' }).getByRole('radio', { name: 'Good' }).click();
+  await captureState('import-preview', { includesFullHeight: true });
+  await page.getByRole('radiogroup', { name: 'wiped' }).getByRole('radio').nth(1).click();
+
+  const releaseSync = await holdRequests(page, /\/checkins/);
+  await page.getByRole('button', { name: 'Import 400 days' }).click();
+  await captureState('import-progress');
+  releaseSync();
+  await expect(page.getByText('Your history is here')).toBeVisible({ timeout: 30_000 });
+  await captureState('import-summary');
+});
+
+test('import of an Evenday file', async ({
+  page,
+  createAccount,
+  openApp,
+  captureState,
+  consoleLog,
+}) => {
+  consoleLog.allowMessage(/Failed to load resource/);
+  const file = JSON.parse(readImportFixture('evenday-v1.json'));
+  const audioKey = file.notes[0].id;
+  Object.assign(file.notes[0], { audioKey, audioSeconds: 30 });
+  file.recordings = [
+    { audioKey, url: '/downloads/recording?token=x', expiresAt: '2999-01-01T00:00:00Z' },
+  ];
+  await openApp({ account: await createAccount() });
+  await openMeRow(page, 'Import');
+  const importButton = page.getByRole('button', { name: 'Import 3 days' });
+
+  await page.route(/\/downloads\//, route => route.abort());
+  await chooseImportFile(page, 'evenday-2025-06-04.json', JSON.stringify(file));
+  await importButton.click();
+  await expect(page.getByText(/Nothing was changed/)).toBeVisible();
+  await captureState('import-failed');
+
+  await page.unroute(/\/downloads\//);
+  await page.route(/\/notes$/, route => route.abort());
+  await importButton.click();
+  await expect(page.getByText(/couldn’t be restored/)).toBeVisible();
+  await captureState('import-without-recording');
+
+  await chooseImportFile(page, 'evenday-2025-06-04.json', JSON.stringify(file));
+  await importButton.click();
+  await expect(page.getByText('Nothing new to add')).toBeVisible();
+  await captureState('import-nothing-new');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Export data' }).click();
+  await page.getByRole('button', { name: 'Export everything' }).click();
+  await expect(page.getByText('Not everything is backed up')).toBeVisible();
+  await captureState('export-unsynced');
+});
