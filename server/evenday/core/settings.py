@@ -6,6 +6,8 @@ from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
+SecretKey = Annotated[SecretStr, Field(min_length=32)]
+
 
 class DatabaseSettings(BaseSettings):
     """The settings that migrations need. Each field is read from the variable of its name."""
@@ -22,7 +24,8 @@ class DatabaseSettings(BaseSettings):
 
 
 class Settings(DatabaseSettings):
-    secret_key: SecretStr = Field(min_length=32)
+    secret_key: SecretKey
+    previous_secret_keys: Annotated[list[SecretKey], NoDecode] = []
     public_url: str = Field(default="http://localhost:8000", pattern=r"^https?://")
     app_link_base: str = "evenday://"
     audio_directory: Path
@@ -42,12 +45,17 @@ class Settings(DatabaseSettings):
     def remove_trailing_slash(cls, public_url: str) -> str:
         return public_url.rstrip("/")
 
-    @field_validator("cors_origins", mode="before")
+    @field_validator("cors_origins", "previous_secret_keys", mode="before")
     @classmethod
-    def split_origins(cls, origins: str | list[str]) -> list[str]:
-        if isinstance(origins, str):
-            return [origin.strip() for origin in origins.split(",")]
-        return origins
+    def split_list(cls, values: str | list[str]) -> list[str]:
+        if isinstance(values, str):
+            return [value.strip() for value in values.split(",")]
+        return values
+
+    @property
+    def accepted_secret_keys(self) -> list[str]:
+        """The keys that verify and decrypt. Only the first, `SECRET_KEY`, signs and encrypts."""
+        return [key.get_secret_value() for key in (self.secret_key, *self.previous_secret_keys)]
 
     @property
     def broker_url(self) -> str:

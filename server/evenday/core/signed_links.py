@@ -30,7 +30,8 @@ class LinkSigner:
     path: str
 
     def create_serializer(self) -> URLSafeTimedSerializer:
-        return URLSafeTimedSerializer(get_settings().secret_key.get_secret_value(), salt=self.path)
+        # itsdangerous signs with the last key and verifies with all of them.
+        return URLSafeTimedSerializer(get_settings().accepted_secret_keys[::-1], salt=self.path)
 
     def build_url(self, user_id: UUID, resource_id: UUID) -> str:
         token = self.create_serializer().dumps([user_id.hex, resource_id.hex])
