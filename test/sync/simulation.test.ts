@@ -21,7 +21,7 @@ import { TestDevice } from './support/testDevice';
 
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 5);
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
-const STEP_COUNT = 40;
+const STEP_COUNT = 60;
 const HOUR_MS = 3_600_000;
 const FAULTS: Fault[] = [
   'dropRequest',
@@ -44,9 +44,9 @@ async function resetJournal(databaseUrl: string, devices: TestDevice[]): Promise
 async function runStep(user: SimulatedUser, random: SeededRandom): Promise<void> {
   const { device } = user;
   const choice = random.nextFloat();
-  if (choice < 0.62) await user.edit();
-  else if (choice < 0.8) device.setOnline(!device.platform.network.isOnline());
-  else if (choice < 0.85) await device.restart();
+  if (choice < 0.72) await user.edit();
+  else if (choice < 0.88) device.setOnline(random.nextBoolean(0.6));
+  else if (choice < 0.92) await device.restart();
   else await device.session.sync.syncNow();
   await sleep(random.nextInteger(0, 8));
 }

@@ -1,6 +1,6 @@
 import type { CollectionName } from '../../domain/records';
 import { removeUnstorableCharacters } from '../../domain/text';
-import { yieldToEventLoop } from '../chunking';
+import { mapInChunks } from '../chunking';
 import { Emitter } from '../emitter';
 import type { Entries } from './database';
 import type { RecordBatch } from './recordBatch';
@@ -17,8 +17,6 @@ import {
 } from './storedRecord';
 import { createUploadEntry } from './uploadQueue';
 import type { ValueStore } from './valueStore';
-
-const IMPORT_CHUNK_SIZE = 500;
 
 export type JournalChanges = { [Name in CollectionName]?: Content<Name>[] };
 export type ImportedRecords = {
@@ -111,19 +109,18 @@ export class JournalWriter {
       const batches: RecordBatch[] = [];
       let processedCount = 0;
       for (const collection of COLLECTION_NAMES) {
-        const contents = records[collection] ?? [];
+        const contents: (Content & { createdAt?: string })[] = records[collection] ?? [];
         const batch = await this.tables.openBatch(collection, listRecordKeys(collection, contents));
-        for (const content of contents) {
-          if (!batch.get(getRecordKey(collection, content))?.content) {
+        await mapInChunks(
+          contents,
+          content => {
+            processedCount += 1;
+            if (batch.get(getRecordKey(collection, content))?.content) return;
             this.putContent(batch, content, entries, { createdAt: content.createdAt });
             counts[collection] += 1;
-          }
-          processedCount += 1;
-          if (processedCount % IMPORT_CHUNK_SIZE === 0) {
-            onProgress?.(processedCount / totalCount);
-            await yieldToEventLoop();
-          }
-        }
+          },
+          () => onProgress?.(processedCount / totalCount),
+        );
         batches.push(batch);
       }
       await this.commit(batches, entries);

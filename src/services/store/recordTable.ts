@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { CollectionName } from '../../domain/records';
+import { mapInChunks } from '../chunking';
 import { Emitter } from '../emitter';
 import { createQuarantineEntry, type Database, type Entries } from './database';
 import { parseJson } from './parseJson';
@@ -73,13 +74,15 @@ export class RecordTable<Name extends CollectionName = CollectionName> {
   }
 
   /** Returns the storage entries of `batch`, and the function to call once they are written. */
-  prepareCommit(batch: RecordBatch<Name>): { entries: Entries; updateCache(): void } {
+  async prepareCommit(
+    batch: RecordBatch<Name>,
+  ): Promise<{ entries: Entries; updateCache(): void }> {
     const partitions = batch.getChangedPartitions();
     const entries: Entries = {};
-    for (const [key, records] of partitions) {
+    await mapInChunks([...partitions], ([key, records]) => {
       entries[key] = records.length > 0 ? JSON.stringify(records) : null;
       entries[PENDING_PREFIX + key] = records.some(record => record.pending) ? 'true' : null;
-    }
+    });
     return {
       entries,
       updateCache: () => partitions.forEach((records, key) => this.partitions.set(key, records)),

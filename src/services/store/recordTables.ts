@@ -35,7 +35,9 @@ export class RecordTables {
 
   /** Writes `batches` and `extraEntries` atomically. Call it inside `Database.runExclusive`. */
   async commit(batches: RecordBatch[], extraEntries: Entries = {}): Promise<void> {
-    const commits = batches.map(batch => this.get(batch.collection).prepareCommit(batch));
+    const commits = [];
+    for (const batch of batches)
+      commits.push(await this.get(batch.collection).prepareCommit(batch));
     const entries = { ...extraEntries };
     for (const commit of commits) Object.assign(entries, commit.entries);
     await this.database.write(entries);

@@ -48,7 +48,11 @@ export class SimulatedUser {
   ) {}
 
   async edit(): Promise<void> {
-    if (this.saveOpenEditor) return this.closeEditor();
+    if (this.saveOpenEditor) {
+      // Other devices' changes often arrive while an editor is open.
+      await this.device.session.sync.syncNow();
+      return this.closeEditor();
+    }
     await this.random.pickItem([
       () => this.openCheckIn(),
       () => this.openCheckIn(),
@@ -59,7 +63,7 @@ export class SimulatedUser {
       () => this.deleteRecord(),
       () => this.deleteRecord(),
     ])();
-    if (this.random.nextBoolean(0.7)) await this.closeEditor();
+    if (this.random.nextBoolean(0.4)) await this.closeEditor();
   }
 
   async closeEditor(): Promise<void> {
