@@ -5,9 +5,9 @@ import type { LocalDate } from './localDate';
 import { LEVELS } from './records';
 import type { Answers, CheckIn, CheckInContent, HabitLogContent, NoteContent } from './records';
 import { describeExcessLength, trimToNull } from './text';
+import { VOICE_NOTE_BODY, voiceNoteSchema } from './voiceNote';
 
 export const CHECK_IN_DRAFT_PREFIX = 'checkIn:';
-export const VOICE_NOTE_BODY = 'Voice note';
 
 export const QUESTION_PAGES = [
   'mood',
@@ -49,7 +49,7 @@ export const checkInDraftSchema = z.object({
   /** Only the ticks changed in this flow, by habit id. */
   habitTicks: z.record(z.string(), z.boolean()),
   note: z.string(),
-  recording: z.object({ audioKey: z.string(), audioSeconds: z.number() }).nullable(),
+  recording: voiceNoteSchema.nullable(),
   supportRequested: z.boolean(),
 });
 

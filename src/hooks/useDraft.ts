@@ -8,12 +8,15 @@ import { useLocalQuery } from './useLocalQuery';
 
 export type StoredDraft<Value> = StoredValue<Value>;
 
-export interface DraftState<Value> {
-  isLoaded: boolean;
-  draft: Value | null;
+export interface DraftStore<Value> {
   /** Resolves to false if the draft could not be written, as when storage is full. */
   saveDraft(value: Value): Promise<boolean>;
   clearDraft(): Promise<boolean>;
+}
+
+export interface DraftState<Value> extends DraftStore<Value> {
+  isLoaded: boolean;
+  draft: Value | null;
 }
 
 function reportSuccess(write: Promise<void>): Promise<boolean> {
@@ -29,9 +32,13 @@ export function useDraft<Value>(key: string, schema: ZodType<Value>): DraftState
   const { data, isPending } = useLocalQuery(['draft', key], ['drafts'], () =>
     drafts.read(key, schema),
   );
+  return { isLoaded: !isPending, draft: data ?? null, ...useDraftStore<Value>(key) };
+}
+
+/** Writes the draft under `key` without reading or observing it. */
+export function useDraftStore<Value>(key: string): DraftStore<Value> {
+  const { drafts } = useUserSession().store;
   return {
-    isLoaded: !isPending,
-    draft: data ?? null,
     saveDraft: useCallback(value => reportSuccess(drafts.write(key, value)), [drafts, key]),
     clearDraft: useCallback(() => reportSuccess(drafts.remove(key)), [drafts, key]),
   };

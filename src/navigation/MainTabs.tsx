@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary';
+import { HabitsScreen } from '../screens/habits/HabitsScreen';
 import { MeScreen } from '../screens/me/MeScreen';
 import { ReadingScreen } from '../screens/reading/ReadingScreen';
 import type { TabRoutes } from '../screens/routes';
@@ -17,6 +18,7 @@ export function MainTabs() {
       screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />
+      <Tabs.Screen name="Habits" component={HabitsScreen} />
       <Tabs.Screen name="Reading" component={ReadingScreen} />
       <Tabs.Screen name="Me" component={MeScreen} />
     </Tabs.Navigator>

@@ -12,35 +12,29 @@ import { getPageError, hasAllAnswers, listCheckInPages } from '../../domain/chec
 import type { CheckInDraft } from '../../domain/checkInDraft';
 import type { LocalDate } from '../../domain/localDate';
 import type { CheckIn, Habit } from '../../domain/records';
+import { useStepBack } from '../../hooks/useStepBack';
 import { useToday } from '../../hooks/useToday';
+import { useVoiceRecorder } from '../../hooks/useVoiceRecorder';
 import { CheckInHeader } from './CheckInHeader';
 import { CheckInPageContent } from './CheckInPageContent';
 import { EarlierDayChoice } from './EarlierDayChoice';
 import { useCheckInDraft } from './useCheckInDraft';
-import type { DraftStore } from './useCheckInDraft';
 import { useLastSleepHours } from './useLastSleepHours';
 import { useSaveCheckIn } from './useSaveCheckIn';
-import { useStepBack } from './useStepBack';
 
 interface Props {
   savedContent: CheckInDraft;
   initialDraft: CheckInDraft;
-  draftStore: DraftStore;
   recentCheckIns: CheckIn[];
   habits: Habit[];
 }
 
-export function CheckInFlow({
-  savedContent,
-  initialDraft,
-  draftStore,
-  recentCheckIns,
-  habits,
-}: Props) {
+export function CheckInFlow({ savedContent, initialDraft, recentCheckIns, habits }: Props) {
   const navigation = useNavigation();
   const { haptics } = usePlatform();
   const today = useToday();
-  const { draft, updateDraft } = useCheckInDraft(initialDraft, savedContent, draftStore);
+  const { draft, getDraft, updateDraft, closeDraft } = useCheckInDraft(initialDraft, savedContent);
+  const recorder = useVoiceRecorder(recording => updateDraft({ recording }));
   const [earlierDate, setEarlierDate] = useState<LocalDate | null>(null);
   const chosenDate = draft.localDate ?? earlierDate;
   const lastSleepHours = useLastSleepHours(draft.localDate ?? today);
@@ -51,9 +45,14 @@ export function CheckInFlow({
   const nextPage = pages[pageIndex + 1];
   const isEditing = draft.openedVersion !== null;
 
-  const showPreviousPage = () => updateDraft({ page: previousPage ?? draft.page });
+  function showPreviousPage() {
+    void recorder.finish();
+    updateDraft({ page: previousPage ?? draft.page });
+  }
+
   const leaveFlow = useStepBack(previousPage !== undefined, showPreviousPage);
   const { saveCheckIn, saveError } = useSaveCheckIn(() => {
+    void closeDraft();
     leaveFlow();
     showToast('Check-in saved');
   });
@@ -69,10 +68,11 @@ export function CheckInFlow({
     answerAndAdvance(isOnSleepHours ? { sleepHours: draft.sleepHours ?? lastSleepHours } : {});
   }
 
-  function submitDraft() {
+  async function submitDraft() {
+    if (!(await recorder.finish())) return updateDraft({ page: 'note' });
     const invalidPage = pages.find(page => getPageError(draft, page));
     if (invalidPage) updateDraft({ page: invalidPage });
-    else void saveCheckIn(draft, chosenDate);
+    else await saveCheckIn(getDraft(), chosenDate);
   }
 
   function openSupport() {
@@ -117,6 +117,7 @@ export function CheckInFlow({
         lastSleepHours={lastSleepHours}
         recentCheckIns={recentCheckIns}
         habits={habits}
+        recorder={recorder}
         onChange={updateDraft}
         onAnswer={answerAndAdvance}
       />

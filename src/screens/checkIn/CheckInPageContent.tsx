@@ -8,6 +8,7 @@ import { useAnimatedTarget } from '../../hooks/useAnimatedTarget';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
+import type { VoiceRecorder } from '../../hooks/useVoiceRecorder';
 import { spacing } from '../../theme';
 import { HabitAnswers } from './HabitAnswers';
 import { NoteAnswer } from './NoteAnswer';
@@ -24,6 +25,7 @@ interface Props {
   lastSleepHours: number;
   recentCheckIns: CheckIn[];
   habits: Habit[];
+  recorder: VoiceRecorder;
   onChange: (changes: Partial<CheckInDraft>) => void;
   /** Applies the changes and moves to the next page. */
   onAnswer: (changes: Partial<CheckInDraft>) => void;
@@ -54,7 +56,7 @@ function PageAnswers(props: Props) {
         />
       );
     case 'note':
-      return <NoteAnswer draft={draft} onChange={onChange} />;
+      return <NoteAnswer draft={draft} recorder={props.recorder} onChange={onChange} />;
     default:
       return (
         <ScaleAnswers

@@ -43,7 +43,6 @@ export function CheckInScreen({ route: { params } }: ScreenProps<'CheckIn'>) {
     <CheckInFlow
       savedContent={savedContent}
       initialDraft={applyRouteParams(storedDraft.draft ?? savedContent, savedContent, params)}
-      draftStore={storedDraft}
       recentCheckIns={checkInsQuery.data}
       habits={habitsQuery.data.filter(habit => habit.archivedAt === null)}
     />

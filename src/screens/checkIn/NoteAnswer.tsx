@@ -3,27 +3,38 @@ import { StyleSheet } from 'react-native';
 import { TextField } from '../../components/TextField';
 import { getPageError } from '../../domain/checkInDraft';
 import type { CheckInDraft } from '../../domain/checkInDraft';
+import type { VoiceRecorder } from '../../hooks/useVoiceRecorder';
+import { VoiceNoteField } from '../notes/VoiceNoteField';
 
 interface Props {
   draft: CheckInDraft;
+  recorder: VoiceRecorder;
   onChange: (changes: Partial<CheckInDraft>) => void;
 }
 
-export function NoteAnswer({ draft, onChange }: Props) {
+export function NoteAnswer({ draft, recorder, onChange }: Props) {
   return (
-    <TextField
-      label="Your note (optional)"
-      placeholder="What would you like to remember?"
-      multiline
-      value={draft.note}
-      error={getPageError(draft, 'note')}
-      onChangeText={note => onChange({ note })}
-      style={styles.input}
-    />
+    <>
+      <TextField
+        label="Your note (optional)"
+        placeholder="What would you like to remember?"
+        multiline
+        value={draft.note}
+        error={getPageError(draft, 'note')}
+        onChangeText={note => onChange({ note })}
+        style={styles.input}
+      />
+      <VoiceNoteField
+        recorder={recorder}
+        audioKey={draft.recording?.audioKey ?? null}
+        audioSeconds={draft.recording?.audioSeconds ?? null}
+        onRemove={() => onChange({ recording: null })}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   // A fixed height makes long text scroll inside the field, which keeps the caret in view.
-  input: { height: 150 },
+  input: { height: 132 },
 });

@@ -10,13 +10,13 @@ import { useCheckIns } from '../../hooks/useRecords';
 import { useSyncNow } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import { AdBanner } from '../ads/AdBanner';
+import { UnfinishedDrafts } from '../drafts/UnfinishedDrafts';
 import { InsightsEntry } from '../insights/InsightsEntry';
 import { YourWeekEntry } from '../yourWeek/YourWeekEntry';
 import { AreaCards } from './AreaCards';
 import { CheckInPrompt } from './CheckInPrompt';
 import { FirstSyncCard } from './FirstSyncCard';
 import { ScoreCard } from './ScoreCard';
-import { UnfinishedCheckIns } from './UnfinishedCheckIns';
 import { YesterdayCard } from './YesterdayCard';
 
 export function TodayScreen() {
@@ -51,7 +51,7 @@ export function TodayScreen() {
                 ) : (
                   <CheckInPrompt />
                 )}
-                <UnfinishedCheckIns />
+                <UnfinishedDrafts />
                 <YesterdayCard checkIns={checkIns} />
                 <InsightsEntry />
                 <AreaCards checkIns={checkIns} today={today} />

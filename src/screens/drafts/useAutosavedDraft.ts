@@ -1,0 +1,72 @@
+import { useEffect, useState, useSyncExternalStore } from 'react';
+
+import { showToast } from '../../components/Toast';
+import { useDraftStore } from '../../hooks/useDraft';
+import { createObservableValue } from '../../platform/subscription';
+
+export type AutosaveStatus = 'unchanged' | 'saved' | 'failed';
+
+interface Options<Draft> {
+  key: string;
+  initialDraft: Draft;
+  /** A draft without changes is removed from storage. */
+  hasChanges(draft: Draft): boolean;
+}
+
+export interface AutosavedDraft<Draft> {
+  draft: Draft;
+  autosaveStatus: AutosaveStatus;
+  /** Returns the draft with every update so far, rendered or not. */
+  getDraft(): Draft;
+  /** Also stores the draft after the screen has unmounted, as a late recording needs. */
+  updateDraft(changes: Partial<Draft>): void;
+  /** Removes the stored draft and ends autosaving, once the draft is saved or discarded. */
+  closeDraft(): Promise<boolean>;
+}
+
+/** Holds an editor's draft and stores it on every change. Only the first `options` are used. */
+export function useAutosavedDraft<Draft>(options: Options<Draft>): AutosavedDraft<Draft> {
+  const { saveDraft, clearDraft } = useDraftStore<Draft>(options.key);
+  const [autosaveStatus, setAutosaveStatus] = useState<AutosaveStatus>('unchanged');
+
+  const [controller] = useState(() => {
+    const draft = createObservableValue(options.initialDraft);
+    let isClosed = false;
+    let hasReportedFailure = false;
+
+    async function storeDraft(): Promise<void> {
+      if (isClosed) return;
+      if (!options.hasChanges(draft.get())) {
+        await clearDraft();
+        return setAutosaveStatus('unchanged');
+      }
+      const isWritten = await saveDraft(draft.get());
+      setAutosaveStatus(isWritten ? 'saved' : 'failed');
+      if (isWritten || hasReportedFailure) return;
+      hasReportedFailure = true;
+      showToast('Your draft isn’t being kept. This phone may be out of space.', 'error');
+    }
+
+    return {
+      draft,
+      storeDraft,
+      updateDraft(changes: Partial<Draft>) {
+        draft.set({ ...draft.get(), ...changes });
+        void storeDraft();
+      },
+      closeDraft() {
+        isClosed = true;
+        return clearDraft();
+      },
+    };
+  });
+
+  useEffect(() => void controller.storeDraft(), [controller]);
+  return {
+    draft: useSyncExternalStore(controller.draft.subscribe, controller.draft.get),
+    autosaveStatus,
+    getDraft: controller.draft.get,
+    updateDraft: controller.updateDraft,
+    closeDraft: controller.closeDraft,
+  };
+}

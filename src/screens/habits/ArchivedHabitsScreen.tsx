@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { HabitTile } from '../../components/HabitTile';
+import { JournalQuery } from '../../components/JournalQuery';
+import { ListRow } from '../../components/List';
+import { ListScreen } from '../../components/Screen';
+import { StackHeader } from '../../components/ScreenHeader';
+import { usePlatform } from '../../contexts/PlatformContext';
+import { HABIT_TYPE_LABELS } from '../../domain/habits';
+import { getLocalTime } from '../../domain/localDate';
+import type { Habit } from '../../domain/records';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useHabits } from '../../hooks/useRecords';
+import { spacing } from '../../theme';
+import type { ScreenProps } from '../routes';
+import { DeleteHabitDialog } from './DeleteHabitDialog';
+import { useHabitActions } from './useHabitActions';
+
+type ArchivedHabit = Habit & { archivedAt: string };
+
+function isArchived(habit: Habit): habit is ArchivedHabit {
+  return habit.archivedAt !== null;
+}
+
+function ArchivedHabitCard({ habit, onDelete }: { habit: ArchivedHabit; onDelete: () => void }) {
+  const { clock } = usePlatform();
+  const { formatDate } = useFormatter();
+  const { restoreHabit } = useHabitActions();
+  const archivedDate = getLocalTime(Date.parse(habit.archivedAt), clock.getTimeZone()).date;
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        label={habit.name}
+        description={`${HABIT_TYPE_LABELS[habit.type]} · Archived ${formatDate(archivedDate, 'medium')}`}
+        leading={<HabitTile type={habit.type} size={40} />}
+      />
+      <View style={styles.buttons}>
+        <Button
+          label="Restore"
+          accessibilityLabel={`Restore ${habit.name}`}
+          variant="tonal"
+          isCompact
+          onPress={() => void restoreHabit(habit)}
+          style={styles.button}
+        />
+        <Button
+          label="Delete"
+          accessibilityLabel={`Delete ${habit.name}`}
+          variant="plainDanger"
+          onPress={onDelete}
+          style={styles.button}
+        />
+      </View>
+    </Card>
+  );
+}
+
+export function ArchivedHabitsScreen({ navigation }: ScreenProps<'ArchivedHabits'>) {
+  const habitsQuery = useHabits();
+  const [habitToDelete, setHabitToDelete] = useState<Habit | null>(null);
+  return (
+    <>
+      <ListScreen
+        header={<StackHeader title="Archived habits" />}
+        data={habitsQuery.data?.filter(isArchived) ?? []}
+        keyExtractor={habit => habit.id}
+        renderItem={({ item: habit }) => (
+          <ArchivedHabitCard habit={habit} onDelete={() => setHabitToDelete(habit)} />
+        )}
+        ListEmptyComponent={
+          <JournalQuery queries={[habitsQuery]} skeletonHeights={[120, 120]}>
+            {() => (
+              <EmptyState
+                icon="archive-outline"
+                title="Nothing archived"
+                message="A habit that you archive rests here, with its history, until you want it back."
+                action={{ label: 'Back to habits', onPress: navigation.goBack }}
+              />
+            )}
+          </JournalQuery>
+        }
+      />
+      <DeleteHabitDialog habit={habitToDelete} onClose={() => setHabitToDelete(null)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 6, paddingBottom: spacing.gap, gap: 2 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,27 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { ThemeProvider } from '../../contexts/ThemeContext';
+import { SeekBar } from './SeekBar';
+
+test.each([
+  ['increment', 10, 15],
+  ['increment', 18, 20],
+  ['decrement', 3, 0],
+])('the %s action seeks from %d to %d', async (actionName, positionSeconds, expectedSeconds) => {
+  const onSeek = jest.fn();
+  render(
+    <SeekBar
+      positionSeconds={positionSeconds}
+      durationSeconds={20}
+      isDisabled={false}
+      onSeek={onSeek}
+    />,
+    { wrapper: ThemeProvider },
+  );
+
+  fireEvent(await screen.findByRole('slider'), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+
+  expect(onSeek).toHaveBeenCalledWith(expectedSeconds);
+});

@@ -1,0 +1,118 @@
+import { createFakePlatform } from '../../../test/fakes/platform';
+import { LEVEL_HISTORY_LENGTH, VoiceRecorder } from './voiceRecorder';
+
+const USER_ID = 'user';
+
+function createRecorder() {
+  const platform = createFakePlatform();
+  const keepAwake = { activate: jest.fn(), deactivate: jest.fn() };
+  const onSaved = jest.fn();
+  const recorder = new VoiceRecorder({ ...platform, keepAwake }, USER_ID, onSaved);
+  return { platform, keepAwake, onSaved, recorder };
+}
+
+async function startRecording(elapsedSeconds = 90) {
+  const setup = createRecorder();
+  await setup.recorder.start();
+  setup.platform.audioRecorder.reportProgress({ elapsedSeconds, level: 0.5 });
+  return setup;
+}
+
+test('finishing stores the file and reports its key and duration', async () => {
+  const { platform, recorder, onSaved } = await startRecording(41.6);
+
+  expect(await recorder.finish()).toBe(true);
+
+  const [audioKey] = await platform.recordingFiles.listAudioKeys(USER_ID);
+  expect(onSaved.mock.calls).toEqual([[{ audioKey, audioSeconds: 42 }]]);
+});
+
+test('the screen is kept awake until an interruption, which keeps the recording', async () => {
+  const { platform, recorder, keepAwake, onSaved } = await startRecording();
+  expect(keepAwake.activate).toHaveBeenCalled();
+  expect(keepAwake.deactivate).not.toHaveBeenCalled();
+
+  platform.audioRecorder.interrupt();
+  await recorder.finish();
+
+  expect(keepAwake.deactivate).toHaveBeenCalled();
+  expect(onSaved.mock.calls).toEqual([[expect.objectContaining({ audioSeconds: 90 })]]);
+  expect(recorder.state.get()).toEqual({ status: 'idle', notice: 'interrupted' });
+});
+
+test('recording stops at five minutes and never reports a longer duration', async () => {
+  const { platform, recorder, onSaved } = await startRecording(300);
+  platform.audioRecorder.reportProgress({ elapsedSeconds: 300.7, level: 0 });
+
+  await recorder.finish();
+
+  expect(onSaved.mock.calls).toEqual([[expect.objectContaining({ audioSeconds: 300 })]]);
+  expect(recorder.state.get().notice).toBe('limitReached');
+});
+
+test('starting twice starts one recording', async () => {
+  const { platform, recorder } = createRecorder();
+  const start = jest.spyOn(platform.audioRecorder, 'start');
+
+  await Promise.all([recorder.start(), recorder.start()]);
+
+  expect(start).toHaveBeenCalledTimes(1);
+});
+
+test('finishing during the start leaves the microphone off', async () => {
+  const { platform, recorder } = createRecorder();
+
+  await Promise.all([recorder.start(), recorder.finish()]);
+
+  expect(platform.audioRecorder.status).toBe('idle');
+});
+
+test('the meter keeps the most recent levels', async () => {
+  const { platform, recorder } = await startRecording();
+
+  for (let index = 0; index < LEVEL_HISTORY_LENGTH; index++) {
+    platform.audioRecorder.reportProgress({ elapsedSeconds: 91, level: 1 });
+  }
+
+  expect(recorder.meter.get().levels).toEqual(Array(LEVEL_HISTORY_LENGTH).fill(1));
+});
+
+test('a recording that could not be stored is kept for another attempt', async () => {
+  const { platform, recorder, onSaved } = await startRecording();
+  jest.spyOn(platform.recordingFiles, 'save').mockRejectedValueOnce(new Error('ENOSPC'));
+
+  expect(await recorder.finish()).toBe(false);
+  expect(recorder.state.get().status).toBe('unsaved');
+  expect(await recorder.finish()).toBe(true);
+
+  expect(onSaved).toHaveBeenCalledTimes(1);
+});
+
+test('a failure to resume keeps what was recorded', async () => {
+  const { platform, recorder, onSaved } = await startRecording();
+  jest.spyOn(platform.audioRecorder, 'resume').mockRejectedValue(new Error('Microphone in use'));
+
+  await recorder.setPaused(true);
+  await recorder.setPaused(false);
+
+  expect(onSaved).toHaveBeenCalledTimes(1);
+});
+
+test('discarding stops the capture and stores nothing', async () => {
+  const { platform, recorder, onSaved } = await startRecording();
+
+  await recorder.discard();
+
+  expect(platform.audioRecorder.status).toBe('idle');
+  expect(await platform.recordingFiles.listAudioKeys(USER_ID)).toEqual([]);
+  expect(onSaved).not.toHaveBeenCalled();
+});
+
+test('a microphone in use is reported', async () => {
+  const { platform, recorder } = createRecorder();
+  jest.spyOn(platform.audioRecorder, 'start').mockRejectedValue(new Error('Microphone in use'));
+
+  await recorder.start();
+
+  expect(recorder.state.get()).toEqual({ status: 'idle', notice: 'startFailed' });
+});

@@ -1,0 +1,278 @@
+import type { Page } from '@playwright/test';
+
+import { answerQuestions, getButton, saveCheckIn } from '../support/checkInFlow';
+import { expect, test } from '../support/fixtures';
+import {
+  denyMicrophone,
+  expectPlayback,
+  getNoteInput,
+  openSavedNote,
+  recordVoiceNote,
+  saveNote,
+  setStorageFull,
+  startRecording,
+  writeNote,
+} from '../support/noteEditor';
+import { expectServerRecords } from '../support/serverRecords';
+
+const RECORDING_FIELDS = { audioKey: expect.any(String), audioSeconds: expect.any(Number) };
+
+function isKeptAwake(page: Page): Promise<boolean> {
+  return page.evaluate(() => window.previewControls.isKeptAwake());
+}
+
+/** The first write to each URL reaches the server, and the app sees a network error for it. */
+async function loseFirstWriteResponses(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const { send } = XMLHttpRequest.prototype;
+    const seenUrls = new Set<string>();
+    XMLHttpRequest.prototype.send = function (body) {
+      this.addEventListener('load', () => {
+        if (!body || seenUrls.has(this.responseURL)) return;
+        seenUrls.add(this.responseURL);
+        this.dispatchEvent(new ProgressEvent('error'));
+      });
+      send.call(this, body);
+    };
+  });
+}
+
+test('check 7: a voice note saved offline is uploaded and plays on a second device', async ({
+  page,
+  context,
+  createAccount,
+  openApp,
+  openSecondDevice,
+}) => {
+  const account = await createAccount();
+  await openApp({ account });
+  const secondPage = await openSecondDevice({ account });
+  await context.setOffline(true);
+  await writeNote(page, 'Thoughts from the plane');
+  await recordVoiceNote(page, 2);
+  await saveNote(page);
+  await openSavedNote(page, 'Thoughts from the plane');
+  await expect(page.getByText('Saved on this phone')).toBeVisible();
+  await expectPlayback(page);
+  await expectServerRecords(account, '/notes', []);
+
+  await context.setOffline(false);
+
+  await expect(page.getByText('Saved on this phone')).toBeHidden();
+  await openSavedNote(secondPage, 'Thoughts from the plane');
+  await expectPlayback(secondPage);
+});
+
+test('a refused upload keeps the note playable, and other devices show "Still uploading"', async ({
+  page,
+  backend,
+  createAccount,
+  openApp,
+  openSecondDevice,
+}) => {
+  const account = await createAccount();
+  await page.route(`${backend.apiUrl}/audio`, route =>
+    route.fulfill({ status: 413, json: { code: 'too_large', message: 'The limit is 15 MB.' } }),
+  );
+  await openApp({ account });
+  await writeNote(page, 'Kept here');
+  await recordVoiceNote(page);
+  const refusal = page.waitForResponse(`${backend.apiUrl}/audio`);
+  await saveNote(page);
+  await refusal;
+
+  await openSavedNote(page, 'Kept here');
+  await expect(page.getByText('Saved on this phone')).toBeVisible();
+  await expectPlayback(page);
+  const secondPage = await openSecondDevice({ account });
+  await openSavedNote(secondPage, 'Kept here');
+  await expect(secondPage.getByText('Still uploading')).toBeVisible();
+});
+
+test('Save twice while recording, with lost responses, gives one note and one file', async ({
+  page,
+  backend,
+  createAccount,
+  openApp,
+  queryDatabase,
+}) => {
+  const account = await createAccount();
+  await openApp({ account });
+  await loseFirstWriteResponses(page);
+  const uploads: unknown[] = [];
+  page.on('response', response => {
+    if (response.url() === `${backend.apiUrl}/audio`) uploads.push(response);
+  });
+  await getButton(page, 'Write a note').click();
+  await startRecording(page);
+
+  await getButton(page, 'Save').dblclick();
+
+  await expect.poll(() => uploads.length).toBe(2);
+  await expectServerRecords(account, '/notes', [{ body: 'Voice note', ...RECORDING_FIELDS }]);
+  const rows = await queryDatabase('SELECT id FROM recordings WHERE user_id = $1', [account.id]);
+  expect(rows).toHaveLength(1);
+});
+
+test('the screen stays on while recording, and locking the phone keeps the recording', async ({
+  page,
+  createAccount,
+  openApp,
+}) => {
+  await openApp({ account: await createAccount() });
+  await getButton(page, 'Write a note').click();
+  await startRecording(page, 2);
+  expect(await isKeptAwake(page)).toBe(true);
+
+  await page.evaluate(() => window.previewControls.setAppStatus('background'));
+
+  await expect(page.getByText('Recording was interrupted')).toBeVisible();
+  await expect(page.getByText('Draft saved')).toBeVisible();
+  expect(await isKeptAwake(page)).toBe(false);
+  await page.reload();
+  await getButton(page, 'Continue').click();
+  await expectPlayback(page);
+});
+
+test('the meter follows the microphone, and a paused recording resumes', async ({
+  page,
+  createAccount,
+  openApp,
+}) => {
+  await openApp({ account: await createAccount() });
+  await getButton(page, 'Write a note').click();
+  await startRecording(page);
+  const countBarHeights = () =>
+    page
+      .getByTestId('level-meter')
+      .evaluate(meter => new Set([...meter.children].map(bar => bar.clientHeight)).size);
+  await expect.poll(countBarHeights).toBeGreaterThan(1);
+
+  await getButton(page, 'Pause recording').click();
+  await expect(page.getByRole('timer')).toContainText('Paused');
+  const pausedTime = (await page.getByRole('timer').innerText()).slice(0, 4);
+  await getButton(page, 'Resume recording').click();
+
+  await expect(page.getByRole('timer')).not.toContainText(pausedTime);
+});
+
+test('going back while recording keeps the recording as a draft', async ({
+  page,
+  createAccount,
+  openApp,
+}) => {
+  await openApp({ account: await createAccount() });
+  await getButton(page, 'Write a note').click();
+  await startRecording(page);
+
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Continue').click();
+  await expectPlayback(page);
+});
+
+test('a tap on the seek bar moves the position', async ({ page, createAccount, openApp }) => {
+  await openApp({ account: await createAccount() });
+  await getButton(page, 'Write a note').click();
+  await recordVoiceNote(page, 2);
+  const slider = page.getByRole('slider');
+  const durationSeconds = Number(await slider.getAttribute('aria-valuemax'));
+  const { width } = (await slider.boundingBox())!;
+
+  await slider.click({ position: { x: (width * 1.5) / durationSeconds, y: 20 } });
+
+  await expect(slider).toHaveAttribute('aria-valuenow', '1');
+});
+
+test('deleting a voice note asks first and keeps the text', async ({
+  page,
+  createAccount,
+  openApp,
+}) => {
+  const account = await createAccount();
+  await openApp({ account });
+  await writeNote(page, 'Only words');
+  await recordVoiceNote(page);
+  await getButton(page, 'Delete voice note').click();
+  await getButton(page, 'Delete recording').click();
+  await expect(getButton(page, 'Record a voice note')).toBeVisible();
+  await saveNote(page);
+
+  await expectServerRecords(account, '/notes', [{ body: 'Only words', audioKey: null }]);
+});
+
+test('a denied microphone is explained, and works after a visit to settings', async ({
+  page,
+  createAccount,
+  openApp,
+}) => {
+  await openApp({ account: await createAccount() });
+  await denyMicrophone(page);
+  await getButton(page, 'Write a note').click();
+  await getButton(page, 'Record a voice note').click();
+  await expect(page.getByText('allow Evenday to use the microphone')).toBeVisible();
+
+  await getButton(page, 'Open settings').click();
+  await getButton(page, 'Allow').click();
+
+  await expect(getButton(page, 'Open settings')).toBeHidden();
+  await recordVoiceNote(page);
+});
+
+test('a recording that meets full storage is saved once there is space', async ({
+  page,
+  createAccount,
+  openApp,
+}) => {
+  const account = await createAccount();
+  await openApp({ account });
+  await getButton(page, 'Write a note').click();
+  await startRecording(page);
+  await setStorageFull(page, true);
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Your recording isn’t saved yet');
+  await expect(getNoteInput(page)).toBeVisible();
+
+  await setStorageFull(page, false);
+  await saveNote(page);
+
+  await expectServerRecords(account, '/notes', [RECORDING_FIELDS]);
+});
+
+test.describe('in a full reflection, a recording in progress', () => {
+  async function startReflectionRecording(page: Page): Promise<void> {
+    await getButton(page, 'Full reflection').click();
+    await answerQuestions(page);
+    await getButton(page, 'Next').click();
+    await getButton(page, 'Next').click();
+    await startRecording(page);
+  }
+
+  test('is saved as a note by Save', async ({ page, today, createAccount, openApp }) => {
+    const account = await createAccount();
+    await openApp({ account });
+    await startReflectionRecording(page);
+
+    await saveCheckIn(page);
+
+    await expectServerRecords(account, '/notes', [
+      { localDate: today, body: 'Voice note', ...RECORDING_FIELDS },
+    ]);
+  });
+
+  const detours = {
+    Support: ["I'd like support options", 'Close'],
+    Back: ['Previous question', 'Next'],
+    Close: ['Close check-in', 'Continue'],
+  };
+  for (const [name, buttonNames] of Object.entries(detours)) {
+    test(`is kept by ${name}`, async ({ page, createAccount, openApp }) => {
+      await openApp({ account: await createAccount() });
+      await startReflectionRecording(page);
+
+      for (const buttonName of buttonNames) await getButton(page, buttonName).click();
+
+      await expectPlayback(page);
+    });
+  }
+});

@@ -1,0 +1,46 @@
+import { addDays } from '../../src/domain/localDate';
+import { getButton } from '../support/checkInFlow';
+import { test } from '../support/fixtures';
+import { buildHabit } from '../support/records';
+
+test('no habits', async ({ page, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount() });
+  await page.getByRole('tab', { name: 'Habits' }).click();
+  await captureState('empty');
+  await getButton(page, 'Add your own habit').click();
+  await getButton(page, 'Save').click();
+  await captureState('new-without-name');
+});
+
+test('a week of habits', async ({ page, today, createAccount, openApp, captureState }) => {
+  const archivedAt = new Date().toISOString();
+  const habitsWithDaysAgo = [
+    [buildHabit(), [0, 1, 3, 5, 6]],
+    [buildHabit({ name: 'Read before bed' }), [1, 3, 4, 5]],
+    [buildHabit({ name: 'Late scrolling', type: 'reduce' }), [2, 6]],
+    [buildHabit({ name: 'Afternoon coffee', type: 'observe' }), [0, 2, 4, 6]],
+    [
+      buildHabit({ name: 'Stretch for ten minutes after sitting at the desk all day', archivedAt }),
+      [],
+    ],
+    [buildHabit({ name: 'Naps', type: 'observe', archivedAt }), []],
+  ] as const;
+  const habits = habitsWithDaysAgo.map(([habit], index) => ({
+    ...habit,
+    createdAt: new Date(Date.UTC(2026, 0, 1 + index)).toISOString(),
+  }));
+  const habitLogs = habitsWithDaysAgo.flatMap(([{ id }, daysAgo]) =>
+    daysAgo.map(dayCount => ({ habitId: id, localDate: addDays(today, -dayCount), done: true })),
+  );
+  await openApp({ account: await createAccount({ journal: { habits, habitLogs } }) });
+  await page.getByRole('tab', { name: 'Habits' }).click();
+  await page.getByText('5 of the last 7 days').waitFor();
+  await captureState('list');
+  await getButton(page, /^Edit Late scrolling/).click();
+  await captureState('edit');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Archived habits (2)').click();
+  await captureState('archived');
+  await getButton(page, 'Delete Naps').click();
+  await captureState('delete');
+});

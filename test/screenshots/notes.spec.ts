@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+
+import { getButton } from '../support/checkInFlow';
+import { test } from '../support/fixtures';
+import {
+  denyMicrophone,
+  getNoteInput,
+  getTitleInput,
+  openSavedNote,
+  setStorageFull,
+  startRecording,
+  writeNote,
+} from '../support/noteEditor';
+import { buildNote } from '../support/records';
+
+const TITLE = 'Coffee with an old friend';
+const BODY =
+  'We hadn’t spoken since the summer and it took about two minutes to feel normal again. I want to remember how light I felt on the way home.';
+
+test('writing and recording', async ({ page, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount() });
+  await getButton(page, 'Write a note').click();
+  await captureState('new');
+  await getTitleInput(page).fill(TITLE);
+  await getNoteInput(page).fill(BODY);
+  await startRecording(page, 3);
+  await getButton(page, 'Pause recording').click();
+  await captureState('recording-paused');
+  await getButton(page, 'Stop recording').click();
+  await getButton(page, 'Play voice note').waitFor();
+  await page.getByRole('slider').click();
+  await captureState('recorded');
+  await getButton(page, 'Back').click();
+  await captureState('draft-on-today', {
+    prepareVariant: () => getButton(page, 'Continue').scrollIntoViewIfNeeded(),
+  });
+});
+
+test('refusals', async ({ page, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount() });
+  await writeNote(page, BODY);
+  await startRecording(page);
+  await setStorageFull(page, true);
+  await getButton(page, 'Stop recording').click();
+  await getTitleInput(page).fill(TITLE);
+  await getButton(page, 'Try again').waitFor();
+  await captureState('storage-full');
+  await setStorageFull(page, false);
+  await getButton(page, 'Delete voice note').click();
+  await getButton(page, 'Delete recording').click();
+  await denyMicrophone(page);
+  await getButton(page, 'Record a voice note').click();
+  await captureState('microphone-denied');
+});
+
+test('a saved note', async ({ page, context, today, createAccount, openApp, captureState }) => {
+  const note = buildNote(today, {
+    title: 'What made the hardest part of last week a little easier to carry?',
+    body: BODY,
+    audioKey: randomUUID(),
+    audioSeconds: 42,
+  });
+  await openApp({ account: await createAccount({ journal: { notes: [note] } }) });
+  await openSavedNote(page, 'What made the hardest part');
+  await page.getByText('Still uploading').waitFor();
+  await captureState('still-uploading');
+  await context.setOffline(true);
+  await getNoteInput(page).fill(`${BODY}\n\n`.repeat(72));
+  await captureState('too-long-offline');
+});

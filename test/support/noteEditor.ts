@@ -1,0 +1,80 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { getButton } from './checkInFlow';
+
+export function getNoteInput(page: Page): Locator {
+  return page.getByRole('textbox', { name: 'Note', exact: true });
+}
+
+export function getTitleInput(page: Page): Locator {
+  return page.getByRole('textbox', { name: 'Title', exact: true });
+}
+
+/** Starts on Today. */
+export async function writeNote(page: Page, body: string): Promise<void> {
+  await getButton(page, 'Write a note').click();
+  await getNoteInput(page).fill(body);
+}
+
+export async function saveNote(page: Page): Promise<void> {
+  await getButton(page, 'Save').click();
+  await expect(getNoteInput(page)).toBeHidden();
+}
+
+/** Starts on any tab, and opens the note that shows `text` from History's list of notes. */
+export async function openSavedNote(page: Page, text: string): Promise<void> {
+  await page.getByRole('tab', { name: 'History' }).click();
+  await page.getByRole('radio', { name: 'Notes' }).click();
+  await page.getByRole('button', { name: new RegExp(text) }).click();
+  await expect(getNoteInput(page)).toBeVisible();
+}
+
+/** Returns while still recording, once `minSeconds` have been recorded. */
+export async function startRecording(page: Page, minSeconds = 1): Promise<void> {
+  await getButton(page, 'Record a voice note').click();
+  const readSeconds = async () => Number((await page.getByRole('timer').innerText()).slice(2, 4));
+  await expect.poll(readSeconds).toBeGreaterThanOrEqual(minSeconds);
+}
+
+export async function recordVoiceNote(page: Page, minSeconds?: number): Promise<void> {
+  await startRecording(page, minSeconds);
+  await getButton(page, 'Stop recording').click();
+  await expect(getButton(page, 'Play voice note')).toBeEnabled();
+}
+
+/** Presses play and waits until the browser's audio element has advanced. */
+export async function expectPlayback(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const { play } = HTMLMediaElement.prototype;
+    delete document.body.dataset.playedSeconds;
+    HTMLMediaElement.prototype.play = function () {
+      this.addEventListener('timeupdate', () => {
+        document.body.dataset.playedSeconds = String(this.currentTime);
+      });
+      return play.call(this);
+    };
+  });
+  await getButton(page, 'Play voice note').click();
+  await page.waitForFunction(() => Number(document.body.dataset.playedSeconds) > 0.5);
+}
+
+/** While `isFull`, every IndexedDB write fails as it does on a full disk. */
+export async function setStorageFull(page: Page, isFull: boolean): Promise<void> {
+  await page.evaluate(isFull => {
+    const { dataset } = document.body;
+    if (dataset.isStorageFull === undefined) {
+      const { put } = IDBObjectStore.prototype;
+      IDBObjectStore.prototype.put = function (...parameters) {
+        if (dataset.isStorageFull === 'true') throw new DOMException('Full', 'QuotaExceededError');
+        return put.apply(this, parameters);
+      };
+    }
+    dataset.isStorageFull = String(isFull);
+  }, isFull);
+}
+
+export async function denyMicrophone(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    window.previewControls.microphonePermission.status = 'denied';
+  });
+}
