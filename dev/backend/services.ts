@@ -15,6 +15,8 @@ const CELERY_COMMAND = 'celery --quiet --app evenday.worker';
 export interface BackendSettings {
   databaseUrl: string;
   apiPort: number;
+  /** The address that the API binds. Defaults to loopback. */
+  apiHost?: string;
   publicUrl: string;
   smtpPort: number;
   audioDirectory: string;
@@ -73,10 +75,11 @@ export function seedContent(settings: BackendSettings): Promise<void> {
 }
 
 export function startApi(settings: BackendSettings): ManagedProcess {
+  const { apiHost = LOOPBACK_HOST, apiPort } = settings;
   return startModule(
     settings,
     'api',
-    `uvicorn evenday.main:app --host ${LOOPBACK_HOST} --port ${settings.apiPort} --log-level warning`,
+    `uvicorn evenday.main:app --host ${apiHost} --port ${apiPort} --log-level warning`,
   );
 }
 

@@ -14,6 +14,7 @@ import { seedDemoAccounts } from '../demo/demoAccounts';
 import { PROJECT_DIRECTORY, VITE_CONFIG_PATH, VITE_PATH } from '../paths';
 import { LOOPBACK_HOST } from '../ports';
 import { type ManagedProcess, startProcess, waitForServer } from '../processes';
+import { getNetworkSettings } from './network';
 import { printLine, printMail, printSummary } from './output';
 import { checkServerPackages, getFreePort } from './prerequisites';
 
@@ -51,8 +52,8 @@ function startPreview(port: number, apiUrl: string): ManagedProcess {
   });
 }
 
-function startMetro(port: number): ManagedProcess {
-  const options = `--host ${LOOPBACK_HOST} --port ${port} --no-interactive`.split(' ');
+function startMetro(host: string, port: number): ManagedProcess {
+  const options = `--host ${host} --port ${port} --no-interactive`.split(' ');
   return startProcess({
     name: 'metro',
     command: [process.execPath, REACT_NATIVE_CLI_PATH, 'start', ...options],
@@ -64,6 +65,7 @@ function startMetro(port: number): ManagedProcess {
 
 async function startEverything(): Promise<void> {
   checkServerPackages();
+  const { bindHost, publicHost, serverEnvironment } = getNetworkSettings(process.env.LAN_HOST);
   const apiPort = await getFreePort('API_PORT', 8000);
   const previewPort = await getFreePort('PREVIEW_PORT', 5173);
   const metroPort = await getFreePort('RCT_METRO_PORT', 8081);
@@ -74,11 +76,13 @@ async function startEverything(): Promise<void> {
   const smtpSink = await startSmtpSink(printMail);
   const settings: BackendSettings = {
     databaseUrl: getConfiguredDatabaseUrl(),
+    apiHost: bindHost,
     apiPort,
-    publicUrl: apiUrl,
+    publicUrl: `http://${publicHost}:${apiPort}`,
     smtpPort: smtpSink.port,
     audioDirectory: path.join(PROJECT_DIRECTORY, '.dev-data/audio'),
     previewUrl,
+    environment: serverEnvironment,
     onOutput: printLine,
   };
   await migrateDatabase(settings);
@@ -89,7 +93,7 @@ async function startEverything(): Promise<void> {
   superviseProcess(startWorker(settings));
   superviseProcess(startBeat(settings));
   // The preview does not need Metro, so Metro's exit stops nothing else.
-  const metro = startMetro(metroPort);
+  const metro = startMetro(bindHost, metroPort);
   processes.push(metro);
 
   await Promise.all([seedContent(settings), waitForServer(api, `${apiUrl}/health`)]);
@@ -107,7 +111,7 @@ async function startEverything(): Promise<void> {
   isReady = true;
   printSummary({
     Preview: previewUrl,
-    API: apiUrl,
+    API: settings.publicUrl,
     Metro: metroAddress,
     'SMTP sink': `localhost:${smtpSink.port} (each mail's link is printed here)`,
   });
