@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { useRef, useState } from 'react';
+import { Platform, ScrollView } from 'react-native';
 
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -24,6 +24,20 @@ interface Props {
 /** A "more" button that opens a sheet of actions. */
 export function ActionMenu({ title, accessibilityLabel, actions, variant }: Props) {
   const [isOpen, setIsOpen] = useState(false);
+  const pendingAction = useRef<(() => void) | null>(null);
+
+  function selectAction(action: () => void) {
+    setIsOpen(false);
+    // iOS refuses to present a dialog or share sheet until this sheet's dismissal has finished.
+    if (Platform.OS === 'ios') pendingAction.current = action;
+    else action();
+  }
+
+  function runPendingAction() {
+    pendingAction.current?.();
+    pendingAction.current = null;
+  }
+
   return (
     <>
       <IconButton
@@ -32,7 +46,12 @@ export function ActionMenu({ title, accessibilityLabel, actions, variant }: Prop
         accessibilityLabel={accessibilityLabel}
         onPress={() => setIsOpen(true)}
       />
-      <ModalSheet isVisible={isOpen} title={title} onClose={() => setIsOpen(false)}>
+      <ModalSheet
+        isVisible={isOpen}
+        title={title}
+        onClose={() => setIsOpen(false)}
+        onDismiss={runPendingAction}
+      >
         <ScrollView>
           <ListGroup>
             {actions.map(({ onPress, ...rowProps }) => (
@@ -40,10 +59,7 @@ export function ActionMenu({ title, accessibilityLabel, actions, variant }: Prop
                 key={rowProps.label}
                 {...rowProps}
                 hasChevron={false}
-                onPress={() => {
-                  setIsOpen(false);
-                  onPress();
-                }}
+                onPress={() => selectAction(onPress)}
               />
             ))}
           </ListGroup>

@@ -53,6 +53,7 @@ export function ChipScroller({ children }: PropsWithChildren) {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.scrollerContent}
     >

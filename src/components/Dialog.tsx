@@ -1,8 +1,9 @@
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { Dialog as PaperDialog } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, useTheme } from '../contexts/ThemeContext';
+import { createThemedStyles } from '../contexts/ThemeContext';
+import { useAnimatedTarget } from '../hooks/useAnimatedTarget';
 import { radii, spacing } from '../theme';
 import { Button } from './Button';
 import type { ButtonProps } from './Button';
@@ -18,37 +19,48 @@ interface Props {
   onDismiss: () => void;
 }
 
-// A native Modal hosts Paper's dialog parts: Paper's own portal renders beneath iOS modal screens.
-export function Dialog({ isVisible, title, message, actions, onDismiss }: Props) {
-  const { isMotionReduced } = useTheme();
+function DialogBody({ title, message, actions, onDismiss }: Omit<Props, 'isVisible'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const opacity = useAnimatedTarget(1, 0);
+  return (
+    <Animated.View
+      onAccessibilityEscape={onDismiss}
+      style={[styles.backdrop, { opacity, paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+      <ScrollView style={styles.dialog} bounces={false} keyboardShouldPersistTaps="handled">
+        <PaperDialog.Content style={styles.content}>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+        </PaperDialog.Content>
+        <PaperDialog.Actions style={styles.actions}>
+          {actions.map(action => (
+            <Button key={action.label} {...action} style={styles.action} />
+          ))}
+        </PaperDialog.Actions>
+      </ScrollView>
+    </Animated.View>
+  );
+}
+
+/**
+ * A native Modal hosts Paper's dialog parts, because Paper's portal renders beneath iOS modal
+ * screens. It has no native transition: iOS cannot present a share sheet while one is running.
+ */
+export function Dialog({ isVisible, ...bodyProps }: Props) {
   if (!isVisible) return null;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      aria-label={title}
-      onRequestClose={onDismiss}
+      aria-label={bodyProps.title}
+      onRequestClose={bodyProps.onDismiss}
     >
-      <View style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-        <ScrollView style={styles.dialog} bounces={false} onAccessibilityEscape={onDismiss}>
-          <PaperDialog.Content style={styles.content}>
-            <Text variant="heading" role="heading">
-              {title}
-            </Text>
-            <Text color="textSecondary">{message}</Text>
-          </PaperDialog.Content>
-          <PaperDialog.Actions style={styles.actions}>
-            {actions.map(action => (
-              <Button key={action.label} {...action} style={styles.action} />
-            ))}
-          </PaperDialog.Actions>
-        </ScrollView>
-      </View>
+      <DialogBody {...bodyProps} />
     </Modal>
   );
 }

@@ -144,7 +144,8 @@ export function SwitchRow({
     <View style={styles.row}>
       <RowContent {...content} />
       <Switch
-        aria-label={accessibilityLabel ?? content.label}
+        // The native Switch ignores `aria-label`.
+        accessibilityLabel={accessibilityLabel ?? content.label}
         value={isOn}
         onValueChange={onChange}
         disabled={isDisabled}

@@ -25,15 +25,18 @@ interface FrameProps extends PropsWithChildren {
 export function ScreenFrame({ header, footer, children }: FrameProps) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const bottomInset = useBottomInset();
+  const footerPadding = Math.max(useBottomInset(), spacing.gap);
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home indicator, so it may overlap the padding that clears it.
+      keyboardVerticalOffset={footer ? spacing.gap - footerPadding : 0}
+      style={[styles.frame, { paddingTop: top }]}
+    >
       {header}
       {children}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.gap) }]}>
-          {footer}
-        </View>
+        <View style={[styles.footer, { paddingBottom: footerPadding }]}>{footer}</View>
       ) : null}
     </KeyboardAvoidingView>
   );

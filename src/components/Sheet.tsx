@@ -29,7 +29,7 @@ export function Sheet({ title, subtitle, onClose, children }: Props) {
   const insets = useSafeAreaInsets();
   const progress = useAnimatedTarget(1, 0);
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [160, 0] });
-  const flingDown = useFlingGesture({ direction: Directions.DOWN, onActivate: onClose });
+  const flingDown = useFlingGesture({ direction: Directions.DOWN, onActivate: () => onClose() });
   return (
     <GestureHandlerRootView style={styles.root}>
       <Animated.View style={[styles.backdrop, { opacity: progress }]}>
@@ -37,6 +37,7 @@ export function Sheet({ title, subtitle, onClose, children }: Props) {
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + 32 }]}
       >
         <Animated.View
@@ -75,18 +76,25 @@ export function Sheet({ title, subtitle, onClose, children }: Props) {
   );
 }
 
+interface ModalSheetProps extends Props {
+  isVisible: boolean;
+  /** Called when the native modal has been dismissed. Android never calls it. */
+  onDismiss?: () => void;
+}
+
 /** A `Sheet` that a screen shows over itself, without a route. */
-export function ModalSheet({ isVisible, ...sheetProps }: Props & { isVisible: boolean }) {
-  if (!isVisible) return null;
+export function ModalSheet({ isVisible, onDismiss, ...sheetProps }: ModalSheetProps) {
   return (
     <Modal
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={sheetProps.title}
       onRequestClose={sheetProps.onClose}
+      onDismiss={onDismiss}
     >
-      <Sheet {...sheetProps} />
+      {isVisible && <Sheet {...sheetProps} />}
     </Modal>
   );
 }

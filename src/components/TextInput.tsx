@@ -1,9 +1,10 @@
 import type { ComponentRef, Ref } from 'react';
-import { TextInput as NativeTextInput } from 'react-native';
+import { Platform, TextInput as NativeTextInput } from 'react-native';
 import type { TextInputProps as NativeTextInputProps } from 'react-native';
 
 import { useTheme } from '../contexts/ThemeContext';
 import { removeUnstorableCharacters } from '../domain/text';
+import { applyOpacity } from '../theme';
 import type { TextVariant } from '../theme';
 
 export type TextInputHandle = ComponentRef<typeof NativeTextInput>;
@@ -27,7 +28,10 @@ export function TextInput({
   return (
     <NativeTextInput
       placeholderTextColor={colors.textTertiary}
-      selectionColor={colors.accent}
+      // iOS derives the caret and a translucent highlight from this; Android paints it as given.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : applyOpacity(colors.accent, 0.3)}
+      cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}
       onChangeText={text => onChangeText(removeUnstorableCharacters(text))}

@@ -1,4 +1,5 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage from 'react-native-toast-message';
 import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message';
@@ -42,14 +43,29 @@ const toastConfig: ToastConfig = {
   error: params => <ToastBody {...params} />,
 };
 
+/** The library avoids the keyboard only on iOS, and an edge-to-edge Android window never resizes. */
+function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', event => setHeight(event.endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+  return height;
+}
+
 export function ToastHost() {
+  const keyboardHeight = useKeyboardHeight();
   const { isMotionReduced } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <ToastMessage
       config={toastConfig}
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      bottomOffset={insets.bottom + keyboardHeight + BOTTOM_OFFSET}
+      avoidKeyboard={false}
       swipeable={false}
       animationConfig={isMotionReduced ? { type: 'timing', duration: 0 } : undefined}
     />

@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Sheet } from '../../components/Sheet';
 import { useSupportDirectory } from '../../hooks/useContent';
@@ -15,6 +16,8 @@ export function SupportScreen({ navigation, route }: ScreenProps<'Support'>) {
   const closePicker = () => setIsPickingRegion(false);
   // Android's back button returns from the picker to the list.
   usePreventRemove(isPickingRegion, closePicker);
+  // A field on the screen beneath can keep its keyboard open, which would cover the list.
+  useEffect(() => Keyboard.dismiss(), []);
 
   if (isPickingRegion) {
     return (
