@@ -1,0 +1,68 @@
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { Button } from '../../components/Button';
+import { JournalQuery } from '../../components/JournalQuery';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/ScreenHeader';
+import { getYear } from '../../domain/calendar';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useCheckIns, useHabitLogs, useHabits, useNotes } from '../../hooks/useRecords';
+import { useSyncNow } from '../../hooks/useSyncStatus';
+import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../routes';
+import { CheckInMenu } from './CheckInMenu';
+import { CheckInSummary } from './CheckInSummary';
+import { DayHabits } from './DayHabits';
+import { DayNotes } from './DayNotes';
+import { MissedDayCard } from './MissedDayCard';
+
+/** Below this width, a weekday and month name do not fit between the header's buttons. */
+const MIN_LONG_TITLE_WIDTH = 360;
+
+export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>) {
+  const { localDate } = route.params;
+  const today = useToday();
+  const { formatDate } = useFormatter();
+  const { width } = useSafeAreaFrame();
+  const syncNow = useSyncNow();
+  const range = { from: localDate, to: localDate };
+  const checkInsQuery = useCheckIns(range);
+  const notesQuery = useNotes(range);
+  const habitsQuery = useHabits();
+  const logsQuery = useHabitLogs(range);
+
+  const checkIn = checkInsQuery.data?.[0];
+  const isFuture = localDate > today;
+  const hasLongTitle = getYear(localDate) === getYear(today) && width >= MIN_LONG_TITLE_WIDTH;
+  const header = (
+    <StackHeader
+      title={formatDate(localDate, hasLongTitle ? 'long' : 'medium')}
+      actions={checkIn && <CheckInMenu checkIn={checkIn} />}
+    />
+  );
+  const editButton = checkIn && (
+    <Button
+      label="Edit check-in"
+      icon="pencil-outline"
+      variant="tonal"
+      onPress={() => navigation.navigate('CheckIn', { kind: 'quick', localDate })}
+    />
+  );
+  return (
+    <Screen header={header} footer={editButton} onRefresh={syncNow}>
+      <JournalQuery
+        queries={[checkInsQuery, notesQuery, habitsQuery, logsQuery]}
+        skeletonHeights={[108, 370, 110]}
+      >
+        {(_checkIns, notes, habits, logs) => (
+          <>
+            {checkIn && <CheckInSummary checkIn={checkIn} />}
+            {!checkIn && !isFuture && <MissedDayCard localDate={localDate} />}
+            <DayNotes localDate={localDate} notes={notes} canAddNote={!isFuture} />
+            {!isFuture && <DayHabits localDate={localDate} habits={habits} logs={logs} />}
+          </>
+        )}
+      </JournalQuery>
+    </Screen>
+  );
+}

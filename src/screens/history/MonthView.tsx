@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { JournalQuery } from '../../components/JournalQuery';
+import { ModalSheet } from '../../components/Sheet';
+import { getStartOfMonth, getYear, MIN_YEAR, shiftMonth } from '../../domain/calendar';
+import type { Month } from '../../domain/calendar';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useMonthHistory } from '../../hooks/useHistory';
+import { useToday } from '../../hooks/useToday';
+import { MonthDayList } from './MonthDayList';
+import { MonthGrid } from './MonthGrid';
+import { PeriodHeader } from './PeriodHeader';
+import { MonthPicker } from './PeriodPickers';
+
+interface Props {
+  month: Month;
+  onMonthChange: (month: Month) => void;
+}
+
+export function MonthView({ month, onMonthChange }: Props) {
+  const { formatDate } = useFormatter();
+  const currentMonth = getStartOfMonth(useToday());
+  const historyQuery = useMonthHistory(month);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const history = historyQuery.data;
+  return (
+    <>
+      <Card style={styles.card}>
+        <PeriodHeader
+          title={formatDate(history?.month ?? month, 'monthYear')}
+          unit="month"
+          hasPrevious={getYear(shiftMonth(month, -1)) >= MIN_YEAR}
+          hasNext={month < currentMonth}
+          onStep={direction => onMonthChange(shiftMonth(month, direction))}
+          onTitlePress={() => setIsPickerOpen(true)}
+        />
+        {history && <MonthGrid {...history} />}
+      </Card>
+      <JournalQuery queries={[historyQuery]} skeletonHeights={[280, 68, 68]}>
+        {loadedHistory => <MonthDayList {...loadedHistory} />}
+      </JournalQuery>
+      <ModalSheet
+        isVisible={isPickerOpen}
+        title="Go to a month"
+        onClose={() => setIsPickerOpen(false)}
+      >
+        <MonthPicker
+          value={month}
+          onSelect={selectedMonth => {
+            setIsPickerOpen(false);
+            onMonthChange(selectedMonth);
+          }}
+        />
+      </ModalSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 8, paddingTop: 4, paddingBottom: 8, gap: 0 },
+});
