@@ -56,7 +56,9 @@ function describeCheckIn(checkIn: CheckInContent | null): string {
 /** Returns the spoken form of a calendar marker. */
 export function describeDayMarker(day: JournalDay | undefined): string {
   const description = describeCheckIn(day?.checkIn ?? null);
-  return day?.notes.length ? `${description}, ${formatCount(day.notes.length, 'note')}` : description;
+  return day?.notes.length
+    ? `${description}, ${formatCount(day.notes.length, 'note')}`
+    : description;
 }
 
 /** Returns one preview of `day`, preferring the user's own text to an answer. */

@@ -20,7 +20,14 @@ function createEntry(
   title: string | null = null,
   id = `${source}/${date}`,
 ): SearchEntry {
-  return { id, source, date, title, text, foldedText: foldText(title ? `${title}\n${text}` : text) };
+  return {
+    id,
+    source,
+    date,
+    title,
+    text,
+    foldedText: foldText(title ? `${title}\n${text}` : text),
+  };
 }
 
 /** Returns every searchable text, newest date first. Folding happens here, once for all queries. */

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary';
 import { HabitsScreen } from '../screens/habits/HabitsScreen';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { MeScreen } from '../screens/me/MeScreen';
 import { ReadingScreen } from '../screens/reading/ReadingScreen';
 import type { TabRoutes } from '../screens/routes';
@@ -18,6 +19,7 @@ export function MainTabs() {
       screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />
+      <Tabs.Screen name="History" component={HistoryScreen} />
       <Tabs.Screen name="Habits" component={HabitsScreen} />
       <Tabs.Screen name="Reading" component={ReadingScreen} />
       <Tabs.Screen name="Me" component={MeScreen} />

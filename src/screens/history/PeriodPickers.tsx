@@ -86,7 +86,9 @@ export function YearPicker({ value, onSelect }: PickerProps<number>) {
           onStep={direction => setPageIndex(pageIndex - direction)}
         />
       }
-      footer={<Button label="This year" variant="secondary" onPress={() => onSelect(currentYear)} />}
+      footer={
+        <Button label="This year" variant="secondary" onPress={() => onSelect(currentYear)} />
+      }
     >
       {years.map(year => (
         <PeriodOption
