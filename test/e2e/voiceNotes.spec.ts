@@ -195,7 +195,7 @@ test('deleting a voice note asks first and keeps the text', async ({
   await recordVoiceNote(page);
   await getButton(page, 'Delete voice note').click();
   await getButton(page, 'Delete recording').click();
-  await expect(getButton(page, 'Record a voice note')).toBeVisible();
+  await expect(getButton(page, /^Record a voice note/)).toBeVisible();
   await saveNote(page);
 
   await expectServerRecords(account, '/notes', [{ body: 'Only words', audioKey: null }]);
@@ -209,7 +209,7 @@ test('a denied microphone is explained, and works after a visit to settings', as
   await openApp({ account: await createAccount() });
   await denyMicrophone(page);
   await getButton(page, 'Write a note').click();
-  await getButton(page, 'Record a voice note').click();
+  await getButton(page, /^Record a voice note/).click();
   await expect(page.getByText('allow Evenday to use the microphone')).toBeVisible();
 
   await getButton(page, 'Open settings').click();

@@ -49,7 +49,7 @@ test('refusals', async ({ page, createAccount, openApp, captureState }) => {
   await getButton(page, 'Delete voice note').click();
   await getButton(page, 'Delete recording').click();
   await denyMicrophone(page);
-  await getButton(page, 'Record a voice note').click();
+  await getButton(page, /^Record a voice note/).click();
   await captureState('microphone-denied');
 });
 

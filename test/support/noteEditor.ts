@@ -31,7 +31,7 @@ export async function openSavedNote(page: Page, text: string): Promise<void> {
 
 /** Returns while still recording, once `minSeconds` have been recorded. */
 export async function startRecording(page: Page, minSeconds = 1): Promise<void> {
-  await getButton(page, 'Record a voice note').click();
+  await getButton(page, /^Record a voice note/).click();
   const readSeconds = async () => Number((await page.getByRole('timer').innerText()).slice(2, 4));
   await expect.poll(readSeconds).toBeGreaterThanOrEqual(minSeconds);
 }

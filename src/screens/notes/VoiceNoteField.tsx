@@ -23,7 +23,6 @@ function RecordButton({ recorder }: { recorder: VoiceRecorder }) {
   return (
     <Card
       variant="panel"
-      accessibilityLabel="Record a voice note"
       onPress={() => {
         Keyboard.dismiss();
         void recorder.start();
