@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { answerQuestions, getButton, saveCheckIn } from '../support/checkInFlow';
+import { getButton, saveCheckIn } from '../support/checkInFlow';
 import { expect, test } from '../support/fixtures';
 import {
   denyMicrophone,
@@ -11,6 +11,7 @@ import {
   saveNote,
   setStorageFull,
   startRecording,
+  startReflectionRecording,
   writeNote,
 } from '../support/noteEditor';
 import { expectServerRecords } from '../support/serverRecords';
@@ -240,14 +241,6 @@ test('a recording that meets full storage is saved once there is space', async (
 });
 
 test.describe('in a full reflection, a recording in progress', () => {
-  async function startReflectionRecording(page: Page): Promise<void> {
-    await getButton(page, 'Full reflection').click();
-    await answerQuestions(page);
-    await getButton(page, 'Next').click();
-    await getButton(page, 'Next').click();
-    await startRecording(page);
-  }
-
   test('is saved as a note by Save', async ({ page, today, createAccount, openApp }) => {
     const account = await createAccount();
     await openApp({ account });

@@ -9,6 +9,7 @@ import {
   openSavedNote,
   setStorageFull,
   startRecording,
+  startReflectionRecording,
   writeNote,
 } from '../support/noteEditor';
 import { buildNote } from '../support/records';
@@ -39,18 +40,23 @@ test('writing and recording', async ({ page, createAccount, openApp, captureStat
 test('refusals', async ({ page, createAccount, openApp, captureState }) => {
   await openApp({ account: await createAccount() });
   await writeNote(page, BODY);
-  await startRecording(page);
-  await setStorageFull(page, true);
-  await getButton(page, 'Stop recording').click();
-  await getTitleInput(page).fill(TITLE);
-  await getButton(page, 'Try again').waitFor();
-  await captureState('storage-full');
-  await setStorageFull(page, false);
-  await getButton(page, 'Delete voice note').click();
-  await getButton(page, 'Delete recording').click();
   await denyMicrophone(page);
   await getButton(page, /^Record a voice note/).click();
   await captureState('microphone-denied');
+  await getButton(page, 'Open settings').click();
+  await getButton(page, 'Allow').click();
+  await startRecording(page);
+  await setStorageFull(page, true);
+  await getButton(page, 'Stop recording').click();
+  await getButton(page, 'Try again').waitFor();
+  await captureState('storage-full');
+});
+
+test('in a full reflection', async ({ page, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount() });
+  await startReflectionRecording(page);
+  await getButton(page, 'Pause recording').click();
+  await captureState('reflection-recording');
 });
 
 test('a saved note', async ({ page, context, today, createAccount, openApp, captureState }) => {

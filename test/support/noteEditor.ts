@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { getButton } from './checkInFlow';
+import { answerQuestions, getButton } from './checkInFlow';
 
 export function getNoteInput(page: Page): Locator {
   return page.getByRole('textbox', { name: 'Note', exact: true });
@@ -40,6 +40,15 @@ export async function recordVoiceNote(page: Page, minSeconds?: number): Promise<
   await startRecording(page, minSeconds);
   await getButton(page, 'Stop recording').click();
   await expect(getButton(page, 'Play voice note')).toBeEnabled();
+}
+
+/** Starts on Today, with no check-in and no habits. */
+export async function startReflectionRecording(page: Page): Promise<void> {
+  await getButton(page, 'Full reflection').click();
+  await answerQuestions(page);
+  await getButton(page, 'Next').click();
+  await getButton(page, 'Next').click();
+  await startRecording(page);
 }
 
 /** Presses play and waits until the browser's audio element has advanced. */

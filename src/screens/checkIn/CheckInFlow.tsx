@@ -75,6 +75,11 @@ export function CheckInFlow({ savedContent, initialDraft, recentCheckIns, habits
     else await saveCheckIn(getDraft(), chosenDate);
   }
 
+  async function closeFlow() {
+    if (await recorder.finish()) leaveFlow();
+    else updateDraft({ page: 'note' });
+  }
+
   function openSupport() {
     updateDraft({ supportRequested: true });
     navigation.navigate('Support', { isDuringCheckIn: true });
@@ -96,7 +101,7 @@ export function CheckInFlow({ savedContent, initialDraft, recentCheckIns, habits
           pageNumber={pageIndex + 1}
           pageCount={pages.length}
           onBack={previousPage && showPreviousPage}
-          onClose={leaveFlow}
+          onClose={closeFlow}
           onSave={isEditing && nextPage ? submitDraft : undefined}
         />
       }

@@ -20,6 +20,8 @@ export interface AutosavedDraft<Draft> {
   getDraft(): Draft;
   /** Also stores the draft after the screen has unmounted, as a late recording needs. */
   updateDraft(changes: Partial<Draft>): void;
+  /** Stores the draft again, and resolves to whether that succeeded. */
+  storeDraft(): Promise<boolean>;
   /** Removes the stored draft and ends autosaving, once the draft is saved or discarded. */
   closeDraft(): Promise<boolean>;
 }
@@ -34,17 +36,20 @@ export function useAutosavedDraft<Draft>(options: Options<Draft>): AutosavedDraf
     let isClosed = false;
     let hasReportedFailure = false;
 
-    async function storeDraft(): Promise<void> {
-      if (isClosed) return;
+    async function storeDraft(): Promise<boolean> {
+      if (isClosed) return true;
       if (!options.hasChanges(draft.get())) {
         await clearDraft();
-        return setAutosaveStatus('unchanged');
+        setAutosaveStatus('unchanged');
+        return true;
       }
       const isWritten = await saveDraft(draft.get());
       setAutosaveStatus(isWritten ? 'saved' : 'failed');
-      if (isWritten || hasReportedFailure) return;
-      hasReportedFailure = true;
-      showToast('Your draft isn’t being kept. This phone may be out of space.', 'error');
+      if (!isWritten && !hasReportedFailure) {
+        hasReportedFailure = true;
+        showToast('Your draft isn’t being kept. This phone may be out of space.', 'error');
+      }
+      return isWritten;
     }
 
     return {
@@ -67,6 +72,7 @@ export function useAutosavedDraft<Draft>(options: Options<Draft>): AutosavedDraf
     autosaveStatus,
     getDraft: controller.draft.get,
     updateDraft: controller.updateDraft,
+    storeDraft: controller.storeDraft,
     closeDraft: controller.closeDraft,
   };
 }

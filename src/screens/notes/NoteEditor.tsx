@@ -74,10 +74,10 @@ export function NoteEditor({ openedNote }: { openedNote: OpenedNote }) {
               />
             )}
             {editor.canDelete && (
-              <IconButton
+              <Button
                 variant="plain"
-                icon="delete-outline"
-                accessibilityLabel={deleteCopy.confirmLabel}
+                label={deleteCopy.confirmLabel}
+                maxTextScale={1.3}
                 onPress={() => setDialog('delete')}
               />
             )}

@@ -1,12 +1,13 @@
-import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Text } from '../../components/Text';
 import { TextInput } from '../../components/TextInput';
 import type { TextInputHandle } from '../../components/TextInput';
+import { useTheme } from '../../contexts/ThemeContext';
 import type { NoteDraft } from '../../domain/noteDraft';
-import { sizes } from '../../theme';
 
-const MAX_TITLE_HEIGHT = 124;
+const TITLE_PLACEHOLDER = 'Title';
 
 interface Props {
   draft: NoteDraft;
@@ -18,24 +19,34 @@ interface Props {
 /** The text fills the free height and scrolls inside it, which keeps the caret in view. */
 export function NoteFields({ draft, isCompact, onChange }: Props) {
   const bodyInput = useRef<TextInputHandle>(null);
-  const [titleContentHeight, setTitleContentHeight] = useState(sizes.touchTarget);
-  const maxHeight = isCompact ? sizes.touchTarget : MAX_TITLE_HEIGHT;
-  const minHeight = Math.min(maxHeight, Math.max(sizes.touchTarget, titleContentHeight));
+  const { isLargeText } = useTheme();
+  const maxTitleLineCount = isLargeText ? 2 : 3;
   return (
     <>
-      <TextInput
-        accessibilityLabel="Title"
-        placeholder="Title (optional)"
-        variant="heading"
-        multiline
-        returnKeyType="next"
-        submitBehavior="submit"
-        value={draft.title}
-        onChangeText={title => onChange({ title: title.replace(/[\r\n]+/g, ' ') })}
-        onContentSizeChange={event => setTitleContentHeight(event.nativeEvent.contentSize.height)}
-        onSubmitEditing={() => bodyInput.current?.focus()}
-        style={[styles.title, { minHeight, maxHeight }]}
-      />
+      <View>
+        {/* The invisible copy gives the title input its height, in whole lines. */}
+        <Text
+          aria-hidden
+          variant="heading"
+          maxScale={2}
+          numberOfLines={isCompact ? 1 : maxTitleLineCount}
+          style={[styles.title, styles.invisible]}
+        >
+          {draft.title || TITLE_PLACEHOLDER}
+        </Text>
+        <TextInput
+          accessibilityLabel="Title"
+          placeholder={TITLE_PLACEHOLDER}
+          variant="heading"
+          multiline
+          returnKeyType="next"
+          submitBehavior="submit"
+          value={draft.title}
+          onChangeText={title => onChange({ title: title.replace(/[\r\n]+/g, ' ') })}
+          onSubmitEditing={() => bodyInput.current?.focus()}
+          style={[styles.title, StyleSheet.absoluteFill]}
+        />
+      </View>
       <TextInput
         ref={bodyInput}
         accessibilityLabel="Note"
@@ -52,5 +63,6 @@ export function NoteFields({ draft, isCompact, onChange }: Props) {
 
 const styles = StyleSheet.create({
   title: { paddingHorizontal: 0, paddingTop: 9, paddingBottom: 9 },
+  invisible: { opacity: 0 },
   body: { flex: 1, paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { LIMITS } from '../../domain/limits';
 import { countCodePoints } from '../../domain/text';
-import { sizes } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import type { AutosaveStatus } from '../drafts/useAutosavedDraft';
 
 /** The character count appears from this fraction of the limit. */
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    marginRight: -10,
+    marginRight: -spacing.card,
   },
   status: { flex: 1 },
 });

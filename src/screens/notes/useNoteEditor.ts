@@ -18,7 +18,7 @@ import { useAutosavedDraft } from '../drafts/useAutosavedDraft';
 
 const EMPTY_NOTE_MESSAGE = 'Write a few words or record a voice note first.';
 
-/** `onUnsafeLeave` replaces going back while something on screen is stored nowhere. */
+/** `onUnsafeLeave` replaces going back if the draft or the recording cannot be stored. */
 export function useNoteEditor(
   { initialDraft, savedContent }: OpenedNote,
   onUnsafeLeave: () => void,
@@ -26,11 +26,12 @@ export function useNoteEditor(
   const journal = useJournal();
   const draftKey = getNoteDraftKey(initialDraft.id);
   const hasChanges = (content: NoteDraft) => hasNoteChanges(content, savedContent);
-  const { draft, autosaveStatus, getDraft, updateDraft, closeDraft } = useAutosavedDraft({
-    key: draftKey,
-    initialDraft,
-    hasChanges,
-  });
+  const { draft, autosaveStatus, getDraft, updateDraft, storeDraft, closeDraft } =
+    useAutosavedDraft({
+      key: draftKey,
+      initialDraft,
+      hasChanges,
+    });
   const [actionError, setActionError] = useState<string | null>(null);
   const isActionRunning = useRef(false);
   const isSavedNote = savedContent.openedVersion !== null;
@@ -42,8 +43,14 @@ export function useNoteEditor(
 
   const recorder = useVoiceRecorder(editDraft);
   const recorderStatus = useRecorderState(recorder).status;
-  const hasUnstoredContent = autosaveStatus === 'failed' || recorderStatus === 'unsaved';
-  const leaveEditor = useStepBack(hasUnstoredContent, onUnsafeLeave);
+  const hasUnstoredContent = autosaveStatus === 'failed' || recorderStatus !== 'idle';
+  const leaveEditor = useStepBack(hasUnstoredContent, () => void storeAndLeave());
+
+  async function storeAndLeave(): Promise<void> {
+    const isStored = (await recorder.finish()) && (await storeDraft());
+    if (isStored) leaveEditor();
+    else onUnsafeLeave();
+  }
 
   /** Runs one action at a time. An action resolves to its toast, or to null to stay open. */
   async function runClosingAction(action: () => Promise<string | null>): Promise<void> {
