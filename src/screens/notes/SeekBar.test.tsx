@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { ThemeProvider } from '../../contexts/ThemeContext';
+import { FakeProviders } from '../../../test/fakes/FakeProviders';
 import { SeekBar } from './SeekBar';
 
 test.each([
@@ -16,7 +16,7 @@ test.each([
       isDisabled={false}
       onSeek={onSeek}
     />,
-    { wrapper: ThemeProvider },
+    { wrapper: FakeProviders },
   );
 
   fireEvent(await screen.findByRole('slider'), 'accessibilityAction', {
