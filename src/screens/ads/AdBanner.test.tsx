@@ -1,9 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createFakeAdSlot } from '../../../test/fakes/adSlot';
-import { ThemeProvider } from '../../contexts/ThemeContext';
+import { renderComponent } from '../../../test/fakes/renderComponent';
 import { AdSlotBanner } from './AdBanner';
 
 const creative = { headline: 'Short reads', destination: 'reading' } as const;
@@ -15,13 +15,11 @@ async function renderBanner(adSlot, { isFocused = true } = {}) {
     addListener: () => () => {},
   };
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
-  render(
+  await renderComponent(
     <QueryClientProvider client={queryClient}>
-      <ThemeProvider>
-        <NavigationContext value={navigation as never}>
-          <AdSlotBanner adSlot={adSlot} />
-        </NavigationContext>
-      </ThemeProvider>
+      <NavigationContext value={navigation as never}>
+        <AdSlotBanner adSlot={adSlot} />
+      </NavigationContext>
     </QueryClientProvider>,
   );
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));

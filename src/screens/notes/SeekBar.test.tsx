@@ -1,6 +1,6 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { FakeProviders } from '../../../test/fakes/FakeProviders';
+import { renderComponent } from '../../../test/fakes/renderComponent';
 import { SeekBar } from './SeekBar';
 
 test.each([
@@ -9,14 +9,13 @@ test.each([
   ['decrement', 3, 0],
 ])('the %s action seeks from %d to %d', async (actionName, positionSeconds, expectedSeconds) => {
   const onSeek = jest.fn();
-  render(
+  await renderComponent(
     <SeekBar
       positionSeconds={positionSeconds}
       durationSeconds={20}
       isDisabled={false}
       onSeek={onSeek}
     />,
-    { wrapper: FakeProviders },
   );
 
   fireEvent(await screen.findByRole('slider'), 'accessibilityAction', {

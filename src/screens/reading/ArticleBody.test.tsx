@@ -1,12 +1,11 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { Image, Linking } from 'react-native';
 
-import { ThemeProvider } from '../../contexts/ThemeContext';
+import { renderComponent } from '../../../test/fakes/renderComponent';
 import { ArticleBody } from './ArticleBody';
 
 async function renderBody(markdown: string) {
-  render(<ArticleBody markdown={markdown} />, { wrapper: ThemeProvider });
-  await act(async () => {});
+  await renderComponent(<ArticleBody markdown={markdown} />);
 }
 
 beforeEach(() => jest.mocked(Linking.openURL).mockReset().mockResolvedValue(undefined));

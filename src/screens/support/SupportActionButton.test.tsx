@@ -1,17 +1,16 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { ThemeProvider } from '../../contexts/ThemeContext';
+import { renderComponent } from '../../../test/fakes/renderComponent';
 import { SupportActionButton } from './SupportActionButton';
 
 async function pressTextButton() {
-  render(
+  await renderComponent(
     <SupportActionButton
       variant="tonal"
       providerName="Helpline"
       action={{ actionType: 'text', actionValue: '0123', textKeyword: 'HELLO' }}
     />,
-    { wrapper: ThemeProvider },
   );
   await userEvent.press(
     await screen.findByRole('button', { name: 'Text HELLO to 0123, Helpline' }),

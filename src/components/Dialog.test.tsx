@@ -1,0 +1,41 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { renderComponent } from '../../test/fakes/renderComponent';
+import { ConfirmDialog } from './Dialog';
+
+async function renderDialog() {
+  const handlers = { onConfirm: jest.fn(), onCancel: jest.fn() };
+  await renderComponent(
+    <ConfirmDialog
+      isVisible
+      title="Delete this note?"
+      message="This can’t be undone."
+      confirmLabel="Delete note"
+      {...handlers}
+    />,
+  );
+  return handlers;
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test('the confirm button confirms', async () => {
+  const { onConfirm, onCancel } = await renderDialog();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Delete note' }));
+
+  expect(onConfirm).toHaveBeenCalledTimes(1);
+  expect(onCancel).not.toHaveBeenCalled();
+});
+
+test.each([
+  ["Android's back button", 'requestClose'],
+  ["VoiceOver's escape gesture", 'accessibilityEscape'],
+])('%s cancels', async (_, eventName) => {
+  const { onConfirm, onCancel } = await renderDialog();
+
+  fireEvent(screen.getByRole('heading'), eventName);
+
+  expect(onCancel).toHaveBeenCalledTimes(1);
+  expect(onConfirm).not.toHaveBeenCalled();
+});
