@@ -25,7 +25,7 @@ function describeOmission({ kind, isSynced, missingRecordingCount }: FinishedSta
 }
 
 function SharedMessage({ state }: { state: FinishedState }) {
-  const message = 'Shared. Evenday keeps no copy of the export on this phone.';
+  const message = 'Shared. No copy is left in the app.';
   const omission = describeOmission(state);
   useAnnouncement(`${message} ${omission ?? ''}`);
   return (

@@ -45,7 +45,7 @@ export function ExportDataScreen() {
         icon="archive-arrow-up-outline"
         title="Everything"
         subtitle="JSON · Can be imported again"
-        description="Every check-in, note and habit. Its links to your recordings work for 24 hours, so save those too."
+        description="Every check-in, note and habit. It links to your recordings for 24 hours at most, so save those below."
         {...getCardProps('json', 'Export everything', isOnline)}
       />
       <ExportCard

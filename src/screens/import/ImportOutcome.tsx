@@ -39,6 +39,13 @@ export function ImportOutcome({ summary }: { summary: ImportSummary }) {
         title={title}
         message="It now shows in History, and counts toward your usual ranges and insights."
       />
+      {recordings.unavailableCount > 0 && (
+        <InlineMessage
+          icon="microphone-off"
+          color="noticeText"
+          message={`${formatCount(recordings.unavailableCount, 'recording')} couldn’t be restored, because the export’s links no longer work. The text of each note is here.`}
+        />
+      )}
       <ListGroup>
         {additions.map(({ icon, count, noun }) => (
           <ListRow key={noun} icon={icon} label={`${formatCount(count, noun)} added`} />
@@ -46,14 +53,7 @@ export function ImportOutcome({ summary }: { summary: ImportSummary }) {
       </ListGroup>
       {keptDayCount > 0 && (
         <InlineMessage
-          message={`${formatCount(keptDayCount, 'day')} already had a check-in, which is unchanged.`}
-        />
-      )}
-      {recordings.unavailableCount > 0 && (
-        <InlineMessage
-          icon="microphone-off"
-          color="noticeText"
-          message={`${formatCount(recordings.unavailableCount, 'recording')} couldn’t be restored, because the export’s links no longer work. The text of each note is here.`}
+          message={`${formatCount(keptDayCount, 'day')} already had a check-in and kept it.`}
         />
       )}
     </>

@@ -71,9 +71,14 @@ export function ImportReview({ file, progress, failure, onImport, onPickFile }: 
       header={<StackHeader title="Import" />}
       footer={
         <>
-          {failure && <InlineError message={`${failure} Nothing was changed.`} />}
           {unmappedCount > 0 && (
             <InlineMessage message={`${formatCount(unmappedCount, 'mood')} left to match.`} />
+          )}
+          {unmappedCount === 0 && activities.length > 0 && (
+            <InlineMessage
+              icon="sprout-outline"
+              message={`${formatCount(chosenActivities.length, 'activity', 'activities')} chosen as habits.`}
+            />
           )}
           <Button
             label={dayCount > 0 ? `Import ${formatCount(dayCount, 'day')}` : 'Import'}
@@ -83,6 +88,7 @@ export function ImportReview({ file, progress, failure, onImport, onPickFile }: 
         </>
       }
     >
+      {failure && <InlineError message={`${failure} Nothing was changed.`} />}
       <FileOverview file={file} />
       {format === 'daylio' && (
         <MoodMapping

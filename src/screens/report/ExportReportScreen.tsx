@@ -9,9 +9,7 @@ import { StackHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { AREA_IDS, AREAS, type AreaId } from '../../domain/areas';
-import type { DateRange } from '../../domain/localDate';
 import { formatCount } from '../../domain/text';
-import { useFormatter } from '../../hooks/useFormatter';
 import { useCheckIns } from '../../hooks/useRecords';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
@@ -20,25 +18,11 @@ import { ReportRangePicker, resolveRange, type RangeChoice } from './ReportRange
 
 const DEFAULT_DAY_COUNT = 30;
 
-function RangeSummary({ range }: { range: DateRange }) {
-  const { formatDate } = useFormatter();
-  const checkInCount = useCheckIns(range).data?.length;
-  const { firstSync } = useSyncStatus();
-
-  let message = `${formatDate(range.from, 'medium')} to ${formatDate(range.to, 'medium')}`;
-  if (checkInCount === 0) message += ' · No check-ins in these dates';
-  else if (checkInCount) message += ` · ${formatCount(checkInCount, 'check-in')}`;
-  return (
-    <>
-      <InlineMessage icon="calendar-range" message={message} />
-      {firstSync && (
-        <InlineMessage
-          icon="cloud-download-outline"
-          message="Your journal is still arriving on this phone, so some days may be missing."
-        />
-      )}
-    </>
-  );
+function describeCheckInCount(count: number | undefined): string | undefined {
+  if (count === undefined) return undefined;
+  return count === 0
+    ? 'No check-ins in these dates'
+    : `${formatCount(count, 'check-in')} in these dates`;
 }
 
 export function ExportReportScreen({ navigation }: ScreenProps<'ExportReport'>) {
@@ -46,6 +30,8 @@ export function ExportReportScreen({ navigation }: ScreenProps<'ExportReport'>) 
   const [areas, setAreas] = useState<AreaId[]>([...AREA_IDS]);
   const [includesNotes, setIncludesNotes] = useState(false);
   const range = resolveRange(rangeChoice, useToday());
+  const checkInCount = useCheckIns(range).data?.length;
+  const { firstSync } = useSyncStatus();
 
   function toggleArea(area: AreaId): void {
     setAreas(areas.includes(area) ? areas.filter(other => other !== area) : [...areas, area]);
@@ -68,11 +54,16 @@ export function ExportReportScreen({ navigation }: ScreenProps<'ExportReport'>) 
     >
       <Text color="textSecondary">
         A PDF of your charts, averages and habit counts, for a doctor, therapist or anyone you
-        trust. You see it before anyone else does.
+        trust.
       </Text>
-      <SectionHeader title="Dates" />
+      <SectionHeader title="Dates" caption={describeCheckInCount(checkInCount)} />
       <ReportRangePicker choice={rangeChoice} onChange={setRangeChoice} />
-      <RangeSummary range={range} />
+      {firstSync && (
+        <InlineMessage
+          icon="cloud-download-outline"
+          message="Your journal is still arriving on this phone, so some days may be missing."
+        />
+      )}
       <ListGroup>
         <SwitchRow
           icon="note-text-outline"

@@ -1,5 +1,5 @@
-import { Chip, ChipGroup } from '../../components/Chip';
 import { ListGroup, ListRow } from '../../components/List';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { addDays, getTrailingRange, isInRange } from '../../domain/localDate';
@@ -9,10 +9,10 @@ import { useFirstRecordDate } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 
 const PRESETS = [
-  { label: '7 days', dayCount: 7 },
-  { label: '30 days', dayCount: 30 },
-  { label: '90 days', dayCount: 90 },
-  { label: '1 year', dayCount: 365 },
+  { label: '7 days', value: 7 },
+  { label: '30 days', value: 30 },
+  { label: '90 days', value: 90 },
+  { label: '1 year', value: 365 },
 ];
 /** A custom range can start this far back, or at the journal's first record if that is earlier. */
 const SELECTABLE_DAY_COUNT = 3650;
@@ -67,35 +67,28 @@ interface Props {
 
 export function ReportRangePicker({ choice, onChange }: Props) {
   const { from, to } = resolveRange(choice, useToday());
-  const isCustom = typeof choice !== 'number';
   return (
     <>
-      <ChipGroup>
-        {PRESETS.map(({ label, dayCount }) => (
-          <Chip
-            key={label}
-            label={label}
-            isSelected={choice === dayCount}
-            onPress={() => onChange(dayCount)}
-          />
-        ))}
-        <Chip label="Custom" isSelected={isCustom} onPress={() => onChange({ from, to })} />
-      </ChipGroup>
-      {isCustom && (
-        <ListGroup>
-          {/* Moving one end past the other takes the other along. */}
-          <DateRow
-            label="From"
-            date={from}
-            onChange={date => onChange({ from: date, to: date > to ? date : to })}
-          />
-          <DateRow
-            label="To"
-            date={to}
-            onChange={date => onChange({ from: date < from ? date : from, to: date })}
-          />
-        </ListGroup>
-      )}
+      <SegmentedControl<RangeChoice>
+        accessibilityLabel="Length of the report"
+        options={PRESETS}
+        value={choice}
+        onChange={onChange}
+      />
+
+      <ListGroup>
+        {/* Moving one end past the other takes the other along. */}
+        <DateRow
+          label="From"
+          date={from}
+          onChange={date => onChange({ from: date, to: date > to ? date : to })}
+        />
+        <DateRow
+          label="To"
+          date={to}
+          onChange={date => onChange({ from: date < from ? date : from, to: date })}
+        />
+      </ListGroup>
     </>
   );
 }

@@ -18,7 +18,7 @@ const MONTH_NAMES =
 const DATE_PATTERN =
   /^(\w+)[-/., ]+(\w+)[-/., ]+(\d+)\.?(?:[ t]0?0:00(?::00)?| 12:00(?::00)? am)?$/;
 const MAX_DATE_LENGTH = 40;
-const DATE_FORMAT_ADVICE = 'Use the original export, or write the dates like 2026-01-31.';
+const DATE_FORMAT_ADVICE = 'Write the dates like 2026-01-31, or use the original export.';
 
 function parseMonth(part: string): string {
   const monthIndex = part.length < 3 ? -1 : MONTH_NAMES.findIndex(name => name.startsWith(part));

@@ -1,4 +1,4 @@
-import { formatAnswer, formatPositiveMoment, type NumericField } from '../../domain/areas';
+import { formatAnswer, formatPositiveMoment } from '../../domain/areas';
 import {
   computeChartGeometry,
   getDayX,
@@ -25,12 +25,8 @@ function renderDots(points: readonly Point[], diameter: number, opacity = 1): Ma
   return html`<path class="series" d="${path}" stroke-width="${diameter}" opacity="${opacity}" />`;
 }
 
-function renderLine({ linePath, lonePoints }: ChartGeometry): Markup {
-  return html`<path
-      class="series"
-      d="${linePath}"
-      stroke-width="1.8"
-    />${renderDots(lonePoints, 4)}`;
+function renderPath(path: string): Markup {
+  return html`<path class="series" d="${path}" stroke-width="1.8" />`;
 }
 
 function renderGridLine(plot: Rectangle, y: number): Markup {
@@ -54,19 +50,14 @@ function renderDayMarks(
   return html`<path fill="currentColor" d="${path}" />`;
 }
 
-/** Returns the geometry of `days` on the axis that the measure's daily answers need. */
-function computeGeometry(
-  measure: Measure,
-  field: NumericField,
-  days: readonly DailyValue[],
-  plot: Rectangle,
-): ChartGeometry {
-  // The axis widens to enclose `usualRange`, which keeps the average on the daily answers' axis.
-  const extent = {
-    lowerBound: Math.min(...measure.answers),
-    upperBound: Math.max(...measure.answers),
-  };
-  return computeChartGeometry({ field, days, plot, usualRange: extent });
+function computeGeometry({ field, days, averageDays }: Measure, plot: Rectangle): ChartGeometry {
+  return computeChartGeometry({
+    field,
+    days,
+    averageDays: averageDays ?? [],
+    plot,
+    usualRange: null,
+  });
 }
 
 function renderAxisRow(y: number, label: string, dayCount: number | null): Markup {
@@ -80,35 +71,29 @@ function renderAxisRow(y: number, label: string, dayCount: number | null): Marku
     }`;
 }
 
-function countAnswers(measure: Measure, value: number): number {
-  return measure.answers.filter(answer => answer === value).length;
-}
-
-function renderNumericSeries(measure: Measure, field: NumericField): Markup {
-  const daily = computeGeometry(measure, field, measure.days, CHART_PLOT);
-  const axisRows = daily.valueTicks.map(({ value, y }) =>
-    field === 'sleepHours'
-      ? renderAxisRow(y, formatAnswer(field, value), null)
-      : renderAxisRow(y, `${formatAnswer(field, value)} · ${value}`, countAnswers(measure, value)),
-  );
-  if (getAverageWindow(measure.days.length) === 1) {
-    return html`${axisRows}${renderLine(daily)}${renderDots(daily.points, 5)}`;
-  }
-  const trend = computeGeometry(measure, field, measure.trend, CHART_PLOT);
-  return html`${axisRows}${renderDots(daily.points, 3, 0.4)}${renderLine(trend)}`;
-}
-
-function renderBooleanSeries(measure: Measure): Markup {
-  const diameter = getAverageWindow(measure.days.length) === 1 ? 5 : 2;
-  const rows = [1, 0].map(value => {
-    const y = BOOLEAN_PLOT.y + (1 - value) * BOOLEAN_PLOT.height;
-    const points = measure.days.flatMap((day, index) =>
-      day.value === value ? [{ x: getDayX(BOOLEAN_PLOT, measure.days.length, index), y }] : [],
-    );
-    const label = formatPositiveMoment(value === 1);
-    return html`${renderAxisRow(y, label, countAnswers(measure, value))}${renderDots(points, diameter)}`;
+function renderValueAxis(measure: Measure, { valueTicks }: ChartGeometry): Markup[] {
+  const { field } = measure;
+  return valueTicks.map(({ value, y }) => {
+    if (field === 'sleepHours') return renderAxisRow(y, formatAnswer(field, value), null);
+    const label =
+      field === 'positiveMoment'
+        ? formatPositiveMoment(value === 1)
+        : `${formatAnswer(field, value)} · ${value}`;
+    return renderAxisRow(y, label, measure.answers.filter(answer => answer === value).length);
   });
-  return html`${rows}`;
+}
+
+function renderSeries({ field, averageDays }: Measure, geometry: ChartGeometry): Markup {
+  const dots = averageDays ? renderDots(geometry.points, 3, 0.4) : renderDots(geometry.points, 5);
+  const path = averageDays ? geometry.averagePath : geometry.linePath;
+  return html`${dots}${field !== 'positiveMoment' && renderPath(path)}`;
+}
+
+/** As `renderSeries`, but the line has dots only where it would otherwise hide an answer. */
+function renderSparseSeries({ averageDays }: Measure, geometry: ChartGeometry): Markup {
+  return averageDays
+    ? html`${renderDots(geometry.lonePoints, 2, 0.4)}${renderPath(geometry.averagePath)}`
+    : html`${renderDots(geometry.lonePoints, 4)}${renderPath(geometry.linePath)}`;
 }
 
 /** Labels up to five evenly spaced dates below `plot`. */
@@ -140,19 +125,18 @@ function renderSvg(width: number, height: number, color: string, content: Markup
 export function renderChart(measure: Measure, input: ReportInput): Markup {
   const { field } = measure;
   const plot = field === 'positiveMoment' ? BOOLEAN_PLOT : CHART_PLOT;
-  const series =
-    field === 'positiveMoment' ? renderBooleanSeries(measure) : renderNumericSeries(measure, field);
+  const geometry = computeGeometry(measure, plot);
   return renderSvg(
     CHART_WIDTH,
     plot.y + plot.height + DATE_AXIS_HEIGHT,
     measure.color,
-    html`${series}${renderDateAxis(measure.days, plot, input)}`,
+    html`${renderValueAxis(measure, geometry)}${renderSeries(measure, geometry)}${renderDateAxis(measure.days, plot, input)}`,
   );
 }
 
 /** Renders the unlabelled trend of a measure that has at least one answer. */
 export function renderSparkline(measure: Measure): Markup {
-  const { field, days, trend, color } = measure;
+  const { field, days, color } = measure;
   const plot = SPARKLINE_PLOT;
   const midline = html`<path
     class="midline"
@@ -161,7 +145,7 @@ export function renderSparkline(measure: Measure): Markup {
   const series =
     field === 'positiveMoment'
       ? renderDayMarks(days, { ...plot, y: plot.y + 11, height: 14 }, day => day.value === 1)
-      : html`${field !== 'sleepHours' && midline}${renderLine(computeGeometry(measure, field, trend, plot))}`;
+      : html`${field !== 'sleepHours' && midline}${renderSparseSeries(measure, computeGeometry(measure, plot))}`;
   const background = html`<rect class="plot" width="100%" height="100%" rx="4" />`;
   return renderSvg(
     plot.width + 2 * plot.x,

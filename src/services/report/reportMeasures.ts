@@ -1,5 +1,10 @@
 import { AREA_IDS, AREAS, type AreaId, type NumericField } from '../../domain/areas';
-import { computeMean, listDailyValues, type DailyValue } from '../../domain/statistics';
+import {
+  computeMean,
+  computeMovingAverage,
+  listDailyValues,
+  type DailyValue,
+} from '../../domain/statistics';
 import type { ReportInput } from './reportInput';
 
 /** Above this many days a daily line is unreadable, and charts show a moving average. */
@@ -14,8 +19,8 @@ export interface Measure {
   name: string;
   color: string;
   days: DailyValue[];
-  /** The moving average for a long range, otherwise `days`. */
-  trend: DailyValue[];
+  /** The moving average; null for a range that is drawn day by day. */
+  averageDays: DailyValue[] | null;
   answers: number[];
 }
 
@@ -27,15 +32,6 @@ export function listValues(days: readonly DailyValue[]): number[] {
 export function getAverageWindow(dayCount: number): number {
   if (dayCount <= MAX_DAILY_LINE_DAY_COUNT) return 1;
   return dayCount <= MAX_WEEKLY_AVERAGE_DAY_COUNT ? 7 : 31;
-}
-
-/** Returns the centred moving average, with a gap where the window holds no answer. */
-function computeTrend(days: DailyValue[]): DailyValue[] {
-  const radius = (getAverageWindow(days.length) - 1) / 2;
-  return days.map(({ date }, index) => ({
-    date,
-    value: computeMean(listValues(days.slice(Math.max(0, index - radius), index + radius + 1))),
-  }));
 }
 
 function getMeasureName(area: AreaId, field: MeasureField): string {
@@ -53,12 +49,13 @@ export function listMeasures({ journal, range, areas, palette }: ReportInput): M
         area === 'positiveMoments' ? (['positiveMoment'] as const) : AREAS[area].fields;
       return fields.map(field => {
         const days = listDailyValues(journal.checkIns, field, range);
+        const windowDayCount = getAverageWindow(days.length);
         return {
           field,
           name: getMeasureName(area, field),
           color: palette.areaColors[area].color,
           days,
-          trend: computeTrend(days),
+          averageDays: windowDayCount === 1 ? null : computeMovingAverage(days, windowDayCount),
           answers: listValues(days),
         };
       });
