@@ -136,12 +136,17 @@ export async function buildImportRecords(
     ]),
   );
 
+  const activityNames = new Set(source.entries.flatMap(entry => entry.activities));
+  const habitIdsByName = new Map(
+    Array.from(activityNames, name => [name, habitsByKey.get(normalizeLabel(name))?.id]),
+  );
+
   const days = await mapInChunks(
     groupEntriesByDate(source.entries),
     ([localDate, entries]) => {
       const habitIds = entries
         .flatMap(entry => entry.activities)
-        .flatMap(name => habitsByKey.get(normalizeLabel(name))?.id ?? []);
+        .flatMap(name => habitIdsByName.get(name) ?? []);
       return {
         checkIn: createCheckIn(localDate, entries, moodLevels),
         notes: createNotes(localDate, sortByTime(entries)),

@@ -37,10 +37,14 @@ export interface ImportSummary {
 /** The share of the progress bar at which each step starts and ends. */
 const STEP_SPANS: Record<ImportStep, [start: number, end: number]> = {
   syncing: [0, 0.05],
-  converting: [0.05, 0.3],
-  downloading: [0.3, 0.6],
-  saving: [0.6, 1],
+  // A file needs one of these two steps, never both.
+  converting: [0.05, 0.4],
+  downloading: [0.05, 0.4],
+  saving: [0.4, 1],
 };
+
+/** Each report renders the screen, which takes time from the import. */
+const MIN_PROGRESS_STEP = 0.05;
 
 function checkHabitLimit(existingHabits: HabitContent[], importedHabits: HabitContent[]): void {
   const habitCount = new Set([...existingHabits, ...importedHabits].map(habit => habit.id)).size;
@@ -59,9 +63,13 @@ export async function runImport(
   choices: ImportChoices,
   onProgress?: (progress: ImportProgress) => void,
 ): Promise<ImportSummary> {
+  let lastProgress: ImportProgress | undefined;
   const createReporter = (step: ImportStep) => (stepFraction: number) => {
     const [start, end] = STEP_SPANS[step];
-    onProgress?.({ step, fraction: start + stepFraction * (end - start) });
+    const fraction = start + stepFraction * (end - start);
+    if (step === lastProgress?.step && fraction - lastProgress.fraction < MIN_PROGRESS_STEP) return;
+    lastProgress = { step, fraction };
+    onProgress?.(lastProgress);
   };
 
   createReporter('syncing')(0);
