@@ -10,7 +10,7 @@ import type { DailyValue } from '../../domain/statistics';
 import { formatCount } from '../../domain/text';
 import { html, type Markup } from './html';
 import type { ReportInput } from './reportInput';
-import { getAverageWindow, type Measure } from './reportMeasures';
+import type { Measure } from './reportMeasures';
 
 const CHART_WIDTH = 700;
 const CHART_PLOT: Rectangle = { x: 128, y: 10, width: 512, height: 112 };
@@ -97,14 +97,18 @@ function renderSparseSeries({ averageDays }: Measure, geometry: ChartGeometry): 
 }
 
 /** Labels up to five evenly spaced dates below `plot`. */
-function renderDateAxis(days: readonly DailyValue[], plot: Rectangle, input: ReportInput): Markup {
+function renderDateAxis(
+  { days, averageDays }: Measure,
+  plot: Rectangle,
+  input: ReportInput,
+): Markup {
   const intervalCount = days.length > 14 ? 4 : 2;
   const dayIndexes = new Set(
     Array.from({ length: intervalCount + 1 }, (_, index) =>
       Math.round((index * (days.length - 1)) / intervalCount),
     ),
   );
-  const dateStyle = getAverageWindow(days.length) === 1 ? 'short' : 'medium';
+  const dateStyle = averageDays ? 'medium' : 'short';
   const y = plot.y + plot.height;
   const ticks = days.map(({ date }, index) => {
     if (!dayIndexes.has(index)) return null;
@@ -130,7 +134,7 @@ export function renderChart(measure: Measure, input: ReportInput): Markup {
     CHART_WIDTH,
     plot.y + plot.height + DATE_AXIS_HEIGHT,
     measure.color,
-    html`${renderValueAxis(measure, geometry)}${renderSeries(measure, geometry)}${renderDateAxis(measure.days, plot, input)}`,
+    html`${renderValueAxis(measure, geometry)}${renderSeries(measure, geometry)}${renderDateAxis(measure, plot, input)}`,
   );
 }
 

@@ -3,7 +3,7 @@ import { html, type Markup } from './html';
 import { renderChart } from './reportCharts';
 import { renderHabits } from './reportHabits';
 import type { ReportInput } from './reportInput';
-import { formatMean, getAverageWindow, listMeasures, type Measure } from './reportMeasures';
+import { formatMean, listMeasures, type Measure } from './reportMeasures';
 import { renderNotes } from './reportNotes';
 import { renderStyles } from './reportStyles';
 import { renderCoverage, renderSummaryTable } from './reportSummary';
@@ -66,7 +66,6 @@ function renderMeasures(input: ReportInput): { summary: Markup; charts: Markup |
     return { summary, charts: null };
   }
 
-  const windowDayCount = getAverageWindow(answeredMeasures[0].days.length);
   const figures = answeredMeasures.map(measure => renderFigure(measure, input));
   // The first figure shares a block with the heading, so that no page ends on the heading.
   const charts = html`<section>
@@ -74,7 +73,7 @@ function renderMeasures(input: ReportInput): { summary: Markup; charts: Markup |
       <h2>Each area over time</h2>
       <p class="caption">
         Each dot is one day’s answer.
-        ${windowDayCount > 1 && `The line is the ${windowDayCount}-day average.`} The counts on the
+        ${answeredMeasures[0].averageDays && 'The line is the 7-day average.'} The counts on the
         right say how often each answer was given.
       </p>
       ${figures.slice(0, 1)}

@@ -9,7 +9,6 @@ import type { ReportInput } from './reportInput';
 
 /** Above this many days a daily line is unreadable, and charts show a moving average. */
 const MAX_DAILY_LINE_DAY_COUNT = 92;
-const MAX_WEEKLY_AVERAGE_DAY_COUNT = 550;
 
 export type MeasureField = NumericField | 'positiveMoment';
 
@@ -19,19 +18,13 @@ export interface Measure {
   name: string;
   color: string;
   days: DailyValue[];
-  /** The moving average; null for a range that is drawn day by day. */
+  /** The 7-day moving average; null for a range that is drawn day by day. */
   averageDays: DailyValue[] | null;
   answers: number[];
 }
 
 export function listValues(days: readonly DailyValue[]): number[] {
   return days.flatMap(day => day.value ?? []);
-}
-
-/** Returns the width in days of the moving average for a range of `dayCount` days; 1 for none. */
-export function getAverageWindow(dayCount: number): number {
-  if (dayCount <= MAX_DAILY_LINE_DAY_COUNT) return 1;
-  return dayCount <= MAX_WEEKLY_AVERAGE_DAY_COUNT ? 7 : 31;
 }
 
 function getMeasureName(area: AreaId, field: MeasureField): string {
@@ -49,13 +42,12 @@ export function listMeasures({ journal, range, areas, palette }: ReportInput): M
         area === 'positiveMoments' ? (['positiveMoment'] as const) : AREAS[area].fields;
       return fields.map(field => {
         const days = listDailyValues(journal.checkIns, field, range);
-        const windowDayCount = getAverageWindow(days.length);
         return {
           field,
           name: getMeasureName(area, field),
           color: palette.areaColors[area].color,
           days,
-          averageDays: windowDayCount === 1 ? null : computeMovingAverage(days, windowDayCount),
+          averageDays: days.length > MAX_DAILY_LINE_DAY_COUNT ? computeMovingAverage(days) : null,
           answers: listValues(days),
         };
       });

@@ -5,7 +5,7 @@ import { formatCount } from '../../domain/text';
 import { html, type Markup } from './html';
 import { renderCoverageStrip, renderSparkline } from './reportCharts';
 import type { ReportInput } from './reportInput';
-import { formatMean, getAverageWindow, listValues, type Measure } from './reportMeasures';
+import { formatMean, listValues, type Measure } from './reportMeasures';
 
 export function renderCoverage({ journal, range, formatter, palette }: ReportInput): Markup {
   const checkIns = journal.checkIns.filter(checkIn => isInRange(checkIn.localDate, range));
@@ -66,7 +66,6 @@ function renderSummaryRow(measure: Measure, input: ReportInput): Markup {
 }
 
 export function renderSummaryTable(measures: readonly Measure[], input: ReportInput): Markup {
-  const windowDayCount = getAverageWindow(listDates(input.range).length);
   return html`<section class="block">
     <h2>At a glance</h2>
     <table>
@@ -74,7 +73,7 @@ export function renderSummaryTable(measures: readonly Measure[], input: ReportIn
         <tr>
           <th>Area</th>
           <th>Average</th>
-          <th>${windowDayCount === 1 ? 'Day by day' : `${windowDayCount}-day average`}</th>
+          <th>${measures[0]?.averageDays ? '7-day average' : 'Day by day'}</th>
           <th class="number">First half</th>
           <th class="number">Second half</th>
           <th class="number">Days</th>
