@@ -1,18 +1,21 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { renderComponent } from '../../test/fakes/renderComponent';
+import { ContentHiddenContext } from '../contexts/AppLockContext';
 import { ConfirmDialog } from './Dialog';
 
-async function renderDialog() {
+async function renderDialog({ isLocked = false } = {}) {
   const handlers = { onConfirm: jest.fn(), onCancel: jest.fn() };
   await renderComponent(
-    <ConfirmDialog
-      isVisible
-      title="Delete this note?"
-      message="This can’t be undone."
-      confirmLabel="Delete note"
-      {...handlers}
-    />,
+    <ContentHiddenContext value={isLocked}>
+      <ConfirmDialog
+        isVisible
+        title="Delete this note?"
+        message="This can’t be undone."
+        confirmLabel="Delete note"
+        {...handlers}
+      />
+    </ContentHiddenContext>,
   );
   return handlers;
 }
@@ -26,6 +29,12 @@ test('the confirm button confirms', async () => {
 
   expect(onConfirm).toHaveBeenCalledTimes(1);
   expect(onCancel).not.toHaveBeenCalled();
+});
+
+test('the dialog is not drawn above the app lock', async () => {
+  await renderDialog({ isLocked: true });
+
+  expect(screen.queryByText('Delete this note?')).toBeNull();
 });
 
 test.each([

@@ -2,6 +2,7 @@ import { Animated, Modal, Pressable, ScrollView, StyleSheet } from 'react-native
 import { Dialog as PaperDialog } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsContentHidden } from '../contexts/AppLockContext';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import { useAnimatedTarget } from '../hooks/useAnimatedTarget';
 import { radii, spacing } from '../theme';
@@ -51,7 +52,8 @@ function DialogBody({ title, message, actions, onDismiss }: Omit<Props, 'isVisib
  * screens. It has no native transition: iOS cannot present a share sheet while one is running.
  */
 export function Dialog({ isVisible, ...bodyProps }: Props) {
-  if (!isVisible) return null;
+  const isContentHidden = useIsContentHidden();
+  if (!isVisible || isContentHidden) return null;
   return (
     <Modal
       transparent

@@ -8,6 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsContentHidden } from '../contexts/AppLockContext';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import { useAnimatedTarget } from '../hooks/useAnimatedTarget';
 import { radii, spacing } from '../theme';
@@ -84,9 +85,11 @@ interface ModalSheetProps extends Props {
 
 /** A `Sheet` that a screen shows over itself, without a route. */
 export function ModalSheet({ isVisible, onDismiss, ...sheetProps }: ModalSheetProps) {
+  const isContentHidden = useIsContentHidden();
+  const isShown = isVisible && !isContentHidden;
   return (
     <Modal
-      visible={isVisible}
+      visible={isShown}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -94,7 +97,7 @@ export function ModalSheet({ isVisible, onDismiss, ...sheetProps }: ModalSheetPr
       onRequestClose={sheetProps.onClose}
       onDismiss={onDismiss}
     >
-      {isVisible && <Sheet {...sheetProps} />}
+      {isShown && <Sheet {...sheetProps} />}
     </Modal>
   );
 }

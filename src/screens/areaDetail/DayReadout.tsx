@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import type { LocalDate } from '../../domain/localDate';
+import { useLiveAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import { radii, sizes } from '../../theme';
 
@@ -23,6 +24,7 @@ export function DayReadout({ date, answer, previousDate, nextDate, onSelectDate 
   const styles = useStyles();
   const { formatDate } = useFormatter();
   const dateLabel = formatDate(date, 'long');
+  useLiveAnnouncement(`${dateLabel}: ${answer}`);
   return (
     <View style={styles.row}>
       <IconButton

@@ -7,6 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { formatSleepHours } from '../../domain/areas';
+import { useLiveAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, sizes } from '../../theme';
 
 const STEP_HOURS = 0.5;
@@ -21,6 +22,7 @@ interface Props {
 export function SleepHoursAnswer({ hours, onChange }: Props) {
   const { haptics } = usePlatform();
   const styles = useStyles();
+  useLiveAnnouncement(formatSleepHours(hours));
   function selectHours(newHours: number) {
     haptics.tap();
     onChange(newHours);
