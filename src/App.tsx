@@ -2,10 +2,12 @@ import { StatusBar } from 'react-native';
 
 import { ToastHost } from './components/Toast';
 import { AuthProvider } from './contexts/AuthContext';
+import { DeepLinkProvider } from './contexts/DeepLinkContext';
 import { LocalTimeProvider } from './contexts/LocalTimeContext';
 import { PlatformProvider } from './contexts/PlatformContext';
 import { PreferencesProvider } from './contexts/PreferencesContext';
 import { ThemeProvider, useTheme } from './contexts/ThemeContext';
+import { AppLockGate } from './navigation/AppLockGate';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Platform } from './platform';
 
@@ -26,9 +28,13 @@ export function App({ platform, textScale }: Props) {
         <ThemeProvider textScale={textScale}>
           <ThemedStatusBar />
           <LocalTimeProvider>
-            <AuthProvider>
-              <RootNavigator />
-            </AuthProvider>
+            <DeepLinkProvider>
+              <AuthProvider>
+                <AppLockGate>
+                  <RootNavigator />
+                </AppLockGate>
+              </AuthProvider>
+            </DeepLinkProvider>
           </LocalTimeProvider>
           <ToastHost />
         </ThemeProvider>

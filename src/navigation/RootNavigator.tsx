@@ -1,17 +1,27 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
+import {
+  CommonActions,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 
 import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary';
+import { useDeepLink } from '../contexts/DeepLinkContext';
 import { usePlatform } from '../contexts/PlatformContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { useAuth } from '../hooks/useAuth';
 import { useContentPrefetch } from '../hooks/useContent';
 import { DisclaimerScreen } from '../screens/auth/DisclaimerScreen';
+import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
+import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { CheckInScreen } from '../screens/checkIn/CheckInScreen';
+import { PrivacyScreen } from '../screens/security/PrivacyScreen';
 import { SupportScreen } from '../screens/support/SupportScreen';
+import { SHEET_OPTIONS, useNavigationTheme } from './navigatorOptions';
 import { RootStack } from './RootStack';
 import { accountRoutes, signedOutRoutes } from './routeGroups/account';
 import { dataRoutes } from './routeGroups/data';
+import { historyRoutes } from './routeGroups/history';
 import { journalRoutes } from './routeGroups/journal';
 import { patternsRoutes } from './routeGroups/patterns';
 import { readingRoutes } from './routeGroups/reading';
@@ -26,6 +36,7 @@ const signedInRoutes = (
     <RootStack.Screen name="Tabs" component={SignedInHome} />
     <RootStack.Screen name="CheckIn" component={CheckInScreen} />
     {journalRoutes}
+    {historyRoutes}
     {patternsRoutes}
     {readingRoutes}
     {accountRoutes}
@@ -33,29 +44,33 @@ const signedInRoutes = (
   </>
 );
 
-function useNavigationTheme() {
-  const { colors, isDark } = useTheme();
-  return useMemo(() => {
-    const baseTheme = isDark ? DarkTheme : DefaultTheme;
-    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
-  }, [colors, isDark]);
-}
-
 export function RootNavigator() {
   const { splashScreen } = usePlatform();
   const { isMotionReduced } = useTheme();
   const navigationTheme = useNavigationTheme();
   const { status, user, isSessionExpired } = useAuth();
+  const { link, dismissLink } = useDeepLink();
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
   useContentPrefetch();
+
+  useEffect(() => {
+    if (isReady && link) navigationRef.dispatch(CommonActions.navigate(link.name, link.params));
+  }, [navigationRef, isReady, link]);
+
   if (status === 'loading') return null;
 
   const userRoutes = user?.disclaimerAcceptedAt ? signedInRoutes : disclaimerRoute;
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={navigationTheme}
       initialState={isSessionExpired ? SIGN_IN_AGAIN_STATE : undefined}
       documentTitle={{ enabled: false }}
-      onReady={() => splashScreen.hide()}
+      onReady={() => {
+        setIsReady(true);
+        splashScreen.hide();
+      }}
     >
       <RootStack.Navigator
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
@@ -63,14 +78,22 @@ export function RootNavigator() {
       >
         {status === 'signedIn' ? userRoutes : signedOutRoutes}
         <RootStack.Screen
+          name="ForgotPassword"
+          component={ForgotPasswordScreen}
+          listeners={{ beforeRemove: dismissLink }}
+        />
+        <RootStack.Screen
+          name="ResetPassword"
+          component={ResetPasswordScreen}
+          getId={({ params }) => params.token}
+          listeners={{ beforeRemove: dismissLink }}
+        />
+        <RootStack.Screen name="Privacy" component={PrivacyScreen} />
+        <RootStack.Screen
           name="Support"
           component={SupportScreen}
           navigationKey={status}
-          options={{
-            presentation: 'transparentModal',
-            animation: 'none',
-            contentStyle: { backgroundColor: 'transparent' },
-          }}
+          options={SHEET_OPTIONS}
         />
       </RootStack.Navigator>
     </NavigationContainer>

@@ -16,18 +16,21 @@ export type TabRoutes = {
 export type RootRoutes = {
   // Every state
   Support: { isDuringCheckIn: boolean } | undefined;
+  ForgotPassword: { email: string } | undefined;
   ResetPassword: { token: string };
   Privacy: undefined;
 
   // Signed out
   Welcome: undefined;
   SignUp: undefined;
-  SignIn: undefined;
+  SignIn: { isChallengeExpired: boolean } | undefined;
   TwoFactorChallenge: { challengeToken: string };
-  ForgotPassword: { email: string } | undefined;
 
   // Signed in, before the disclaimer is accepted
   Disclaimer: undefined;
+
+  // Signed in, while the app lock is shown
+  Lock: undefined;
 
   // Signed in
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -50,6 +53,9 @@ export type RootRoutes = {
   Friends: undefined;
   BlockedPeople: undefined;
   TwoFactor: undefined;
+  TwoFactorSetup: undefined;
+  TwoFactorChange: { change: 'replaceCodes' | 'disable' };
+  RecoveryCodes: { recoveryCodes: string[] };
   ChangePassword: undefined;
   Devices: undefined;
   AppLock: undefined;

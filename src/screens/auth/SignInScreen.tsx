@@ -12,13 +12,14 @@ import { EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS } from './inputProps';
 
 const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   const { signIn, expiredEmail } = useAuth();
   const form = useServerForm({
     schema: signInSchema,
     defaultValues: { email: expiredEmail ?? '', password: '' },
     credentialField: 'password',
     async onSubmit(credentials) {
+      navigation.setParams({ isChallengeExpired: false });
       const { challengeToken } = await signIn(credentials);
       if (challengeToken) navigation.navigate('TwoFactorChallenge', { challengeToken });
     },
@@ -56,8 +57,16 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         returnKeyType="go"
         onSubmitEditing={form.submit}
       />
+      {route.params?.isChallengeExpired && (
+        <InlineError message="That took a little too long. Please sign in again." />
+      )}
       {form.formError && <InlineError message={form.formError} />}
       <Button label="Sign in" isBusy={form.isSubmitting} onPress={form.submit} />
+      <Button
+        label="Forgot password?"
+        variant="plain"
+        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+      />
     </AuthLayout>
   );
 }

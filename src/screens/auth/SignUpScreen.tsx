@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '../../components/Button';
@@ -6,12 +7,11 @@ import { InlineError } from '../../components/InlineMessage';
 import { SwitchRow } from '../../components/List';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { displayNameSchema, emailSchema, newPasswordSchema } from '../../domain/accountFields';
-import { LIMITS } from '../../domain/limits';
 import { useAuth } from '../../hooks/useAuth';
 import { useServerForm } from '../../hooks/useServerForm';
 import type { ScreenProps } from '../routes';
 import { AuthLayout } from './AuthLayout';
-import { EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS } from './inputProps';
+import { EMAIL_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS, NEXT_FIELD_PROPS } from './inputProps';
 
 const signUpSchema = z.object({
   displayName: displayNameSchema,
@@ -33,11 +33,19 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
       title="Start your journal"
       subtitle="Your answers and notes stay private."
       alternative={
-        <Button
-          label="Have an account? Sign in"
-          variant="plain"
-          onPress={() => navigation.replace('SignIn')}
-        />
+        <View>
+          <Button
+            label="Have an account? Sign in"
+            variant="plain"
+            onPress={() => navigation.replace('SignIn')}
+          />
+          <Button
+            label="How your data is handled"
+            icon="shield-lock-outline"
+            variant="plain"
+            onPress={() => navigation.navigate('Privacy')}
+          />
+        </View>
       }
     >
       <FormField
@@ -62,10 +70,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
         control={form.control}
         name="password"
         label="Password"
-        hint={`At least ${LIMITS.passwordMinLength} characters.`}
-        isPassword
-        autoComplete="new-password"
-        returnKeyType="go"
+        {...NEW_PASSWORD_INPUT_PROPS}
         onSubmitEditing={form.submit}
       />
       <SwitchRow

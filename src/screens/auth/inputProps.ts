@@ -1,5 +1,8 @@
 import type { TextInputProps } from 'react-native';
 
+import type { TextFieldProps } from '../../components/TextField';
+import { LIMITS } from '../../domain/limits';
+
 export const EMAIL_INPUT_PROPS = {
   inputMode: 'email',
   autoComplete: 'email',
@@ -7,6 +10,13 @@ export const EMAIL_INPUT_PROPS = {
   autoCapitalize: 'none',
   autoCorrect: false,
 } satisfies TextInputProps;
+
+export const NEW_PASSWORD_INPUT_PROPS = {
+  isPassword: true,
+  hint: `At least ${LIMITS.passwordMinLength} characters.`,
+  autoComplete: 'new-password',
+  returnKeyType: 'go',
+} satisfies Partial<TextFieldProps>;
 
 /** Keeps the keyboard open while focus moves to the next field. */
 export const NEXT_FIELD_PROPS = {

@@ -3,7 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { ListGroup, ListRow } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
+import { useAppLock } from '../../contexts/AppLockContext';
 import { usePreferences } from '../../contexts/PreferencesContext';
+import { formatCount } from '../../domain/text';
+import { useUser } from '../../hooks/useAuth';
+import { useFriends } from '../../hooks/useFriends';
 import { useReminderSettings } from '../../hooks/useReminderSettings';
 import { useSyncNow } from '../../hooks/useSyncStatus';
 import { APPEARANCE_OPTIONS } from './AppearanceScreen';
@@ -14,11 +18,20 @@ export function MeScreen() {
   const navigation = useNavigation();
   const { appearance } = usePreferences();
   const reminders = useReminderSettings();
+  const { twoFactorEnabled } = useUser();
+  const appLock = useAppLock();
+  const requestCount = useFriends().data?.filter(friend => friend.state === 'incoming').length;
   const syncNow = useSyncNow();
   return (
     <Screen header={<TabHeader title="Me" />} onRefresh={syncNow}>
       <ProfileCard />
       <ListGroup>
+        <ListRow
+          icon="account-multiple-outline"
+          label="Friends"
+          value={requestCount ? formatCount(requestCount, 'request') : undefined}
+          onPress={() => navigation.navigate('Friends')}
+        />
         <ListRow
           icon="bell-outline"
           label="Reminders"
@@ -30,6 +43,35 @@ export function MeScreen() {
           label="Appearance"
           value={APPEARANCE_OPTIONS.find(option => option.value === appearance)?.label}
           onPress={() => navigation.navigate('Appearance')}
+        />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          icon="shield-key-outline"
+          label="Two-factor sign-in"
+          value={twoFactorEnabled ? 'On' : 'Off'}
+          onPress={() => navigation.navigate('TwoFactor')}
+        />
+        <ListRow
+          icon="lock-outline"
+          label="App lock"
+          value={appLock.isEnabled ? 'On' : 'Off'}
+          onPress={() => navigation.navigate('AppLock')}
+        />
+        <ListRow
+          icon="key-outline"
+          label="Change password"
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <ListRow
+          icon="cellphone-link"
+          label="Signed-in devices"
+          onPress={() => navigation.navigate('Devices')}
+        />
+        <ListRow
+          icon="eye-off-outline"
+          label="Privacy"
+          onPress={() => navigation.navigate('Privacy')}
         />
       </ListGroup>
       <ListGroup>
@@ -57,6 +99,13 @@ export function MeScreen() {
       </ListGroup>
       <ListGroup>
         <SignOutRow />
+        <ListRow
+          icon="trash-can-outline"
+          label="Delete account"
+          isDestructive
+          hasChevron={false}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </ListGroup>
     </Screen>
   );

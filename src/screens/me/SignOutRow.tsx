@@ -3,11 +3,10 @@ import { useState } from 'react';
 
 import { ConfirmDialog } from '../../components/Dialog';
 import { ListRow } from '../../components/List';
-import { showToast } from '../../components/Toast';
 import { formatCount } from '../../domain/text';
-import { describeError } from '../../hooks/useApi';
 import { useAuth } from '../../hooks/useAuth';
 import type { UnsyncedCounts } from '../../hooks/useAuth';
+import { showErrorToast } from '../showErrorToast';
 
 /** Returns a phrase such as "2 changes, 1 draft", or an empty string when all counts are zero. */
 function describeUnsynced({ recordCount, recordingCount, draftCount }: UnsyncedCounts): string {
@@ -17,10 +16,6 @@ function describeUnsynced({ recordCount, recordingCount, draftCount }: UnsyncedC
     draftCount > 0 && formatCount(draftCount, 'draft'),
   ];
   return parts.filter(Boolean).join(', ');
-}
-
-function showFailure(error: unknown): void {
-  showToast(describeError(error), 'error');
 }
 
 /** Syncs, then signs out; asks first if anything would be lost. */
@@ -33,7 +28,7 @@ export function SignOutRow() {
       if (summary) setUnsyncedSummary(summary);
       else await signOut();
     },
-    onError: showFailure,
+    onError: showErrorToast,
   });
   return (
     <>
@@ -51,7 +46,7 @@ export function SignOutRow() {
         cancelLabel="Stay signed in"
         confirmLabel="Sign out and erase"
         onCancel={() => setUnsyncedSummary('')}
-        onConfirm={() => signOut().catch(showFailure)}
+        onConfirm={() => signOut().catch(showErrorToast)}
       />
     </>
   );

@@ -1,0 +1,27 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { ErrorState } from '../components/ErrorState';
+import { Skeleton } from '../components/Skeleton';
+import { describeError } from '../hooks/useApi';
+import { useIsOnline } from '../hooks/useIsOnline';
+
+interface Props {
+  query: UseQueryResult;
+  cardHeights: readonly number[];
+}
+
+/** The loading, offline or error state of a server query that has no data yet. */
+export function ServerQueryState({ query, cardHeights }: Props) {
+  const isOnline = useIsOnline();
+  if (!query.isError) return <Skeleton cardHeights={cardHeights} />;
+  const retryQuery = () => void query.refetch();
+  if (isOnline) return <ErrorState message={describeError(query.error)} onRetry={retryQuery} />;
+  return (
+    <ErrorState
+      icon="cloud-off-outline"
+      title="You’re offline"
+      message="This needs a connection. Your journal still works."
+      onRetry={retryQuery}
+    />
+  );
+}

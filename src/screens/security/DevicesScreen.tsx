@@ -1,0 +1,120 @@
+import { useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/Dialog';
+import { IconButton } from '../../components/IconButton';
+import { InlineError, InlineMessage } from '../../components/InlineMessage';
+import { ListGroup, ListRow } from '../../components/List';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/ScreenHeader';
+import { SectionHeader } from '../../components/SectionHeader';
+import { showToast } from '../../components/Toast';
+import { usePlatform } from '../../contexts/PlatformContext';
+import { getLocalTime } from '../../domain/localDate';
+import { describeError } from '../../hooks/useApi';
+import { useDevices, useDeviceSignOut } from '../../hooks/useDevices';
+import type { Device, SignOutTarget } from '../../hooks/useDevices';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/useToday';
+import { ServerQueryState } from '../ServerQueryState';
+import { showErrorToast } from '../showErrorToast';
+
+function getDeviceName(device: Device): string {
+  return device.deviceName ?? 'Unknown device';
+}
+
+function DeviceRow({ device, onSignOut }: { device: Device; onSignOut?: () => void }) {
+  const { clock } = usePlatform();
+  const { formatDate } = useFormatter();
+  const today = useToday();
+
+  function formatInstant(instant: string): string {
+    const { date } = getLocalTime(Date.parse(instant), clock.getTimeZone());
+    return date === today ? 'today' : formatDate(date, 'medium');
+  }
+
+  const signInText = `Signed in ${formatInstant(device.createdAt)}`;
+  const activityText = device.isCurrent
+    ? 'In use now'
+    : `Last used ${formatInstant(device.lastActiveAt)}`;
+  return (
+    <ListRow
+      icon="cellphone"
+      label={getDeviceName(device)}
+      description={`${activityText}\n${signInText}`}
+      trailing={
+        onSignOut && (
+          <IconButton
+            icon="logout"
+            variant="plain"
+            accessibilityLabel={`Sign out ${getDeviceName(device)}`}
+            onPress={onSignOut}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function DevicesScreen() {
+  const devices = useDevices();
+  const signOut = useDeviceSignOut();
+  const [target, setTarget] = useState<SignOutTarget | null>(null);
+  const currentDevice = devices.data?.find(device => device.isCurrent);
+  const otherDevices = devices.data?.filter(device => !device.isCurrent) ?? [];
+  return (
+    <Screen
+      header={<StackHeader title="Signed-in devices" />}
+      onRefresh={devices.refetch}
+      footer={
+        otherDevices.length > 0 && (
+          <Button
+            label="Sign out other devices"
+            isBusy={signOut.isPending}
+            onPress={() => setTarget('otherDevices')}
+          />
+        )
+      }
+    >
+      {!currentDevice && <ServerQueryState query={devices} cardHeights={[84, 164]} />}
+      {devices.isRefetchError && <InlineError message={describeError(devices.error)} />}
+      {currentDevice && (
+        <>
+          <SectionHeader title="This phone" />
+          <ListGroup>
+            <DeviceRow device={currentDevice} />
+          </ListGroup>
+          <SectionHeader title="Other devices" />
+          <ListGroup>
+            {otherDevices.length === 0 && (
+              <ListRow icon="shield-check-outline" label="You’re signed in only here" />
+            )}
+            {otherDevices.map(device => (
+              <DeviceRow key={device.id} device={device} onSignOut={() => setTarget(device)} />
+            ))}
+          </ListGroup>
+          {otherDevices.length > 0 && (
+            <InlineMessage message="Don’t recognise one? Sign it out, then change your password." />
+          )}
+        </>
+      )}
+      {target && (
+        <ConfirmDialog
+          isVisible
+          title={`Sign out ${target === 'otherDevices' ? 'other devices' : getDeviceName(target)}?`}
+          message="The next time Evenday is online there, it will ask for your password."
+          cancelLabel="Not now"
+          confirmLabel="Sign out"
+          onCancel={() => setTarget(null)}
+          onConfirm={() => {
+            setTarget(null);
+            signOut.mutate(target, {
+              onSuccess: () => showToast('Signed out there'),
+              onError: showErrorToast,
+            });
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

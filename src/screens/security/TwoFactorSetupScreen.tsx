@@ -1,0 +1,128 @@
+import { Linking, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { z } from 'zod';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { InlineError } from '../../components/InlineMessage';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/ScreenHeader';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/Toast';
+import { usePlatform } from '../../contexts/PlatformContext';
+import { createThemedStyles } from '../../contexts/ThemeContext';
+import { useServerForm } from '../../hooks/useServerForm';
+import { useTwoFactorActions, useTwoFactorSetup } from '../../hooks/useTwoFactor';
+import type { TwoFactorSetup } from '../../hooks/useTwoFactor';
+import { radii, spacing } from '../../theme';
+import { lightColors } from '../../theme/colors';
+import { CodeInput } from '../auth/CodeInput';
+import { codeSchema, useCodeField } from '../auth/useCodeField';
+import type { ScreenProps } from '../routes';
+import { ServerQueryState } from '../ServerQueryState';
+
+const setupSchema = z.object({ code: codeSchema });
+
+function KeyCard({ secret, otpauthUri }: TwoFactorSetup) {
+  const { clipboard } = usePlatform();
+  const styles = useStyles();
+  return (
+    <Card>
+      <Text color="textSecondary">Scan this from another device, or copy the key.</Text>
+      {/* Dark on light in both themes: many scanners cannot read an inverted code. */}
+      <View accessible role="img" aria-label="QR code of your key" style={styles.qrCode}>
+        <QRCode
+          value={otpauthUri}
+          size={156}
+          color={lightColors.text}
+          backgroundColor={lightColors.card}
+        />
+      </View>
+      <View style={styles.keyRow}>
+        <Text variant="label" selectable style={styles.key}>
+          {secret.replace(/.{4}(?!$)/g, '$& ')}
+        </Text>
+        <IconButton
+          icon="content-copy"
+          accessibilityLabel="Copy key"
+          onPress={() => {
+            clipboard.setText(secret);
+            showToast('Key copied');
+          }}
+        />
+      </View>
+      <Button
+        label="Open my authenticator app"
+        icon="open-in-new"
+        variant="tonal"
+        isCompact
+        onPress={() =>
+          Linking.openURL(otpauthUri).catch(() =>
+            showToast('No authenticator app opened. Copy the key instead.', 'error'),
+          )
+        }
+      />
+    </Card>
+  );
+}
+
+export function TwoFactorSetupScreen({ navigation }: ScreenProps<'TwoFactorSetup'>) {
+  const setup = useTwoFactorSetup();
+  const { enable } = useTwoFactorActions();
+  const form = useServerForm({
+    schema: setupSchema,
+    defaultValues: { code: '' },
+    credentialField: 'code',
+    async onSubmit({ code }) {
+      navigation.replace('RecoveryCodes', { recoveryCodes: await enable(code) });
+    },
+  });
+  const codeField = useCodeField(form);
+  return (
+    <Screen
+      header={<StackHeader title="Set up two-factor" />}
+      footer={
+        setup.data && (
+          <>
+            {form.formError && <InlineError message={form.formError} />}
+            <Button label="Turn on" isBusy={form.isSubmitting} onPress={form.submit} />
+          </>
+        )
+      }
+    >
+      {setup.data ? (
+        <>
+          <SectionHeader title="1. Add Evenday to your authenticator" />
+          <KeyCard {...setup.data} />
+          <SectionHeader title="2. Enter the code it shows" />
+          <Card>
+            <CodeInput {...codeField} onComplete={form.submit} />
+          </Card>
+        </>
+      ) : (
+        <ServerQueryState query={setup} cardHeights={[380, 92]} />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  qrCode: {
+    alignSelf: 'center',
+    padding: 14,
+    borderRadius: radii.input,
+    backgroundColor: lightColors.card,
+  },
+  keyRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    padding: spacing.tight,
+    paddingLeft: spacing.card,
+    borderRadius: radii.row,
+    backgroundColor: colors.inset,
+  },
+  key: { flex: 1, letterSpacing: 1 },
+}));
