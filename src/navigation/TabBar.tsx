@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '../components/Icon';
 import type { IconName } from '../components/Icon';
@@ -16,18 +16,27 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Me: 'account',
 };
 
+/** iOS has no trait for the tab role, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+/** The home indicator's inset has room to spare; Android's navigation buttons fill theirs. */
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : 8;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom - 8, 4) }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, 4) }]}
+    >
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'accentText' : 'textTertiary';
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name)}
             style={styles.tab}

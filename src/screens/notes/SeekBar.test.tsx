@@ -18,7 +18,7 @@ test.each([
     />,
   );
 
-  fireEvent(await screen.findByRole('slider'), 'accessibilityAction', {
+  fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
 

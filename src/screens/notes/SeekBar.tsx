@@ -35,7 +35,8 @@ export function SeekBar({ positionSeconds, durationSeconds, isDisabled, onSeek }
   return (
     <View
       accessible
-      role="slider"
+      // `role="slider"` does not give iOS the adjustable trait.
+      accessibilityRole="adjustable"
       aria-label="Playback position"
       aria-disabled={isDisabled}
       aria-valuemin={0}
