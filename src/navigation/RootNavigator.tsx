@@ -73,7 +73,12 @@ export function RootNavigator() {
       }}
     >
       <RootStack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+          // From iOS 26, a drag on a chart or seek bar would otherwise pop the screen.
+          fullScreenGestureEnabled: false,
+        }}
         screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       >
         {status === 'signedIn' ? userRoutes : signedOutRoutes}
