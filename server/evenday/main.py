@@ -14,7 +14,7 @@ def create_app() -> FastAPI:
     settings = get_settings()
     configure_logging()
     app = build_api()
-    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={"/audio": MAX_UPLOAD_BYTES})
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_upload_path={"/audio": MAX_UPLOAD_BYTES})
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

@@ -3,19 +3,13 @@
 import os
 import pkgutil
 import secrets
-import socket
 import tempfile
 from pathlib import Path
 
 from sqlalchemy import make_url
 
 from evenday.core.settings import DatabaseSettings
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
-
+from tests.support import find_free_port
 
 run_id = secrets.token_hex(4)
 base_url = make_url(DatabaseSettings().database_url)
@@ -24,6 +18,7 @@ test_url = base_url.set(database=f"{base_url.database}_test_{run_id}")
 os.environ.update(
     DATABASE_URL=test_url.render_as_string(hide_password=False),
     SECRET_KEY=secrets.token_hex(32),
+    PREVIOUS_SECRET_KEYS="",
     PUBLIC_URL="http://testserver",
     APP_LINK_BASE="",
     AUDIO_DIRECTORY=str(Path(tempfile.gettempdir()) / f"evenday-test-{run_id}"),

@@ -1,9 +1,15 @@
 import asyncio
 import inspect
+import socket
 from pathlib import Path
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 TIMEOUT_SECONDS = 60
+
+
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return listener.getsockname()[1]
 
 
 async def wait_until(get_result):

@@ -5,7 +5,7 @@ from typing import IO
 from uuid import UUID
 
 from anyio import to_thread
-from sqlalchemy import exists, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -42,10 +42,10 @@ async def store_recording(database: AsyncSession, user_id: UUID, upload: Recordi
     # The row comes first: its locks keep a purge or an account deletion from racing the file.
     await database.execute(
         insert(Recording)
-        .values(user_id=user_id, id=upload.id, media_type=media_type)
+        .values(user_id=user_id, id=upload.id, media_type=media_type, unreferenced_since=func.now())
         .on_conflict_do_update(
             index_elements=[Recording.user_id, Recording.id],
-            set_={"media_type": media_type, "unreferenced_since": None},
+            set_={"media_type": media_type, "unreferenced_since": func.now()},
         )
     )
     await to_thread.run_sync(copy_to_path, upload.file.file, get_recording_path(user_id, upload.id))

@@ -34,11 +34,20 @@ def get_export_path(user_id: UUID, job_id: UUID) -> Path:
     return get_user_directory(user_id) / "exports" / f"{job_id}.json"
 
 
+def sync_directory(directory: Path) -> None:
+    """Flush the entries of `directory`, so that a rename in it survives a power failure."""
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
+
+
 @contextmanager
 def write_atomically(path: Path) -> Iterator[IO[bytes]]:
     """Yield a temporary file that replaces `path` once it is complete and on disk."""
     path.parent.mkdir(parents=True, exist_ok=True)
-    descriptor, name = tempfile.mkstemp(dir=path.parent, suffix=PARTIAL_FILE_SUFFIX)
+    descriptor, name = tempfile.mkstemp(PARTIAL_FILE_SUFFIX, f"{path.name}.", path.parent)
     partial_path = Path(name)
     try:
         with os.fdopen(descriptor, "wb") as file:
@@ -46,6 +55,7 @@ def write_atomically(path: Path) -> Iterator[IO[bytes]]:
             file.flush()
             os.fsync(descriptor)
         partial_path.replace(path)
+        sync_directory(path.parent)
     finally:
         partial_path.unlink(missing_ok=True)
 
@@ -54,6 +64,13 @@ async def delete_user_files(user_id: UUID) -> None:
     """Delete the user's recordings and exports. Call it after the user's deletion is committed."""
     with suppress(FileNotFoundError):
         await to_thread.run_sync(shutil.rmtree, get_user_directory(user_id))
+
+
+def delete_export_files(user_id: UUID, job_id: UUID) -> None:
+    """Delete the job's export, and any partial file that a killed worker left."""
+    export_path = get_export_path(user_id, job_id)
+    for path in export_path.parent.glob(f"{export_path.name}*"):
+        path.unlink(missing_ok=True)
 
 
 def delete_old_files(pattern: str, max_age: timedelta) -> None:

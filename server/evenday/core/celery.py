@@ -11,16 +11,22 @@ from evenday.core.settings import get_settings
 PeriodicHandler = Callable[[AsyncSession], Awaitable[None]]
 
 HOURLY = crontab(minute=0)
+EVERY_MINUTE = crontab()
 
 celery_app = Celery("evenday")
 # A callable defers reading the environment until the first use of the broker.
 celery_app.add_defaults(
     lambda: {
         "broker_url": get_settings().broker_url,
+        "broker_transport_options": (
+            {} if get_settings().celery_broker_url else {"pool_pre_ping": True}
+        ),
         "broker_connection_max_retries": None,
         # The in-memory scheduler needs no state file; every periodic task is idempotent.
         "beat_scheduler": "celery.beat:Scheduler",
         "task_ignore_result": True,
+        # With a prefetch multiplier of 1, a busy worker then reserves no further task.
+        "task_acks_late": True,
         "worker_enable_remote_control": False,
         "worker_prefetch_multiplier": 1,
     }

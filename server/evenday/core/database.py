@@ -13,6 +13,9 @@ from evenday.core.settings import get_settings
 
 ResultT = TypeVar("ResultT")
 
+# Without these, a connection to a host that has vanished blocks for 15 minutes or more.
+CONNECTION_TIMEOUTS = {"connect_timeout": 5, "keepalives_idle": 15, "tcp_user_timeout": 30_000}
+
 
 class Base(DeclarativeBase):
     metadata = MetaData(
@@ -32,9 +35,10 @@ def create_engine(pool_size: int, isolation_level: str) -> AsyncEngine:
         get_settings().sqlalchemy_url,
         pool_size=pool_size,
         max_overflow=0,
+        pool_pre_ping=True,
         isolation_level=isolation_level,
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC", "connect_timeout": 5},
+        connect_args={"options": "-c timezone=UTC", **CONNECTION_TIMEOUTS},
     )
 
 

@@ -7,11 +7,13 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from psycopg.errors import DeadlockDetected, ForeignKeyViolation
 from pydantic import Field
 from pydantic.alias_generators import to_camel
 from pydantic_core import ErrorDetails
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DBAPIError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
 from evenday.core.schemas import ApiModel
@@ -67,6 +69,13 @@ class NotFoundError(ApiError):
         super().__init__(404, "not_found", message)
 
 
+class ConflictError(ApiError):
+    """A concurrent request, such as an account deletion, removed a row that this one needs."""
+
+    def __init__(self) -> None:
+        super().__init__(409, "conflict", "The data changed during the request. Try again.")
+
+
 def convert_validation_error(error: ErrorDetails) -> FieldError:
     """Keep the path and message of `error`. Its input is dropped, as it may be a password."""
     source, *path = (str(segment) for segment in error["loc"])
@@ -92,11 +101,22 @@ def register_error_handlers(app: FastAPI) -> None:
         fields = [convert_validation_error(details) for details in error.errors()]
         return InvalidFieldsError(fields).build_response()
 
-    @app.exception_handler(OperationalError)
+    @app.exception_handler(DBAPIError)
     @app.exception_handler(PoolTimeoutError)
-    async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
+    @app.exception_handler(StaleDataError)
+    async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
+        cause = error.orig if isinstance(error, DBAPIError) else error
+        if isinstance(cause, ForeignKeyViolation | DeadlockDetected | StaleDataError):
+            return ConflictError().build_response()
+        if not isinstance(error, OperationalError | PoolTimeoutError):
+            raise error
         logger.error("Database unavailable", exc_info=error)
         return ApiError(503, "unavailable", "The database is unavailable.").build_response()
+
+    @app.exception_handler(OSError)
+    async def handle_storage_error(_request: Request, error: OSError) -> JSONResponse:
+        logger.error("File storage unavailable: %s", error.strerror, exc_info=error)
+        return ApiError(503, "unavailable", "File storage is unavailable.").build_response()
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:

@@ -5,7 +5,7 @@ import re
 import traceback
 from types import TracebackType
 
-QUERY_STRING_PATTERN = re.compile(r"(/[^\s?]*)\?\S+")
+QUERY_STRING_PATTERN = re.compile(r"\?\S+")
 LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s: %(message)s"
 
 ExceptionInfo = (
@@ -17,7 +17,7 @@ class RedactingFormatter(logging.Formatter):
     """Omits query strings, which carry tokens, and exception messages, which quote values."""
 
     def formatMessage(self, record: logging.LogRecord) -> str:  # noqa: N802 (override)
-        return QUERY_STRING_PATTERN.sub(r"\1", super().formatMessage(record))
+        return QUERY_STRING_PATTERN.sub("", super().formatMessage(record))
 
     def formatException(self, exception_info: ExceptionInfo) -> str:  # noqa: N802 (override)
         lines: list[str] = []

@@ -4,6 +4,7 @@ import hmac
 import math
 from dataclasses import dataclass
 from datetime import timedelta
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -23,9 +24,18 @@ class RateLimit:
     window: timedelta
 
 
+def normalize_address(host: str) -> str:
+    """Reduce an IPv6 address to its /64 network, since one client controls all of that."""
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((address, 64), strict=False))
+
+
 async def get_client_address(request: Request) -> str:
     """Behind a proxy, uvicorn resolves the address if `FORWARDED_ALLOW_IPS` lists that proxy."""
-    return request.client.host if request.client else "unknown"
+    return normalize_address(request.client.host) if request.client else "unknown"
 
 
 ClientAddress = Annotated[str, Depends(get_client_address)]

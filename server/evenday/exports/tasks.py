@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from evenday.accounts.models import User
 from evenday.audio.storage import (
+    delete_export_files,
     delete_old_files,
     delete_user_files,
     get_export_path,
@@ -21,6 +22,7 @@ from evenday.live.events import publish_change
 
 @define_job
 async def build_export(database: AsyncSession, job: Job) -> None:
+    delete_export_files(job.user_id, job.id)
     # One snapshot, so that a sync during the export cannot leave a log without its habit.
     async with open_session() as snapshot:
         await snapshot.connection(execution_options={"isolation_level": "REPEATABLE READ"})
@@ -34,5 +36,6 @@ async def build_export(database: AsyncSession, job: Job) -> None:
 
 
 @run_periodically(HOURLY)
-async def purge_expired_exports(_database: AsyncSession) -> None:
+async def purge_orphaned_exports(_database: AsyncSession) -> None:
+    """An export is purged with its job. This covers files without one, as after a restore."""
     delete_old_files("*/exports/*", JOB_RETENTION)

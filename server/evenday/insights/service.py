@@ -1,9 +1,10 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from evenday.accounts.models import User
 from evenday.insights.models import Insight
 from evenday.insights.schemas import InsightRecord, InsightWrite
 
@@ -19,8 +20,9 @@ async def replace_insights(
     database: AsyncSession, user_id: UUID, insights: list[InsightWrite]
 ) -> None:
     # Without the lock, two devices would both delete the old rows and then both insert.
-    lock_key = func.hashtextextended(f"insights:{user_id}", 0)
-    await database.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await database.execute(
+        select(User.id).where(User.id == user_id).with_for_update(key_share=True)
+    )
     await database.execute(delete(Insight).where(Insight.user_id == user_id))
     now = datetime.now(UTC)
     database.add_all(

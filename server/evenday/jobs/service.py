@@ -1,6 +1,6 @@
-import asyncio
 import logging
 from collections.abc import Awaitable, Callable
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from uuid import UUID
 
@@ -20,6 +20,9 @@ MAX_ATTEMPT_COUNT = 9
 RETRY_DELAY = timedelta(seconds=30)
 JOB_RETENTION = timedelta(hours=24)
 
+# Not the default executor: an unresponsive broker would block the threads that hash passwords.
+publisher = ThreadPoolExecutor(max_workers=1, thread_name_prefix="publisher")
+
 
 def publish_job(task_name: str, job_id: UUID) -> None:
     try:
@@ -37,12 +40,11 @@ async def enqueue_job(database: AsyncSession, handler: JobHandler, user_id: UUID
     job = Job(user_id=user_id, task_name=get_task_name(handler), retry_at=func.now() + RETRY_DELAY)
     database.add(job)
     await database.flush()
-    loop = asyncio.get_running_loop()
     task_name, job_id = job.task_name, job.id
 
     @event.listens_for(database.sync_session, "after_commit", once=True)
     def publish_in_background(_session: object) -> None:
-        loop.run_in_executor(None, publish_job, task_name, job_id)
+        publisher.submit(publish_job, task_name, job_id)
 
     return job
 

@@ -5,7 +5,8 @@ from anyio import to_thread
 from sqlalchemy import delete, func, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from evenday.core.celery import HOURLY, celery_app, get_task_name, run_periodically
+from evenday.audio.storage import delete_export_files
+from evenday.core.celery import EVERY_MINUTE, celery_app, get_task_name, run_periodically
 from evenday.core.database import run_async
 from evenday.jobs.models import Job
 from evenday.jobs.service import JOB_RETENTION, RETRY_DELAY, JobHandler, publish_job, run_job
@@ -37,6 +38,12 @@ async def enqueue_overdue_jobs(database: AsyncSession) -> None:
         await to_thread.run_sync(publish_job, task_name, job_id)
 
 
-@run_periodically(HOURLY)
+@run_periodically(EVERY_MINUTE)
 async def purge_expired_jobs(database: AsyncSession) -> None:
-    await database.execute(delete(Job).where(Job.created_at < func.now() - JOB_RETENTION))
+    expired_jobs = await database.execute(
+        delete(Job)
+        .where(Job.created_at < func.now() - JOB_RETENTION)
+        .returning(Job.user_id, Job.id)
+    )
+    for user_id, job_id in expired_jobs:
+        delete_export_files(user_id, job_id)

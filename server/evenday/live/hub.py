@@ -9,15 +9,16 @@ from typing import get_args
 from uuid import UUID
 
 import psycopg
+from psycopg.conninfo import make_conninfo
 from pydantic import TypeAdapter
 
+from evenday.core.database import CONNECTION_TIMEOUTS
 from evenday.core.settings import get_settings
 from evenday.live.events import CHANNEL, ChangeEvent, DisconnectEvent, Topic
 
 logger = logging.getLogger(__name__)
 
 RECONNECT_DELAY_SECONDS = 1
-KEEPALIVE_IDLE_SECONDS = 15
 
 event_adapter: TypeAdapter[ChangeEvent | DisconnectEvent] = TypeAdapter(
     ChangeEvent | DisconnectEvent
@@ -74,12 +75,11 @@ class Hub:
     async def listen_forever(self) -> None:
         """Hold this process's one LISTEN connection, and reopen it whenever it fails."""
         url = get_settings().sqlalchemy_url.set(drivername="postgresql")
+        conninfo = make_conninfo(url.render_as_string(hide_password=False), **CONNECTION_TIMEOUTS)
         while True:
             try:
                 async with await psycopg.AsyncConnection.connect(
-                    url.render_as_string(hide_password=False),
-                    autocommit=True,
-                    keepalives_idle=KEEPALIVE_IDLE_SECONDS,
+                    conninfo, autocommit=True
                 ) as connection:
                     await connection.execute(f"LISTEN {CHANNEL}")
                     self.resynchronize_clients()

@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from evenday.core.database import Base
 from evenday.live.events import Topic
 from evenday.sync.models import SyncedRecord
+from evenday.sync.pages import build_page_query
 
 # One version of a record, by column name. `Any`, because the columns differ by collection; the
 # request and response schemas validate the values.
@@ -80,11 +81,11 @@ class Collection:
         self.select_by_identity = select(table).where(
             is_owned, tuple_(*identity_columns).in_(identities)
         )
-        self.select_page = (
-            select(*(column for column in table.c if column.name not in {"user_id", "device_id"}))
-            .where(is_owned, table.c.revision > bindparam("after_revision"))
-            .order_by(table.c.revision)
-            .limit(bindparam("limit"))
+        self.select_page = build_page_query(table, is_owned)
+        self.select_page_from_date = (
+            build_page_query(table, is_owned, table.c.local_date >= bindparam("from_date"))
+            if "local_date" in table.c
+            else self.select_page
         )
         insert_row = insert(table)
         self.upsert = insert_row.on_conflict_do_update(

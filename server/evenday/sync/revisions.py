@@ -8,14 +8,16 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from evenday.core.errors import ConflictError
 from evenday.core.schemas import truncate_to_milliseconds
 from evenday.live.events import CHANNEL, ChangeEvent, Topic
 
 # One round trip on the hot path. `new_writes` reads from `counter`, so the lock is taken first.
+# The user's row is locked before the counter, as in an account deletion, to avoid a deadlock.
 RESERVE_REVISIONS = text("""
     WITH counter AS (
         INSERT INTO revision_counters AS counters (user_id, last_revision)
-        VALUES (:user_id, :revision_count)
+        SELECT id, :revision_count FROM users WHERE id = :user_id FOR KEY SHARE
         ON CONFLICT (user_id)
         DO UPDATE SET last_revision = counters.last_revision + excluded.last_revision
         RETURNING user_id, last_revision
@@ -59,7 +61,10 @@ async def reserve_revisions(
             "event": ChangeEvent(user_id=user_id, topic=topic).model_dump_json(),
         },
     )
-    last_revision, new_write_ids, locked_at, _ = result.one()
+    row = result.one_or_none()
+    if row is None:
+        raise ConflictError
+    last_revision, new_write_ids, locked_at, _ = row
     return Reservation(
         revisions=range(last_revision - revision_count + 1, last_revision + 1),
         new_write_ids=frozenset(new_write_ids),

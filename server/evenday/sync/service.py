@@ -96,18 +96,21 @@ async def push_records(
 async def pull_records(
     database: AsyncSession, user_id: UUID, collection: Collection, query: PullQuery
 ) -> PullResult:
-    statement = collection.select_page
-    if query.from_date is not None and "local_date" in collection.table.c:
-        statement = statement.where(collection.table.c.local_date >= query.from_date)
     result = await database.execute(
-        statement,
-        {"user_id": user_id, "after_revision": query.after_revision, "limit": query.limit + 1},
+        collection.select_page_from_date if query.from_date else collection.select_page,
+        {
+            "user_id": user_id,
+            "after_revision": query.after_revision,
+            "from_date": query.from_date,
+            "limit": query.limit + 1,
+        },
     )
     names = list(result.keys())
-    rows = result.all()
+    versions = [dict(zip(names, row, strict=True)) for row in result.all()]
+    records = [version for version in versions[: query.limit] if not version["is_overflow"]]
     return {
-        "records": [dict(zip(names, row, strict=True)) for row in rows[: query.limit]],
-        "has_more": len(rows) > query.limit,
+        "records": records,
+        "has_more": len(versions) > len(records),
         "server_time": datetime.now(UTC),
     }
 

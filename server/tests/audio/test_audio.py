@@ -161,7 +161,6 @@ async def test_unreferenced_recording_is_purged_after_24_hours(
     device_a, database, hours_later, is_kept
 ):
     await upload_recording(device_a)
-    await run_purge(database)
 
     await run_purge(database, hours_later)
 
@@ -171,9 +170,21 @@ async def test_unreferenced_recording_is_purged_after_24_hours(
 
 async def test_recording_whose_note_arrives_late_is_not_purged(device_a, database, client):
     await upload_recording(device_a)
-    await run_purge(database)
     await device_a.push("/notes", build_note(audioKey=AUDIO_KEY))
 
     await run_purge(database, hours_later=25)
 
     assert (await client.get(await get_link(device_a))).content == RECORDING
+
+
+async def test_recording_is_purged_24_hours_after_its_note_is_deleted(
+    link, note, device_a, database
+):
+    path = get_recording_path(device_a.account.id, AUDIO_KEY)
+    await run_purge(database, hours_later=25)
+    await device_a.push("/notes", build_deletion(note, 10))
+
+    await run_purge(database, hours_later=23.99)
+    assert path.exists()
+    await run_purge(database, hours_later=0.02)
+    assert not path.exists()

@@ -6,7 +6,12 @@ from sqlalchemy import func, select, update
 
 from evenday.core.errors import ApiError
 from evenday.core.models import RateLimitCounter
-from evenday.core.rate_limits import RateLimit, enforce_rate_limit, reset_rate_limit
+from evenday.core.rate_limits import (
+    RateLimit,
+    enforce_rate_limit,
+    normalize_address,
+    reset_rate_limit,
+)
 from evenday.core.tasks import purge_expired_rate_limits
 
 LIMIT = RateLimit("test", max_count=3, window=timedelta(minutes=5))
@@ -61,3 +66,15 @@ async def test_only_expired_counters_are_purged(database):
     await purge_expired_rate_limits(database)
 
     assert (await database.scalars(select(RateLimitCounter.request_count))).all() == [10]
+
+
+@pytest.mark.parametrize(
+    ("host", "expected_address"),
+    [
+        ("192.0.2.1", "192.0.2.1"),
+        ("::ffff:192.0.2.1", "192.0.2.1"),
+        ("2001:db8:1:2:a:b:c:d", "2001:db8:1:2::/64"),
+    ],
+)
+def test_ipv6_clients_are_counted_by_network(host, expected_address):
+    assert normalize_address(host) == expected_address

@@ -11,7 +11,9 @@ from evenday.audio.storage import get_export_path, get_user_directory
 from evenday.exports import document, tasks
 from evenday.jobs.models import Job
 from evenday.jobs.service import run_job
+from evenday.jobs.tasks import purge_expired_jobs
 from tests.audio.uploads import AUDIO_KEY, RECORDING, upload_recording
+from tests.exports.requests import run_export
 from tests.fixtures.journal import (
     build_check_in,
     build_deletion,
@@ -20,19 +22,6 @@ from tests.fixtures.journal import (
     build_note,
 )
 from tests.insights.requests import INSIGHT, replace_insights
-from tests.support import wait_until
-
-
-async def run_export(device):
-    """Start an export and return its job once the worker has finished it."""
-    response = await device.request("POST", "/export")
-    assert response.status_code == 202
-
-    async def get_finished_job():
-        job = await device.get_json(f"/export/{response.json()['id']}")
-        return job if job["status"] != "pending" else None
-
-    return await wait_until(get_finished_job)
 
 
 async def download_export(device):
@@ -105,13 +94,23 @@ async def test_link_expires_with_the_job(job, database, client):
     assert (await client.get(job["url"])).status_code == 404
 
 
+async def test_file_is_deleted_with_its_expired_job(job, account, database):
+    await database.execute(update(Job).values(created_at=func.now() - timedelta(hours=24.01)))
+
+    await purge_expired_jobs(database)
+
+    assert not get_export_path(account.id, job["id"]).exists()
+
+
 @pytest.mark.parametrize(("age_in_hours", "is_kept"), [(23, True), (25, False)])
-async def test_file_is_deleted_after_24_hours(job, account, database, age_in_hours, is_kept):
+async def test_orphaned_file_is_deleted_after_24_hours(
+    job, account, database, age_in_hours, is_kept
+):
     path = get_export_path(account.id, job["id"])
     written_at = time.time() - age_in_hours * 3600
     os.utime(path, (written_at, written_at))
 
-    await tasks.purge_expired_exports(database)
+    await tasks.purge_orphaned_exports(database)
 
     assert path.exists() == is_kept
 

@@ -1,13 +1,11 @@
 """Sockets connect to a separate server process, so every event crosses processes."""
 
-import asyncio
 import json
 from contextlib import AsyncExitStack
 from typing import get_args
 
 import pytest
 from sqlalchemy import delete, text
-from websockets.asyncio.client import connect
 from websockets.exceptions import ConnectionClosed
 
 from evenday.auth.models import UserSession
@@ -20,14 +18,10 @@ from tests.fixtures.journal import (
     build_habit_log,
     build_note,
 )
-from tests.support import TIMEOUT_SECONDS, wait_until
+from tests.live.sockets import connect_socket, receive_message
+from tests.support import wait_until
 
 LISTENERS = f"pg_stat_activity WHERE datname = current_database() AND query = 'LISTEN {CHANNEL}'"
-
-
-async def receive_message(socket):
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        return json.loads(await socket.recv())
 
 
 async def receive_topics(socket, topic_count):
@@ -52,8 +46,7 @@ async def open_socket(server, database):
     async with AsyncExitStack() as stack:
 
         async def open_with_message(first_message):
-            connection = connect(f"ws://{server}/live", proxy=None, open_timeout=TIMEOUT_SECONDS)
-            socket = await stack.enter_async_context(connection)
+            socket = await stack.enter_async_context(connect_socket(server))
             await socket.send(first_message)
             return socket
 
