@@ -1,12 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { FlatList, KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { FlatList, KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import type { FlatListProps, ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, useTheme } from '../contexts/ThemeContext';
 import { spacing } from '../theme';
+import { FieldScrollView } from './FieldScrollView';
 
 /** The home indicator's height, or 0 in a tab, where the tab bar already clears it. */
 function useBottomInset(): number {
@@ -84,9 +85,9 @@ export function Screen({ header, footer, onRefresh, scrollKey, children }: Scree
   const scrollProps = useScrollProps(Boolean(footer), { onRefresh });
   return (
     <ScreenFrame header={header} footer={footer}>
-      <ScrollView key={scrollKey} {...scrollProps}>
+      <FieldScrollView key={scrollKey} {...scrollProps}>
         {children}
-      </ScrollView>
+      </FieldScrollView>
     </ScreenFrame>
   );
 }
