@@ -7,6 +7,7 @@ import { usePlatform } from '../contexts/PlatformContext';
 import { addDays, getLocalTime } from '../domain/localDate';
 import { computeReminderSchedule, findOfferedDate, REMINDER_TEXT } from '../domain/reminders';
 import { MAX_SCHEDULED_REMINDERS } from '../platform/pushService';
+import { closeSupportSheet } from './closeSupportSheet';
 import { useCheckIns } from './useRecords';
 import { useReminderPermission } from './useReminderPermission';
 import { useReminderSettings } from './useReminderSettings';
@@ -61,6 +62,7 @@ function useTapNavigation(): void {
           .then(checkIns => {
             const checkInDates = checkIns.map(checkIn => checkIn.localDate);
             const earlierDate = findOfferedDate(localDate, today, checkInDates) ?? undefined;
+            closeSupportSheet(navigation);
             navigation.navigate('CheckIn', { kind: 'quick', earlierDate });
           })
           .catch(logReminderError);

@@ -1,9 +1,9 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Sheet } from '../../components/Sheet';
 import { useSupportDirectory } from '../../hooks/useContent';
+import { useStepBack } from '../../hooks/useStepBack';
 import { useSupportRegion } from '../../hooks/useSupportRegion';
 import type { ScreenProps } from '../routes';
 import { RegionPicker } from './RegionPicker';
@@ -15,7 +15,7 @@ export function SupportScreen({ navigation, route }: ScreenProps<'Support'>) {
   const [isPickingRegion, setIsPickingRegion] = useState(false);
   const closePicker = () => setIsPickingRegion(false);
   // Android's back button returns from the picker to the list.
-  usePreventRemove(isPickingRegion, closePicker);
+  useStepBack(isPickingRegion, closePicker);
   // A field on the screen beneath can keep its keyboard open, which would cover the list.
   useEffect(() => Keyboard.dismiss(), []);
 
