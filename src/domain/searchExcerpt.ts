@@ -42,6 +42,7 @@ export function highlightTerms(text: string, terms: readonly string[]): TextSegm
     if (end > start) segments.push({ text: text.slice(start, end), isMatch });
     start = end;
   });
+  if (start < text.length) segments.push({ text: text.slice(start), isMatch: false });
   return segments;
 }
 

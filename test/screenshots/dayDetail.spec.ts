@@ -1,0 +1,71 @@
+import { getButton } from '../support/checkInFlow';
+import { test } from '../support/fixtures';
+import { openDay } from '../support/history';
+import { getNoteInput, getTitleInput, recordVoiceNote, saveNote } from '../support/noteEditor';
+import { buildCheckIn, buildHabit } from '../support/records';
+
+const TIME = '2026-09-25T15:00:00Z';
+
+test.use({ timezoneId: 'UTC' });
+
+test('days of every kind', async ({ page, context, createAccount, openApp, captureState }) => {
+  const habits = [buildHabit(), buildHabit({ name: 'Late scrolling', type: 'reduce' })];
+  const checkIns = [
+    buildCheckIn('2026-09-23', {
+      kind: 'full',
+      mood: 4,
+      sleepHours: 7.5,
+      sleepQuality: 4,
+      connection: 4,
+      positiveMoment: true,
+      positiveText: 'Coffee with an old friend',
+      stressors: ['Work', 'Money'],
+      note: 'Nervous all morning, then lighter once the meeting was behind me.',
+    }),
+    buildCheckIn('2026-09-04', {
+      kind: 'imported',
+      sleepHours: null,
+      sleepQuality: null,
+      energyBalance: null,
+      calm: null,
+      focus: null,
+      connection: null,
+      positiveMoment: null,
+    }),
+  ];
+  const habitLogs = [{ habitId: habits[0]!.id, localDate: '2026-09-23', done: true }];
+  const account = await createAccount({ journal: { checkIns, habits, habitLogs } });
+  await openApp({ account, time: TIME });
+  const habitCheckbox = page.getByRole('checkbox', { name: 'Late scrolling' });
+
+  await openDay(page, 'September 5');
+  await habitCheckbox.waitFor();
+  await captureState('missed');
+  await getButton(page, 'Back').click();
+
+  await openDay(page, 'September 4');
+  await getButton(page, 'Edit check-in').waitFor();
+  await captureState('imported');
+  await getButton(page, 'Back').click();
+
+  await openDay(page, 'September 23');
+  await getButton(page, 'Edit check-in').waitFor();
+  await captureState('reflection');
+  await getButton(page, 'More options').click();
+  await captureState('menu');
+  await getButton(page, 'Delete check-in').click();
+  await captureState('delete');
+  await getButton(page, 'Keep it').click();
+
+  await context.setOffline(true);
+  await getButton(page, 'Add note').click();
+  await getTitleInput(page).fill('After the review');
+  await getNoteInput(page).fill('Harder than I expected, but I said what I meant to say.');
+  await recordVoiceNote(page);
+  await saveNote(page);
+  await page.getByRole('status').waitFor({ state: 'hidden' });
+  await captureState('voice-note-offline', {
+    includesFullHeight: true,
+    prepareVariant: () => getButton(page, 'Play voice note').scrollIntoViewIfNeeded(),
+  });
+});

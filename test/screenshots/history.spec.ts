@@ -1,0 +1,61 @@
+import { generateJournal } from '../../dev/demo/generateJournal';
+import { getAnswer, getButton, getHeading } from '../support/checkInFlow';
+import { test } from '../support/fixtures';
+import { getCalendarDay, getSearchInput, openHistory } from '../support/history';
+
+const TIME = '2026-03-19T15:00:00Z';
+
+test.use({ timezoneId: 'UTC' });
+
+test('empty journal', async ({ page, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount(), time: TIME });
+  await openHistory(page);
+  await getCalendarDay(page, 'Today').waitFor();
+  await captureState('month-empty');
+  await openHistory(page, 'Year');
+  await getHeading(page, 'Mood in 2026').waitFor();
+  await captureState('year-empty');
+  await openHistory(page, 'Notes');
+  await getHeading(page, 'Room for your own words').waitFor();
+  await captureState('notes-empty');
+  await getButton(page, 'Search').click();
+  await captureState('search-start');
+  await getSearchInput(page).fill('lighthouse');
+  await getHeading(page, 'Nothing found').waitFor();
+  await captureState('search-no-results');
+});
+
+test('filled journal', async ({ page, createAccount, openApp, captureState }) => {
+  const journal = generateJournal({
+    seed: 1,
+    dayCount: 450,
+    lastDate: '2026-03-19',
+    habitCount: 1,
+  });
+  await openApp({ account: await createAccount({ journal }), time: TIME });
+  await openHistory(page, 'Notes');
+  await getHeading(page, `${journal.notes.length} notes`).waitFor();
+  await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+  await captureState('notes');
+
+  await openHistory(page, 'Month');
+  await getHeading(page, 'Recent days').waitFor();
+  await captureState('month', { includesFullHeight: true });
+  await getButton(page, /choose a month$/).click();
+  await captureState('month-picker');
+  await getButton(page, /choose a year$/).click();
+  await captureState('year-picker');
+  await getButton(page, 'Close').click();
+
+  await openHistory(page, 'Year');
+  await getButton(page, 'Previous year').click();
+  await getHeading(page, 'Mood in 2025').waitFor();
+  await captureState('year', { includesFullHeight: true });
+  await getAnswer(page, 'Moments').click();
+  await captureState('year-moments', { includesFullHeight: true });
+
+  await getButton(page, 'Search').click();
+  await getSearchInput(page).fill('walk');
+  await page.getByText(/^\d+ results$/).waitFor();
+  await captureState('search-results');
+});
