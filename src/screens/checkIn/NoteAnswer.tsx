@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import { TextField } from '../../components/TextField';
+import { useTheme } from '../../contexts/ThemeContext';
 import { getPageError } from '../../domain/checkInDraft';
 import type { CheckInDraft } from '../../domain/checkInDraft';
+import { useRecorderState } from '../../hooks/useVoiceRecorder';
 import type { VoiceRecorder } from '../../hooks/useVoiceRecorder';
 import { VoiceNoteField } from '../notes/VoiceNoteField';
 
@@ -13,6 +15,8 @@ interface Props {
 }
 
 export function NoteAnswer({ draft, recorder, onChange }: Props) {
+  const { isLargeText } = useTheme();
+  const isCollapsed = useRecorderState(recorder).status !== 'idle' && !isLargeText;
   return (
     <>
       <TextField
@@ -22,7 +26,7 @@ export function NoteAnswer({ draft, recorder, onChange }: Props) {
         value={draft.note}
         error={getPageError(draft, 'note')}
         onChangeText={note => onChange({ note })}
-        style={styles.input}
+        style={isCollapsed ? styles.collapsedInput : styles.input}
       />
       <VoiceNoteField
         recorder={recorder}
@@ -37,4 +41,6 @@ export function NoteAnswer({ draft, recorder, onChange }: Props) {
 const styles = StyleSheet.create({
   // A fixed height makes long text scroll inside the field, which keeps the caret in view.
   input: { height: 132 },
+  // One line leaves room for the recorder's controls on a small phone.
+  collapsedInput: { height: 50, minHeight: 50 },
 });

@@ -64,5 +64,5 @@ export function NoteFields({ draft, isCompact, onChange }: Props) {
 const styles = StyleSheet.create({
   title: { paddingHorizontal: 0, paddingTop: 9, paddingBottom: 9 },
   invisible: { opacity: 0 },
-  body: { flex: 1, paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
+  body: { flex: 1, marginBottom: 6, paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
 });

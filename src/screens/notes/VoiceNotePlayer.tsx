@@ -17,14 +17,15 @@ import { SeekBar } from './SeekBar';
 function SourceStatus({ source, hasFailed }: { source: RecordingSource; hasFailed: boolean }) {
   const isOnline = useIsOnline();
   const isUnavailable = source.status === 'unavailable';
-  if (source.status === 'uploading') {
-    return (
-      <InlineMessage icon="cloud-upload-outline" message="Still uploading from another device." />
-    );
-  }
-  if (!isOnline && !source.isQueued && (isUnavailable || hasFailed)) {
+  const isUploading = source.status === 'uploading';
+  if (!isOnline && !source.isQueued && (isUnavailable || isUploading || hasFailed)) {
     return (
       <InlineMessage icon="cloud-off-outline" message="You’re offline. Connect to listen to it." />
+    );
+  }
+  if (isUploading) {
+    return (
+      <InlineMessage icon="cloud-upload-outline" message="Still uploading from another device." />
     );
   }
   if (isUnavailable) {
