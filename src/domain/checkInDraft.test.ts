@@ -43,3 +43,25 @@ test('a 21st stressor is refused with the limit', () => {
   const draft = buildDraft({ stressors, typedStressor: 'One more' });
   expect(getPageError(draft, 'stressors')).toContain('20');
 });
+
+describe('a draft that replaces a saved check-in', () => {
+  const savedCheckIn = {
+    localDate: DATE,
+    updatedAt: '2026-03-10T09:00:00.000Z',
+    kind: 'full',
+    stressors: [],
+    note: 'Morning words',
+    positiveText: 'Sunshine',
+  };
+
+  test('keeps, as a note, the words that were saved after it was opened', () => {
+    const draft = buildDraft({ kind: 'full', note: 'Evening words' });
+    const { notes } = buildCheckInRecords(draft, DATE, savedCheckIn);
+    expect(notes).toMatchObject([{ localDate: DATE, body: 'Morning words\n\nSunshine' }]);
+  });
+
+  test('makes no note of the words that the user saw and removed', () => {
+    const draft = buildDraft({ kind: 'full', openedVersion: savedCheckIn.updatedAt });
+    expect(buildCheckInRecords(draft, DATE, savedCheckIn).notes).toEqual([]);
+  });
+});

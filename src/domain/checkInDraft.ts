@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { buildReplacedTextNotes } from './checkInConflict';
 import { LIMITS } from './limits';
 import type { LocalDate } from './localDate';
 import { LEVELS } from './records';
@@ -144,7 +145,8 @@ interface CheckInRecords {
 
 /**
  * Returns the records that saving `draft` on `localDate` writes. `savedCheckIn` is that date's
- * current check-in: a quick draft never clears its reflection.
+ * current check-in: a quick draft never clears its reflection, and if it changed after the draft
+ * was opened, the words that the draft replaces become a note.
  */
 export function buildCheckInRecords(
   draft: CheckInDraft,
@@ -165,6 +167,12 @@ export function buildCheckInRecords(
     supportRequested: draft.supportRequested || (savedCheckIn?.supportRequested ?? false),
   };
   const { recording } = draft;
+  const isDraftStale = savedCheckIn && savedCheckIn.updatedAt !== draft.openedVersion;
+  const replacedTextNotes = isDraftStale ? buildReplacedTextNotes(savedCheckIn, checkIn) : [];
+  // The recording's UUID is also the note's id, so that a repeated save writes one note.
+  const voiceNotes = recording
+    ? [{ id: recording.audioKey, localDate, title: null, body: VOICE_NOTE_BODY, ...recording }]
+    : [];
   return {
     checkIns: [checkIn],
     habitLogs: Object.entries(draft.habitTicks).map(([habitId, done]) => ({
@@ -172,9 +180,6 @@ export function buildCheckInRecords(
       localDate,
       done,
     })),
-    // The recording's UUID is also the note's id, so that a repeated save writes one note.
-    notes: recording
-      ? [{ id: recording.audioKey, localDate, title: null, body: VOICE_NOTE_BODY, ...recording }]
-      : [],
+    notes: [...voiceNotes, ...replacedTextNotes],
   };
 }
