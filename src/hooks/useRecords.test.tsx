@@ -1,13 +1,10 @@
-import { act, renderHook, waitFor } from '@testing-library/react-native';
-import type { ReactNode } from 'react';
+import { act, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 
 import type { FakePlatform } from '../../test/fakes/platform';
+import { renderSignedInHook } from '../../test/fakes/renderSignedInHook';
 import { createSignedInPlatform } from '../../test/fakes/storedSession';
 import { buildCheckIn } from '../../test/support/records';
-import { AuthProvider } from '../contexts/AuthContext';
-import { PlatformProvider } from '../contexts/PlatformContext';
-import { useAuth } from './useAuth';
 import { useDraft } from './useDraft';
 import { useJournal } from './useJournal';
 import { useCheckIns } from './useRecords';
@@ -15,27 +12,15 @@ import { useCheckIns } from './useRecords';
 const MARCH = { from: '2026-03-01', to: '2026-03-31' };
 const draftSchema = z.string();
 
-function SignedInGate({ children }: { children: ReactNode }) {
-  return useAuth().status === 'signedIn' ? children : null;
-}
-
 async function renderJournal(platform: FakePlatform) {
-  const view = renderHook(
+  const view = await renderSignedInHook(
     () => ({
       journal: useJournal(),
       march: useCheckIns(MARCH).data,
       all: useCheckIns().data,
       ...useDraft('checkIn', draftSchema),
     }),
-    {
-      wrapper: ({ children }) => (
-        <PlatformProvider platform={platform}>
-          <AuthProvider>
-            <SignedInGate>{children}</SignedInGate>
-          </AuthProvider>
-        </PlatformProvider>
-      ),
-    },
+    platform,
   );
   await waitFor(() => expect(view.result.current).toMatchObject({ isLoaded: true, march: [] }));
   return view;

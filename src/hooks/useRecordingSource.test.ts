@@ -1,0 +1,52 @@
+import { act, waitFor } from '@testing-library/react-native';
+
+import { renderSignedInHook } from '../../test/fakes/renderSignedInHook';
+import { createSignedInPlatform, STORED_USER } from '../../test/fakes/storedSession';
+import { useUserSession } from '../contexts/AuthContext';
+import { ApiError, UNREACHABLE_CODE } from '../services/api/apiError';
+import { fetchRecordingUrl } from '../services/api/audio';
+import { useRecordingSource } from './useRecordingSource';
+
+jest.mock('../services/api/audio');
+
+const AUDIO_KEY = 'audio-key';
+const SIGNED_LINK = 'https://api.evenday.test/downloads/recording';
+
+async function renderSource({ hasLocalFile = false } = {}) {
+  const platform = await createSignedInPlatform();
+  if (hasLocalFile) {
+    platform.fileSystem.set('file:///temporary/a', new Blob(['audio']));
+    await platform.recordingFiles.save(STORED_USER.id, AUDIO_KEY, 'file:///temporary/a');
+  }
+  const { result } = await renderSignedInHook(
+    () => ({ ...useRecordingSource(AUDIO_KEY), topics: useUserSession().sync.topics }),
+    platform,
+  );
+  await waitFor(() => expect(result.current.status).not.toBe('loading'));
+  return result;
+}
+
+beforeEach(() => jest.mocked(fetchRecordingUrl).mockReset());
+
+it('uses the local file without asking the server', async () => {
+  const result = await renderSource({ hasLocalFile: true });
+  expect(result.current).toMatchObject({ status: 'ready', uri: expect.stringMatching(/^file:/) });
+  expect(fetchRecordingUrl).not.toHaveBeenCalled();
+});
+
+it('is uploading until the server announces the recording', async () => {
+  const notFound = new ApiError({ code: 'not_found', message: 'Not found', status: 404 });
+  jest.mocked(fetchRecordingUrl).mockRejectedValueOnce(notFound).mockResolvedValue(SIGNED_LINK);
+  const result = await renderSource();
+  expect(result.current.status).toBe('uploading');
+
+  act(() => result.current.topics.emit('audio'));
+
+  await waitFor(() => expect(result.current).toMatchObject({ status: 'ready', uri: SIGNED_LINK }));
+});
+
+it('is unavailable when the server is unreachable', async () => {
+  const unreachable = new ApiError({ code: UNREACHABLE_CODE, message: 'Network Error' });
+  jest.mocked(fetchRecordingUrl).mockRejectedValue(unreachable);
+  expect((await renderSource()).current).toMatchObject({ status: 'unavailable', uri: null });
+});
