@@ -1,7 +1,6 @@
 import {
   createContext,
   type ReactNode,
-  useContext,
   useEffect,
   useMemo,
   useState,
@@ -12,6 +11,7 @@ import { type AuthState, SessionManager } from '../services/session/sessionManag
 import type { UserSession } from '../services/session/userSession';
 import { JournalQueryProvider } from './JournalQueryProvider';
 import { usePlatform } from './PlatformContext';
+import { useRequiredContext } from './useRequiredContext';
 
 interface AuthContextValue {
   manager: SessionManager;
@@ -24,16 +24,14 @@ const AuthContext = createContext<AuthContextValue | null>(null);
 export function AuthProvider({ children }: { children: ReactNode }) {
   const platform = usePlatform();
   const [manager] = useState(() => new SessionManager(platform));
-  const [restoreError, setRestoreError] = useState<unknown>(null);
   const state = useSyncExternalStore(manager.state.subscribe, manager.state.get);
   const value = useMemo(() => ({ manager, state }), [manager, state]);
 
   useEffect(() => {
-    manager.restore().catch(setRestoreError);
+    void manager.restore();
     return () => void manager.close();
   }, [manager]);
 
-  if (restoreError) throw restoreError;
   const session = state.status === 'signedIn' ? state.session : null;
   return (
     <AuthContext value={value}>
@@ -45,9 +43,7 @@ export function AuthProvider({ children }: { children: ReactNode }) {
 }
 
 export function useAuthContext(): AuthContextValue {
-  const value = useContext(AuthContext);
-  if (value === null) throw new Error('useAuthContext requires an AuthProvider ancestor');
-  return value;
+  return useRequiredContext(AuthContext, 'AuthProvider');
 }
 
 export function useUserSession(): UserSession {

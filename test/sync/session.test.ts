@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
+import { TOTP } from 'otpauth';
 import { z } from 'zod';
 
 import { getUserStorageName } from '../../src/services/store/userStore';
+import { TEST_PASSWORD } from '../support/accounts';
 import { buildNote } from '../support/records';
 import { setUpHarness } from './support/harness';
 import { type TestDevice, waitUntil } from './support/testDevice';
@@ -80,6 +82,40 @@ describe('sessions', () => {
     await phone.sync();
   });
 
+  async function startTwoFactorSignIn() {
+    const { email, request } = await harness.createAccount();
+    const { secret } = await request<{ secret: string }>('POST', '/auth/2fa/setup');
+    const { recoveryCodes } = await request<{ recoveryCodes: string[] }>(
+      'POST',
+      '/auth/2fa/enable',
+      {
+        code: new TOTP({ secret }).generate(),
+      },
+    );
+    const phone = await harness.startDevice();
+    const { challengeToken } = await phone.manager.signIn({ email, password: TEST_PASSWORD });
+    assert.ok(challengeToken);
+    return { phone, challengeToken, code: recoveryCodes[0]! };
+  }
+
+  it('stores no session after the password and a wrong two-factor code', async () => {
+    const { phone, challengeToken } = await startTwoFactorSignIn();
+
+    await assert.rejects(phone.manager.verifyTwoFactor({ challengeToken, code: 'wrong' }));
+
+    assert.equal(phone.manager.state.get().status, 'signedOut');
+    assert.equal(await phone.platform.tokenStorage.getToken(), null);
+  });
+
+  it('stays signed in after a two-factor code and a restart', async () => {
+    const { phone, challengeToken, code } = await startTwoFactorSignIn();
+
+    await phone.manager.verifyTwoFactor({ challengeToken, code });
+    await phone.restart();
+
+    assert.equal(await phone.session.sync.syncNow(), true);
+  });
+
   it('counts what a sign-out would lose', async () => {
     const { phone } = await startPhoneWithBacklog();
     assert.deepEqual(await phone.session.prepareSignOut(), {
@@ -109,6 +145,54 @@ describe('sessions', () => {
       const { sessions } = await account.request<{ sessions: unknown[] }>('GET', '/auth/sessions');
       return sessions.length === 1;
     });
+  });
+
+  async function signOutOffline() {
+    const account = await harness.createAccount();
+    const phone = await harness.addDevice(account.email);
+    phone.setOnline(false);
+    phone.proxy.selectFault = () => 'dropRequest';
+    await phone.manager.signOut(phone.session);
+    await phone.restart();
+    phone.proxy.selectFault = () => null;
+    const waitUntilRevoked = () =>
+      waitUntil('only the account’s first session is left', async () => {
+        const body = await account.request<{ sessions: unknown[] }>('GET', '/auth/sessions');
+        return body.sessions.length === 1;
+      });
+    return { phone, waitUntilRevoked };
+  }
+
+  it('revokes a session that was signed out offline on reconnect', async () => {
+    const { phone, waitUntilRevoked } = await signOutOffline();
+
+    phone.setOnline(true);
+
+    await waitUntilRevoked();
+    await waitUntil('the token is removed', async () => {
+      return (await phone.platform.tokenStorage.getToken()) === null;
+    });
+  });
+
+  it('revokes a session that was signed out offline at the next sign-in', async () => {
+    const { phone, waitUntilRevoked } = await signOutOffline();
+
+    await phone.signIn((await harness.createAccount()).email);
+
+    await waitUntilRevoked();
+    await phone.sync();
+  });
+
+  it('removes the exports of a user whose token was lost when another signs in', async () => {
+    const { phone } = await startPhoneWithBacklog();
+    const { exportFiles, tokenStorage, fileSystem } = phone.platform;
+    const file = await exportFiles.writeText({ name: 'a.csv', mimeType: 'text/csv' }, 'mood');
+    await tokenStorage.removeToken();
+    await phone.restart();
+
+    await phone.signIn((await harness.createAccount()).email);
+
+    assert.ok(!fileSystem.has(file.uri));
   });
 
   it('clears the phone when the account is deleted on another device', async () => {

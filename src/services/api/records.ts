@@ -1,5 +1,5 @@
 import type { CollectionName } from '../../domain/records';
-import type { ApiClient } from './client';
+import type { ApiClient, ApiSchemas } from './client';
 import type { paths } from './schema.generated';
 
 const COLLECTION_PATHS = {
@@ -37,8 +37,7 @@ export function putRecords(
   return api.put(COLLECTION_PATHS[collection], { body: { records: records as never[] } });
 }
 
-/** Returns the number of records, tombstones included, that a full pull would receive. */
-export async function fetchRecordCount(api: ApiClient): Promise<number> {
-  const statuses = Object.values(await api.get('/sync/status'));
-  return statuses.reduce((sum, status) => sum + status.recordCount, 0);
+/** A `recordCount` includes tombstones, as a full pull does. */
+export function fetchCollectionStatuses(api: ApiClient): Promise<ApiSchemas['SyncStatus']> {
+  return api.get('/sync/status');
 }

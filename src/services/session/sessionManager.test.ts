@@ -76,13 +76,52 @@ it('completes an interrupted sign-out at the next launch', async () => {
   const platform = await createSignedInPlatform();
   const { manager, session } = await launchApp(platform);
   await session.store.writer.save({ notes: [buildNote(DATE)] });
-  jest.spyOn(platform.tokenStorage, 'removeToken').mockRejectedValueOnce(new Error('Ended'));
+  const storage = platform.openStorage(getUserStorageName(STORED_USER.id));
+  jest.spyOn(storage, 'clear').mockRejectedValueOnce(new Error('Ended'));
   await expect(manager.clearSession(session)).rejects.toThrow();
 
   const relaunched = await launchApp(platform);
 
   expect(relaunched.manager.state.get().status).toBe('signedOut');
   expect(await listUserKeys(platform)).toEqual([]);
+});
+
+it('launches signed out while the keychain is locked, and signs in on foreground', async () => {
+  const platform = await createSignedInPlatform();
+  jest.spyOn(platform.tokenStorage, 'getToken').mockRejectedValueOnce(new Error('Locked'));
+  platform.appState.setStatus('background');
+  const { manager } = await launchApp(platform);
+  expect(manager.state.get()).toEqual({ status: 'signedOut', expiredEmail: STORED_USER.email });
+
+  const nextState = new Promise(resolve => manager.state.subscribe(resolve));
+  platform.appState.setStatus('active');
+
+  expect(await nextState).toMatchObject({ status: 'signedIn' });
+});
+
+it('launches signed out and keeps the token when storage throws', async () => {
+  const platform = await createSignedInPlatform();
+  const storage = platform.openStorage(DEVICE_STORAGE_NAME);
+  jest.spyOn(storage, 'getMany').mockRejectedValue(new Error('SQLITE_IOERR'));
+
+  const { manager } = await launchApp(platform);
+
+  expect(manager.state.get().status).toBe('signedOut');
+  expect(await platform.tokenStorage.getToken()).not.toBeNull();
+});
+
+it('opens the journal when the recordings cannot be listed', async () => {
+  const platform = await createSignedInPlatform();
+  jest.spyOn(platform.recordingFiles, 'listAudioKeys').mockRejectedValue(new Error('EACCES'));
+  const { manager } = await launchApp(platform);
+  expect(manager.state.get().status).toBe('signedIn');
+});
+
+it('does not sync before a sign-out that would lose nothing', async () => {
+  const { session } = await launchApp(await createSignedInPlatform());
+  const syncNow = jest.spyOn(session.sync, 'syncNow');
+  await session.prepareSignOut();
+  expect(syncNow).not.toHaveBeenCalled();
 });
 
 describe('legacy notes', () => {

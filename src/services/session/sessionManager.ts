@@ -1,7 +1,8 @@
-import type { Platform } from '../../platform';
+import type { Platform, Unsubscribe } from '../../platform';
 import { SerialQueue } from '../../platform/serialQueue';
 import { createObservableValue } from '../../platform/subscription';
 import type { User } from '../api/account';
+import { ApiError } from '../api/apiError';
 import {
   answerChallenge,
   createAccount,
@@ -13,13 +14,7 @@ import {
   type VerifyTwoFactorRequest,
 } from '../api/auth';
 import { type ApiClient, createApiClient } from '../api/client';
-import { getUserStorageName } from '../store/userStore';
-import {
-  DEVICE_STORAGE_NAME,
-  readSessionRecord,
-  removeSessionRecord,
-  writeSessionRecord,
-} from './sessionRecord';
+import { StoredSession } from './storedSession';
 import { type SessionListener, UserSession } from './userSession';
 
 export type SignUpDetails = Omit<SignUpRequest, 'timezone' | 'deviceName'>;
@@ -29,7 +24,7 @@ export type SignedInState = { status: 'signedIn'; user: User; session: UserSessi
 
 export type AuthState =
   | { status: 'loading' }
-  /** `expiredEmail` is set when the server ended the session; that user's data is still stored. */
+  /** `expiredEmail` names a user who must sign in again, and whose data is still stored. */
   | { status: 'signedOut'; expiredEmail: string | null }
   | SignedInState;
 
@@ -39,7 +34,9 @@ export class SessionManager {
   /** Sends no token. */
   readonly publicApi: ApiClient;
 
-  private readonly deviceStorage;
+  private readonly storedSession: StoredSession;
+  private subscriptions: Unsubscribe[] = [];
+  private hasRestoreFailed = false;
   private readonly transitions = new SerialQueue();
   private readonly sessionListener: SessionListener = {
     onProfile: (session, user) => this.setUser(session, user),
@@ -53,29 +50,25 @@ export class SessionManager {
 
   constructor(private readonly platform: Platform) {
     this.publicApi = createApiClient({ baseUrl: platform.apiUrl });
-    this.deviceStorage = platform.openStorage(DEVICE_STORAGE_NAME);
+    this.storedSession = new StoredSession(platform);
   }
 
-  /** Restores the stored session without the network. */
-  restore(): Promise<void> {
-    return this.transitions.run(async () => {
-      const record = await readSessionRecord(this.deviceStorage);
-      if (record?.state === 'active') {
-        const token = await this.platform.tokenStorage.getToken();
-        if (token) await this.openSession({ token, user: record.user });
-        else this.state.set({ status: 'signedOut', expiredEmail: record.user.email });
-        return;
-      }
-      if (record?.state === 'clearing') await this.clearUserData(record.userId);
-      // The iOS keychain survives a reinstall, so a token without an active record is not trusted.
-      await this.platform.tokenStorage.removeToken();
-      const expiredEmail = record?.state === 'expired' ? record.email : null;
-      this.state.set({ status: 'signedOut', expiredEmail });
-    });
+  /** Restores the stored session without the network. It never rejects. */
+  async restore(): Promise<void> {
+    const { appState, network } = this.platform;
+    this.subscriptions = [
+      appState.subscribe(status => {
+        if (status === 'active') this.handleForeground();
+      }),
+      network.subscribe(() => this.retryRevocation()),
+    ];
+    await this.transitions.run(() => this.openStoredSession());
+    this.retryRevocation();
   }
 
   /** Releases the session's resources and keeps it stored, as when the app exits. */
   close(): Promise<void> {
+    for (const unsubscribe of this.subscriptions) unsubscribe();
     return this.transitions.run(async () => {
       const state = this.state.get();
       this.state.set({ status: 'loading' });
@@ -106,66 +99,109 @@ export class SessionManager {
     return this.runIfCurrent(session, async state => {
       if (JSON.stringify(user) === JSON.stringify(state.user)) return;
       this.state.set({ ...state, user });
-      await writeSessionRecord(this.deviceStorage, { state: 'active', user });
+      await this.storedSession.writeUser(user);
     });
   }
 
+  /** Does not wait for the server, which is told now or as soon as it can be reached. */
   async signOut(session: UserSession): Promise<void> {
-    await this.clearSession(session);
-    // Signing out also works offline. The session can then be revoked from another device.
-    revokeCurrentSession(session.api).catch(() => undefined);
+    await this.runIfCurrent(session, state => this.endAndClear(state));
+    this.retryRevocation();
   }
 
-  /** Ends `session` on this device and deletes everything that is stored for its user. */
+  /** Deletes everything that is stored for an account that the server has deleted. */
   clearSession(session: UserSession): Promise<void> {
-    return this.runIfCurrent(session, async ({ user }) => {
-      // A full storage must not prevent the sign-out that frees it.
-      await writeSessionRecord(this.deviceStorage, { state: 'clearing', userId: user.id }).catch(
-        () => undefined,
-      );
-      this.state.set({ status: 'signedOut', expiredEmail: null });
-      await session.close();
-      await this.clearUserData(user.id);
+    return this.runIfCurrent(session, async state => {
+      await this.endAndClear(state);
+      await this.storedSession.remove();
     });
+  }
+
+  private async endAndClear({ user, session }: SignedInState): Promise<void> {
+    await this.storedSession.markClearing(user.id);
+    this.state.set({ status: 'signedOut', expiredEmail: null });
+    await session.close();
+    await this.storedSession.clearUserData(user.id);
   }
 
   private expireSession(session: UserSession): Promise<void> {
     return this.runIfCurrent(session, async ({ user }) => {
       this.state.set({ status: 'signedOut', expiredEmail: user.email });
-      await session.close();
-      await this.releaseSharedResources();
-      await writeSessionRecord(this.deviceStorage, { state: 'expired', email: user.email });
+      // Restoring the server from a backup ends every session.
+      await session.store.replica.requestReconciliation().finally(() => session.close());
+      await this.storedSession.expire(user.email);
     });
   }
 
   private beginSession(response: SignedInResponse): Promise<void> {
     return this.transitions.run(async () => {
       if (this.state.get().status === 'signedIn') return;
-      // No crash between these writes pairs the token with another user's record.
-      await removeSessionRecord(this.deviceStorage);
-      await this.platform.tokenStorage.setToken(response.token);
-      await writeSessionRecord(this.deviceStorage, { state: 'active', user: response.user });
+      const previousToken = await this.storedSession.readTokenToRevoke();
+      // The last attempt, since the new token takes its place. The server has just answered.
+      if (previousToken) this.revokeToken(previousToken).catch(() => undefined);
+      await this.storedSession.begin(response);
       await this.openSession(response);
     });
+  }
+
+  /** A failure, as from a locked keychain, shows the signed-out screens and deletes nothing. */
+  private async openStoredSession(): Promise<void> {
+    const { tokenStorage } = this.platform;
+    let expiredEmail: string | null = null;
+    this.hasRestoreFailed = false;
+    try {
+      const record = await this.storedSession.load();
+      if (record?.state === 'active') {
+        expiredEmail = record.user.email;
+        const token = await tokenStorage.getToken();
+        if (token) return await this.openSession({ token, user: record.user });
+      }
+      if (record?.state === 'expired') expiredEmail = record.email;
+      // The iOS keychain survives a reinstall, so a token without a record is not trusted.
+      if (!record) await tokenStorage.removeToken();
+    } catch {
+      this.hasRestoreFailed = true;
+    }
+    this.state.set({ status: 'signedOut', expiredEmail });
+  }
+
+  private handleForeground(): void {
+    void this.transitions.run(async () => {
+      const isSignedOut = this.state.get().status === 'signedOut';
+      if (isSignedOut && this.hasRestoreFailed) await this.openStoredSession();
+    });
+    this.retryRevocation();
+  }
+
+  private retryRevocation(): void {
+    if (this.state.get().status !== 'signedOut' || !this.platform.network.isOnline()) return;
+    // After a failure the token stays stored, for the next launch, foreground or reconnect.
+    this.revokeStoredToken().catch(() => undefined);
+  }
+
+  /** The request runs outside `transitions`, so that a slow server delays no sign-in. */
+  private async revokeStoredToken(): Promise<void> {
+    const token = await this.transitions.run(() => this.storedSession.readTokenToRevoke());
+    if (!token) return;
+    await this.revokeToken(token);
+    await this.transitions.run(async () => {
+      if ((await this.storedSession.readTokenToRevoke()) === token)
+        await this.storedSession.remove();
+    });
+  }
+
+  private async revokeToken(token: string): Promise<void> {
+    try {
+      await revokeCurrentSession(createApiClient({ baseUrl: this.platform.apiUrl, token }));
+    } catch (error) {
+      const hasAlreadyEnded = error instanceof ApiError && error.status === 401;
+      if (!hasAlreadyEnded) throw error;
+    }
   }
 
   private async openSession({ token, user }: SignedInResponse): Promise<void> {
     const session = await UserSession.open(this.platform, user.id, token, this.sessionListener);
     this.state.set({ status: 'signedIn', user, session });
-  }
-
-  private async clearUserData(userId: string): Promise<void> {
-    await this.releaseSharedResources();
-    await this.platform.openStorage(getUserStorageName(userId)).clear();
-    await this.platform.recordingFiles.clear(userId);
-    await removeSessionRecord(this.deviceStorage);
-  }
-
-  /** Removes what is not stored per user, and would reach the next person who signs in. */
-  private async releaseSharedResources(): Promise<void> {
-    await this.platform.tokenStorage.removeToken();
-    await this.platform.pushService.cancelReminders();
-    await this.platform.exportFiles.clear();
   }
 
   /** Ignores a late result of a session that has ended. */

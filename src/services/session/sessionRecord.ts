@@ -26,6 +26,8 @@ const sessionRecordSchema = z.discriminatedUnion('state', [
   z.object({ state: z.literal('expired'), email: z.string() }),
   /** Written before a user's data is cleared, so that an interrupted sign-out is completed. */
   z.object({ state: z.literal('clearing'), userId: z.string() }),
+  /** The user has signed out. The token is kept only to revoke their session on the server. */
+  z.object({ state: z.literal('revoking') }),
 ]);
 
 export type SessionRecord = z.infer<typeof sessionRecordSchema>;

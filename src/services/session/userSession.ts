@@ -9,8 +9,8 @@ import { readBacklog } from '../sync/backlog';
 import { SyncEngine } from '../sync/syncEngine';
 import { DEVICE_STORAGE_NAME } from './sessionRecord';
 
-/** Sign-out waits this long for a last sync, which may be uploading a long recording. */
-const FINAL_SYNC_TIMEOUT_MS = 15_000;
+/** Sign-out waits this long for a last sync, which goes on while the user is asked. */
+const FINAL_SYNC_TIMEOUT_MS = 5_000;
 
 export interface UnsyncedCounts {
   recordCount: number;
@@ -77,15 +77,22 @@ export class UserSession {
     );
   }
 
-  /** Syncs, then counts what a sign-out would lose. */
+  /** Syncs if the server may lack anything, then counts what a sign-out would lose. */
   async prepareSignOut(): Promise<UnsyncedCounts> {
-    await new Promise(resolve => {
+    const counts = await this.countUnsynced();
+    const hasBacklog = counts.recordCount + counts.recordingCount > 0;
+    if (!hasBacklog && !this.store.replica.needsReconciliation()) return counts;
+    await new Promise<void>(resolve => {
       const timer = setTimeout(resolve, FINAL_SYNC_TIMEOUT_MS);
-      void this.sync.syncNow().then(isSynced => {
+      void this.sync.syncNow().then(() => {
         clearTimeout(timer);
-        resolve(isSynced);
+        resolve();
       });
     });
+    return this.countUnsynced();
+  }
+
+  private async countUnsynced(): Promise<UnsyncedCounts> {
     const { recordCount, queuedAudioKeys } = await readBacklog(this.store);
     const draftCount = (await this.store.drafts.readAllTexts()).length;
     return { recordCount, recordingCount: queuedAudioKeys.length, draftCount };

@@ -7,6 +7,7 @@ import { createQuarantineEntry, type Database, type Entries } from './database';
 import { parseJson } from './parseJson';
 import { getPartitionKey, getPartitionPrefix, getPartitionSuffix } from './partitions';
 import { RecordBatch } from './recordBatch';
+import { createRecoveryEntry } from './recovery';
 import { RECORD_SCHEMAS, type StoredRecord } from './storedRecord';
 import { StoreError } from './storeError';
 
@@ -89,6 +90,11 @@ export class RecordTable<Name extends CollectionName = CollectionName> {
     };
   }
 
+  /** Counts the loaded partitions that hold a pending write and failed validation. */
+  countUnreadablePending(): number {
+    return [...this.unreadableTexts.keys()].filter(key => this.hasPendingMarker(key)).length;
+  }
+
   hasUnreadablePartitions(): boolean {
     return this.unreadableTexts.size > 0;
   }
@@ -102,7 +108,10 @@ export class RecordTable<Name extends CollectionName = CollectionName> {
     const entries = { ...extraEntries };
     for (const [key, text] of unreadableTexts) {
       Object.assign(entries, createQuarantineEntry(key, text));
-      entries[key] = JSON.stringify(this.parsePartition(text).records);
+      const { records } = this.parsePartition(text);
+      entries[key] = JSON.stringify(records);
+      entries[PENDING_PREFIX + key] = records.some(record => record.pending) ? 'true' : null;
+      if (this.hasPendingMarker(key)) Object.assign(entries, createRecoveryEntry(key, text));
     }
     await this.database.write(entries);
     for (const [key] of unreadableTexts) this.unreadableTexts.delete(key);
@@ -121,6 +130,10 @@ export class RecordTable<Name extends CollectionName = CollectionName> {
       else this.unreadableTexts.set(key, text);
     }
     if (wasReadable && this.hasUnreadablePartitions()) this.corruptions.emit();
+  }
+
+  private hasPendingMarker(key: string): boolean {
+    return this.database.hasKey(PENDING_PREFIX + key);
   }
 
   private isLoaded(key: string): boolean {

@@ -1,3 +1,4 @@
+import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
 import type { CollectionName } from '../../domain/records';
@@ -11,6 +12,8 @@ import { createUploadEntry } from './uploadQueue';
 
 export type PendingRecord = StoredRecord & { pending: PendingWrite };
 export type ServerRecord = StoredRecord & { revision: number };
+
+const RECONCILIATION_KEY = 'needsReconciliation';
 
 const cursorSchema = z.object({
   /** The highest revision that has been pulled. */
@@ -42,6 +45,13 @@ function putServerRecord(batch: RecordBatch, record: ServerRecord): void {
     local.createdAt === record.createdAt &&
     JSON.stringify(local.content) === JSON.stringify(record.content);
   batch.put(isEqual ? { ...record, content: local.content } : record);
+}
+
+/** Whether `server` neither is nor follows `local`, a version that the server once held. */
+function isLostByServer(local: StoredRecord, server: ServerRecord | undefined): boolean {
+  if (!server) return true;
+  if (server.updatedAt === local.updatedAt) return false;
+  return server.updatedAt < local.updatedAt || server.revision <= (local.revision ?? 0);
 }
 
 /** The sync engine's view of the records: pending writes, server versions and pull cursors. */
@@ -134,11 +144,7 @@ export class Replica {
     return this.tables.database.runExclusive(async () => {
       const partitionKeys = table.locatePartitions(serverRecords.map(record => record.key));
       await table.load(partitionKeys);
-      if (table.hasUnreadablePartitions()) {
-        await table.quarantineUnreadable(createRewindEntry(collection));
-        this.tables.changes.emit(collection);
-        return false;
-      }
+      if (await this.quarantineUnreadable(collection)) return false;
       if (advance && (await this.readCursor(collection)).revision !== advance.from.revision) {
         return false;
       }
@@ -152,6 +158,52 @@ export class Replica {
       await this.tables.commit([batch], hasMoved ? createCursorEntry(collection, advance.to) : {});
       return true;
     });
+  }
+
+  /** Whether the server may have lost records that it acknowledged. It survives a restart. */
+  needsReconciliation(): boolean {
+    return this.tables.database.hasKey(RECONCILIATION_KEY);
+  }
+
+  requestReconciliation(): Promise<void> {
+    const { database } = this.tables;
+    return database.runExclusive(() => database.write({ [RECONCILIATION_KEY]: 'true' }));
+  }
+
+  completeReconciliation(): Promise<void> {
+    const { database } = this.tables;
+    return database.runExclusive(() => database.write({ [RECONCILIATION_KEY]: null }));
+  }
+
+  /**
+   * Queues again each version that `serverRecords`, the whole collection, has lost, and rewinds
+   * the cursor. A version keeps its `updatedAt`, so it never replaces a later edit.
+   */
+  requeueLostRecords(collection: CollectionName, serverRecords: ServerRecord[]): Promise<void> {
+    const table = this.tables.get(collection);
+    const serverRecordsByKey = new Map(serverRecords.map(record => [record.key, record]));
+    return this.tables.database.runExclusive(async () => {
+      const entries = createRewindEntry(collection);
+      await table.load(table.listPartitionKeys());
+      await this.quarantineUnreadable(collection);
+      const batch = await table.openBatch(table.listPartitionKeys());
+      for (const local of batch.list()) {
+        if (local.pending || !isLostByServer(local, serverRecordsByKey.get(local.key))) continue;
+        const pending = { writeId: createUuid(), baseRevision: null, refusal: null };
+        batch.put({ ...local, revision: null, pending });
+        Object.assign(entries, createUploadEntry(local));
+      }
+      await this.tables.commit([batch], entries);
+    });
+  }
+
+  /** Returns whether `collection` had an unreadable partition, in which case it is rewound. */
+  private async quarantineUnreadable(collection: CollectionName): Promise<boolean> {
+    const table = this.tables.get(collection);
+    if (!table.hasUnreadablePartitions()) return false;
+    await table.quarantineUnreadable(createRewindEntry(collection));
+    this.tables.changes.emit(collection);
+    return true;
   }
 
   private async evictLogs(habitId: string): Promise<RecordBatch> {

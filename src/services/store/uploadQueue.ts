@@ -5,6 +5,7 @@ import { parseJson } from './parseJson';
 import { getAudioKey, getLocalDate, type StoredRecord } from './storedRecord';
 
 const UPLOAD_PREFIX = 'uploads/';
+const SUSPENDED_PREFIX = 'suspendedUploads/';
 
 const detailsSchema = z.object({
   localDate: z.string().nullable(),
@@ -22,6 +23,20 @@ function toEntry({ audioKey, ...details }: Upload): Entries {
 export function createUploadEntry(record: StoredRecord): Entries {
   const audioKey = getAudioKey(record);
   return audioKey ? toEntry({ audioKey, localDate: getLocalDate(record), refusal: null }) : {};
+}
+
+/** Returns the entries that take a recording out of the queue and remember that it is unsent. */
+export function createSuspensionEntries(audioKey: string, now: number): Entries {
+  return { [UPLOAD_PREFIX + audioKey]: null, [SUSPENDED_PREFIX + audioKey]: String(now) };
+}
+
+/** Returns the entries that end a suspension, and queue the recording if `note` refers to it. */
+export function createSuspensionEndEntries(
+  audioKey: string,
+  note?: { localDate: string },
+): Entries {
+  const upload = note && toEntry({ audioKey, localDate: note.localDate, refusal: null });
+  return { ...upload, [SUSPENDED_PREFIX + audioKey]: null };
 }
 
 /** The recordings that the server does not have yet. */
@@ -46,10 +61,16 @@ export class UploadQueue {
   }
 
   remove(audioKey: string): Promise<void> {
-    return this.database.runExclusive(() => this.database.write(this.createRemovalEntry(audioKey)));
+    return this.database.runExclusive(() =>
+      this.database.write({ [UPLOAD_PREFIX + audioKey]: null }),
+    );
   }
 
-  createRemovalEntry(audioKey: string): Entries {
-    return { [UPLOAD_PREFIX + audioKey]: null };
+  /** Returns the time of each suspension, in epoch milliseconds, by audio key. */
+  async readSuspensions(): Promise<Map<string, number>> {
+    const texts = await this.database.readMany(this.database.listKeys(SUSPENDED_PREFIX));
+    return new Map(
+      [...texts].map(([key, text]) => [key.slice(SUSPENDED_PREFIX.length), Number(text)]),
+    );
   }
 }

@@ -48,6 +48,7 @@ export async function readBacklog(store: UserStore): Promise<Backlog> {
         message: record.pending.refusal,
       });
     }
+    backlog.recordCount += store.tables.get(collection).countUnreadablePending();
   }
   for (const { audioKey, localDate, refusal } of await store.uploads.list()) {
     backlog.queuedAudioKeys.push(audioKey);

@@ -70,3 +70,18 @@ export async function pullRecentDates(
     await store.replica.applyPage(collection, page.records);
   } while (page.hasMore);
 }
+
+/** Returns every record of `collection`, tombstones included, without storing any. */
+export async function fetchAllRecords(
+  api: ApiClient,
+  store: UserStore,
+  collection: CollectionName,
+): Promise<ServerRecord[]> {
+  const records: ServerRecord[] = [];
+  let page: PulledPage | undefined;
+  do {
+    page = await fetchPage(api, store, collection, page?.lastRevision ?? 0);
+    records.push(...page.records);
+  } while (page.hasMore);
+  return records;
+}

@@ -1,11 +1,12 @@
 import { addDays, getLocalTime } from '../../domain/localDate';
 import type { CollectionName } from '../../domain/records';
 import type { ApiClient } from '../api/client';
-import { fetchRecordCount } from '../api/records';
+import { fetchCollectionStatuses } from '../api/records';
 import { COLLECTION_NAMES } from '../store/storedRecord';
 import type { UserStore } from '../store/userStore';
 import { pullCollection, pullRecentDates } from './pull';
 import { pushCollection } from './push';
+import { detectServerRollback, reconcileJournal } from './reconciliation';
 
 /** Covers the usual range that Today shows, with a margin. */
 const RECENT_DAY_COUNT = 45;
@@ -53,6 +54,13 @@ export class RecordSync {
   }
 
   async run(): Promise<void> {
+    // Every collection is stale after a launch, foreground or reconnect, but not after a save.
+    const isCatchingUp = this.staleCollections.size === COLLECTION_NAMES.length;
+    if (isCatchingUp && !this.firstSync) await detectServerRollback(this.api, this.store);
+    if (this.store.replica.needsReconciliation()) {
+      this.markStale(COLLECTION_NAMES);
+      await reconcileJournal(this.api, this.store);
+    }
     for (const collection of COLLECTION_NAMES) {
       await pushCollection(this.api, this.store, collection, () => {
         this.markStale(AFFECTED_COLLECTIONS[collection]);
@@ -61,7 +69,8 @@ export class RecordSync {
     }
     if (this.firstSync && this.totalCount === null) {
       await this.pullRecent();
-      this.totalCount = await fetchRecordCount(this.api);
+      const statuses = Object.values(await fetchCollectionStatuses(this.api));
+      this.totalCount = statuses.reduce((sum, status) => sum + status.recordCount, 0);
     }
     for (const collection of COLLECTION_NAMES) {
       if (this.staleCollections.delete(collection)) await this.pull(collection);

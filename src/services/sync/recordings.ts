@@ -1,12 +1,17 @@
+import type { Note } from '../../domain/records';
 import type { RecordingFiles } from '../../platform';
 import { ApiError } from '../api/apiError';
 import { uploadRecording } from '../api/audio';
 import type { ApiClient } from '../api/client';
-import { QUARANTINE_PREFIX } from '../store/database';
+import { type Entries, QUARANTINE_PREFIX } from '../store/database';
+import { createSuspensionEndEntries, createSuspensionEntries } from '../store/uploadQueue';
 import type { UserStore } from '../store/userStore';
 
-async function readNoteAudioKeys(store: UserStore): Promise<Set<string | null>> {
-  return new Set((await store.reader.readNotes()).map(note => note.audioKey));
+/** How long an unsent recording outlives its note, which an offline device's edit can revive. */
+const SUSPENSION_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+
+async function readNotesByAudioKey(store: UserStore): Promise<Map<string | null, Note>> {
+  return new Map((await store.reader.readNotes()).map(note => [note.audioKey, note]));
 }
 
 /** Uploads each queued recording that is not refused. One failure does not hold back the others. */
@@ -41,21 +46,30 @@ export async function uploadQueuedRecordings(
 }
 
 /**
- * Dequeues the recordings that no note refers to any more. Call it only after a pull of the notes:
- * a recording that lost a conflict belongs to a copy that the server made.
+ * Suspends the uploads that no note refers to, and resumes those that one refers to again. Call it
+ * only after a pull of the notes: a recording that lost a conflict belongs to the server's copy.
  */
-export function dequeueUnusedRecordings(store: UserStore): Promise<void> {
+export function updateUploadQueue(store: UserStore): Promise<void> {
   return store.database.runExclusive(async () => {
     const uploads = await store.uploads.list();
-    if (uploads.length === 0) return;
-    const usedKeys = await readNoteAudioKeys(store);
-    for (const { audioKey } of uploads.filter(upload => !usedKeys.has(upload.audioKey))) {
-      await store.database.write(store.uploads.createRemovalEntry(audioKey));
+    const suspensions = await store.uploads.readSuspensions();
+    if (uploads.length === 0 && suspensions.size === 0) return;
+    const notes = await readNotesByAudioKey(store);
+    const now = store.clock.now();
+    const entries: Entries = {};
+    for (const [audioKey, suspendedAt] of suspensions) {
+      if (notes.has(audioKey) || now - suspendedAt > SUSPENSION_RETENTION_MS) {
+        Object.assign(entries, createSuspensionEndEntries(audioKey, notes.get(audioKey)));
+      }
     }
+    for (const { audioKey } of uploads) {
+      if (!notes.has(audioKey)) Object.assign(entries, createSuspensionEntries(audioKey, now));
+    }
+    await store.database.write(entries);
   });
 }
 
-/** Deletes the files among `audioKeys` that no note, draft or quarantined value refers to. */
+/** Deletes the files among `audioKeys` that no note, draft, suspension or quarantine holds. */
 export async function deleteUnusedRecordings(
   store: UserStore,
   files: RecordingFiles,
@@ -66,9 +80,13 @@ export async function deleteUnusedRecordings(
   const texts = await store.drafts.readAllTexts();
   const quarantine = await store.database.readMany(store.database.listKeys(QUARANTINE_PREFIX));
   texts.push(...quarantine.values());
-  const usedKeys = await readNoteAudioKeys(store);
+  const notes = await readNotesByAudioKey(store);
+  const suspensions = await store.uploads.readSuspensions();
   for (const audioKey of audioKeys) {
-    const isUsed = usedKeys.has(audioKey) || texts.some(text => text.includes(audioKey));
+    const isUsed =
+      notes.has(audioKey) ||
+      suspensions.has(audioKey) ||
+      texts.some(text => text.includes(audioKey));
     if (!isUsed) await files.remove(store.userId, audioKey);
   }
 }

@@ -4,15 +4,12 @@ import { createObservableValue } from '../../platform/subscription';
 import { ApiError, UNREACHABLE_CODE } from '../api/apiError';
 import type { ApiClient } from '../api/client';
 import { Emitter } from '../emitter';
+import { saveRecoveredNotes } from '../store/recovery';
 import { COLLECTION_NAMES } from '../store/storedRecord';
 import type { UserStore } from '../store/userStore';
 import { readBacklog, type Refusal } from './backlog';
 import { LiveConnection, type LiveTopic } from './liveConnection';
-import {
-  deleteUnusedRecordings,
-  dequeueUnusedRecordings,
-  uploadQueuedRecordings,
-} from './recordings';
+import { deleteUnusedRecordings, updateUploadQueue, uploadQueuedRecordings } from './recordings';
 import { RecordSync } from './recordSync';
 import { RetryingTask } from './retryingTask';
 import { computeSyncStatus, INITIAL_SYNC_STATUS } from './syncStatus';
@@ -53,7 +50,10 @@ export class SyncEngine {
   /** Syncs now, and from then on after each save, foreground, reconnect and live message. */
   async start(): Promise<void> {
     const { platform, store } = this;
-    this.cleanupCandidates = await platform.recordingFiles.listAudioKeys(store.userId);
+    // A failure only postpones the cleanup to the next launch.
+    this.cleanupCandidates = await platform.recordingFiles
+      .listAudioKeys(store.userId)
+      .catch(() => []);
     await this.recordSync.detectFirstSync();
     // A failure leaves the refusal listed, where the user can retry it.
     await this.retryRefusedUploads().catch(() => undefined);
@@ -129,7 +129,8 @@ export class SyncEngine {
 
   private async syncRecords(): Promise<void> {
     await this.recordSync.run();
-    await dequeueUnusedRecordings(this.store);
+    await saveRecoveredNotes(this.store);
+    await updateUploadQueue(this.store);
     void this.uploadTask.request();
     await deleteUnusedRecordings(this.store, this.platform.recordingFiles, this.cleanupCandidates);
     this.cleanupCandidates = [];
