@@ -26,7 +26,8 @@ export interface ImportFlow {
   state: ImportState;
   /** Cancelling the picker keeps the current state. */
   pickFile(): Promise<void>;
-  importFile(file: ImportFile, choices: ImportChoices): Promise<void>;
+  /** Resolves to whether the import succeeded. It continues if the component unmounts. */
+  importFile(file: ImportFile, choices: ImportChoices): Promise<boolean>;
 }
 
 function describeImportError(error: unknown): string {
@@ -51,14 +52,16 @@ export function useImport(): ImportFlow {
     }
   }
 
-  async function importFile(file: ImportFile, choices: ImportChoices): Promise<void> {
+  async function importFile(file: ImportFile, choices: ImportChoices): Promise<boolean> {
     try {
       const summary = await runImport({ platform, store, sync }, file.source, choices, progress =>
         setState({ status: 'importing', file, progress }),
       );
       setState({ status: 'finished', summary });
+      return true;
     } catch (error) {
       setState({ status: 'previewing', file, failure: describeImportError(error) });
+      return false;
     }
   }
 

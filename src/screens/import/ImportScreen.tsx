@@ -4,8 +4,9 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { showToast } from '../../components/Toast';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useImport } from '../../hooks/useImport';
+import { useImport, type ImportChoices, type ImportFile } from '../../hooks/useImport';
 import type { ScreenProps } from '../routes';
 import { ImportIntro } from './ImportIntro';
 import { ImportOutcome } from './ImportOutcome';
@@ -28,6 +29,13 @@ function ImportRefusal({ message }: { message: string }) {
 export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   const { state, pickFile, importFile } = useImport();
   const header = <StackHeader title="Import" />;
+
+  async function startImport(file: ImportFile, choices: ImportChoices): Promise<void> {
+    const isImported = await importFile(file, choices);
+    if (navigation.isFocused()) return;
+    if (isImported) showToast('Your import has finished');
+    else showToast('Your import didn’t finish. Nothing was changed.', 'error');
+  }
 
   switch (state.status) {
     case 'idle':
@@ -55,7 +63,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
           file={state.file}
           progress={state.status === 'importing' ? state.progress : null}
           failure={state.status === 'previewing' ? state.failure : null}
-          onImport={choices => importFile(state.file, choices)}
+          onImport={choices => startImport(state.file, choices)}
           onPickFile={pickFile}
         />
       );
