@@ -3,8 +3,9 @@
 const IGNORED_RANGES = [
   '\u0300-\u036f\u1ab0-\u1aff\u1dc0-\u1dff', // Latin, Greek and Cyrillic diacritics
   '\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7', // Hebrew points
-  '\u0640\u064b-\u065f\u0670', // Arabic tatweel and harakat
+  '\u064b-\u065f\u0670', // Arabic harakat
   '\ufe00-\ufe0f', // Variation selectors
+  '\u0640', // Arabic tatweel
   '\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff', // Format characters
 ];
 const IGNORED_PATTERN = new RegExp(`[${IGNORED_RANGES.join('')}]`, 'g');

@@ -73,7 +73,7 @@ test('a month decades before the first record is reached in a few taps', async (
   await getButton(page, '2026, choose a year').click();
   await getButton(page, 'Previous years').click();
   await getAnswer(page, '1999').click();
-  await getAnswer(page, 'July 1999').click();
+  await getAnswer(page, 'Jul 1999').click();
   await getCalendarDay(page, 'July 4').click();
 
   await expect(getHeading(page, 'Jul 4, 1999')).toBeVisible();

@@ -2,7 +2,7 @@ import { getButton } from '../support/checkInFlow';
 import { test } from '../support/fixtures';
 import { openDay } from '../support/history';
 import { getNoteInput, getTitleInput, recordVoiceNote, saveNote } from '../support/noteEditor';
-import { buildCheckIn, buildHabit } from '../support/records';
+import { buildCheckIn, buildHabit, buildNote } from '../support/records';
 
 const TIME = '2026-09-25T15:00:00Z';
 
@@ -67,5 +67,20 @@ test('days of every kind', async ({ page, context, createAccount, openApp, captu
   await captureState('voice-note-offline', {
     includesFullHeight: true,
     prepareVariant: () => getButton(page, 'Play voice note').scrollIntoViewIfNeeded(),
+  });
+});
+
+test('long content', async ({ page, createAccount, openApp, captureState }) => {
+  const longName = 'Waiting to hear back about the flat on the far side of town';
+  const body = `今天很好 مرحبا Привет 🙂 ${'One more thought before sleep. '.repeat(40)}`;
+  const journal = {
+    checkIns: [buildCheckIn('2026-09-02', { kind: 'full', stressors: [longName, 'Health'] })],
+    notes: [buildNote('2026-09-02', { title: longName, body })],
+    habits: [buildHabit({ name: longName })],
+  };
+  await openApp({ account: await createAccount({ journal }), time: TIME });
+  await openDay(page, 'September 2');
+  await captureState('long-content', {
+    prepareVariant: () => page.getByRole('checkbox').scrollIntoViewIfNeeded(),
   });
 });

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { AreaTile } from '../../components/IconTile';
 import { InlineMessage } from '../../components/InlineMessage';
@@ -12,7 +11,7 @@ import type { AreaId } from '../../domain/areas';
 import { computeCombinedScore } from '../../domain/combinedScore';
 import type { CheckIn, CheckInKind } from '../../domain/records';
 import { radii, spacing } from '../../theme';
-import { ScoreRing } from '../today/ScoreRing';
+import { ScorePanel } from '../today/ScorePanel';
 
 const KIND_LABELS: Record<CheckInKind, string> = {
   quick: 'Quick check-in',
@@ -28,33 +27,6 @@ function listAreaAnswers(checkIn: CheckIn, area: AreaId): string[] {
     const value = checkIn[field];
     return value === null ? [] : formatAnswer(field, value);
   });
-}
-
-function ScorePanel({ checkIn }: { checkIn: CheckIn }) {
-  const styles = useStyles();
-  const score = computeCombinedScore(checkIn);
-  if (score === null) {
-    return (
-      <InlineMessage
-        icon="tray-arrow-down"
-        message="This day was imported, so some answers are missing. Edit it to add them."
-      />
-    );
-  }
-  return (
-    <Card variant="panel" style={styles.scorePanel}>
-      <ScoreRing score={score} />
-      <View style={styles.scoreTexts}>
-        <Text variant="subheading" role="heading">
-          Combined score
-        </Text>
-        <Badge label="Not a clinical measure" icon="information-outline" background="card" />
-        <Text variant="caption" color="textSecondary">
-          {KIND_LABELS[checkIn.kind]}
-        </Text>
-      </View>
-    </Card>
-  );
 }
 
 function TextCard({ title, text }: { title: string; text: string | null }) {
@@ -74,9 +46,17 @@ function TextCard({ title, text }: { title: string; text: string | null }) {
 
 export function CheckInSummary({ checkIn }: { checkIn: CheckIn }) {
   const styles = useStyles();
+  const score = computeCombinedScore(checkIn);
   return (
     <>
-      <ScorePanel checkIn={checkIn} />
+      {score === null ? (
+        <InlineMessage
+          icon="tray-arrow-down"
+          message="This day was imported, so some answers are missing. Edit it to add them."
+        />
+      ) : (
+        <ScorePanel score={score} caption={KIND_LABELS[checkIn.kind]} />
+      )}
       <ListGroup>
         {AREA_IDS.map(area => (
           <ListRow
@@ -105,14 +85,7 @@ export function CheckInSummary({ checkIn }: { checkIn: CheckIn }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
-  scorePanel: {
-    flexDirection: isLargeText ? 'column' : 'row',
-    alignItems: isLargeText ? 'stretch' : 'center',
-    gap: 14,
-    padding: 14,
-  },
-  scoreTexts: { flexShrink: 1, alignItems: 'flex-start', gap: 4 },
+const useStyles = createThemedStyles(({ colors }) => ({
   textCard: { gap: 4 },
   stressors: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.tight },
   stressorsTitle: { paddingHorizontal: 4 },

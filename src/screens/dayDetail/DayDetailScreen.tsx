@@ -10,6 +10,7 @@ import { useCheckIns, useHabitLogs, useHabits, useNotes } from '../../hooks/useR
 import { useSyncNow } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../routes';
+import { FirstSyncCard } from '../today/FirstSyncCard';
 import { CheckInMenu } from './CheckInMenu';
 import { CheckInSummary } from './CheckInSummary';
 import { DayHabits } from './DayHabits';
@@ -50,6 +51,7 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
   );
   return (
     <Screen header={header} footer={editButton} onRefresh={syncNow}>
+      <FirstSyncCard />
       <JournalQuery
         queries={[checkInsQuery, notesQuery, habitsQuery, logsQuery]}
         skeletonHeights={[108, 370, 110]}

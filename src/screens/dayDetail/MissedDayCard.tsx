@@ -23,7 +23,7 @@ export function MissedDayCard({ localDate }: { localDate: LocalDate }) {
           No check-in for this day
         </Text>
         <Text color="textSecondary" isCentered>
-          That’s okay. You can add one whenever you like.
+          That’s okay. You can add one any time.
         </Text>
       </View>
       <Button

@@ -56,6 +56,7 @@ export function HistoryScreen() {
           value={view}
           onChange={setView}
         />
+        <FirstSyncCard />
       </View>
     </>
   );
@@ -79,12 +80,11 @@ export function HistoryScreen() {
   if (view === 'notes') return <NoteList header={header} onRefresh={syncNow} />;
   return (
     <Screen header={header} onRefresh={syncNow} scrollKey={view}>
-      <FirstSyncCard />
       {calendarView}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  views: { paddingHorizontal: spacing.screen, paddingBottom: spacing.tight },
+  views: { gap: spacing.gap, paddingHorizontal: spacing.screen, paddingBottom: spacing.tight },
 });

@@ -12,6 +12,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { MonthHistory } from '../../hooks/useHistory';
 import { useToday } from '../../hooks/useToday';
 import { useWeekStart } from '../../hooks/useWeekStart';
+import { sizes } from '../../theme';
 import { DayMarker } from './DayMarker';
 
 const MARKER_SIZE = 28;
@@ -83,7 +84,14 @@ export const MonthGrid = memo(function MonthGrid({ month, days }: MonthHistory) 
 const useStyles = createThemedStyles(({ colors }) => ({
   week: { flexDirection: 'row' },
   weekday: { flex: 1, paddingBottom: 4, textAlign: 'center' },
-  cell: { flex: 1, minHeight: 56, alignItems: 'center', gap: 2, paddingTop: 3, paddingBottom: 5 },
+  cell: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: 3,
+    paddingBottom: 5,
+  },
   today: { borderRadius: 14, backgroundColor: colors.panel },
   emptyMarker: {
     width: MARKER_SIZE - 2,

@@ -5,6 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useLiveAnnouncement } from '../../hooks/useAnnouncement';
 import { sizes } from '../../theme';
 
 interface Props {
@@ -20,6 +21,7 @@ interface Props {
 
 export function PeriodHeader({ title, unit, hasPrevious, hasNext, onStep, onTitlePress }: Props) {
   const { colors } = useTheme();
+  useLiveAnnouncement(title);
   const titleText = (
     <Text variant="subheading" maxScale={1.3} isCentered aria-live="polite" style={styles.text}>
       {title}

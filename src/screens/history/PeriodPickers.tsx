@@ -129,7 +129,7 @@ export function MonthPicker({ value, onSelect }: PickerProps<Month>) {
         <PeriodOption
           key={month}
           label={formatDate(month, 'monthShort')}
-          accessibilityLabel={formatDate(month, 'monthYear')}
+          accessibilityLabel={`${formatDate(month, 'monthShort')} ${year}`}
           isSelected={month === value}
           isDisabled={month > currentMonth}
           onPress={() => onSelect(month)}

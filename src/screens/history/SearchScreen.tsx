@@ -9,8 +9,10 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { parseSearchTerms, searchJournal } from '../../domain/journalSearch';
 import { formatCount } from '../../domain/text';
+import { useLiveAnnouncement } from '../../hooks/useAnnouncement';
 import { useSearchIndex } from '../../hooks/useHistory';
 import { spacing } from '../../theme';
+import { FirstSyncCard } from '../today/FirstSyncCard';
 import { SearchResult } from './SearchResult';
 
 export function SearchScreen() {
@@ -20,11 +22,14 @@ export function SearchScreen() {
   const terms = useMemo(() => parseSearchTerms(deferredQuery), [deferredQuery]);
   const index = indexQuery.isSuccess ? indexQuery.data : null;
   const results = useMemo(() => searchJournal(index ?? [], terms), [index, terms]);
+  const resultCountText = index && terms.length > 0 ? formatCount(results.length, 'result') : '';
+  useLiveAnnouncement(resultCountText);
 
   const header = (
     <>
       <StackHeader title="Search" />
       <View style={styles.field}>
+        <FirstSyncCard />
         <TextField
           label="Search your journal"
           placeholder="Search your journal"
@@ -38,9 +43,9 @@ export function SearchScreen() {
           value={query}
           onChangeText={setQuery}
         />
-        {results.length > 0 && (
+        {resultCountText !== '' && (
           <Text variant="caption" color="textSecondary" aria-live="polite" style={styles.count}>
-            {formatCount(results.length, 'result')}
+            {resultCountText}
           </Text>
         )}
       </View>

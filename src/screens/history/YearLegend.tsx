@@ -1,89 +1,40 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components/Card';
 import { MoodFace } from '../../components/MoodFace';
 import { Text } from '../../components/Text';
-import { createThemedStyles } from '../../contexts/ThemeContext';
-import { AREAS } from '../../domain/areas';
 import type { AreaId } from '../../domain/areas';
 import type { Level } from '../../domain/records';
-import { formatCount } from '../../domain/text';
-import { countAnswers } from '../../domain/yearLevels';
-import { levelColors, radii, spacing } from '../../theme';
+import { listLegendEntries } from '../../domain/yearLevels';
+import { levelColors } from '../../theme';
 
-const SWATCH_SIZE = 22;
+const SWATCH_SIZE = 20;
 
-interface Props {
-  year: number;
-  area: AreaId;
-  /** One per answered day of `year`. */
-  levels: Level[];
+export function LevelSwatch({ area, level }: { area: AreaId; level: Level }) {
+  if (area === 'mood') return <MoodFace level={level} size={SWATCH_SIZE} />;
+  return <View style={[styles.swatch, { backgroundColor: levelColors[level] }]} />;
 }
 
-/** Names each colour and counts its days, so that the year also reads without colour. */
-export function YearLegend({ year, area, levels }: Props) {
-  const styles = useStyles();
-  const answers = countAnswers(levels, area).reverse();
+/** The colours of `area` in order, between the labels of its two ends. */
+export function YearLegend({ area }: { area: AreaId }) {
+  const entries = listLegendEntries(area);
   return (
-    <Card style={styles.card}>
-      <View style={styles.header}>
-        <Text variant="subheading" role="heading">
-          {AREAS[area].name} in {year}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {levels.length > 0 ? `${formatCount(levels.length, 'day')} answered` : 'No answers yet'}
-        </Text>
-      </View>
-      {answers.map(({ level, label, dayCount }) => (
-        <View key={level} accessible style={styles.row}>
-          {area === 'mood' ? (
-            <MoodFace level={level} size={SWATCH_SIZE} />
-          ) : (
-            <View style={[styles.swatch, { backgroundColor: levelColors[level] }]} />
-          )}
-          <Text variant="captionStrong" style={styles.label}>
-            {label}
-          </Text>
-          <View style={styles.track}>
-            <View
-              style={[
-                styles.bar,
-                {
-                  width: `${(100 * dayCount) / Math.max(levels.length, 1)}%`,
-                  backgroundColor: levelColors[level],
-                },
-              ]}
-            />
-          </View>
-          <Text variant="caption" color="textSecondary" style={styles.count}>
-            {formatCount(dayCount, 'day')}
-          </Text>
-        </View>
+    <View aria-hidden style={styles.row}>
+      <Text variant="small" color="textSecondary" maxScale={1.5} style={styles.lowLabel}>
+        {entries[0]?.label}
+      </Text>
+      {entries.map(({ level }) => (
+        <LevelSwatch key={level} area={area} level={level} />
       ))}
-    </Card>
+      <Text variant="small" color="textSecondary" maxScale={1.5} style={styles.highLabel}>
+        {entries[entries.length - 1]?.label}
+      </Text>
+    </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
-  card: { gap: spacing.tight },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.gap,
-    paddingBottom: 2,
-  },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight },
-  swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: 8 },
-  label: { flex: 1 },
-  track: {
-    display: isLargeText ? 'none' : 'flex',
-    flex: 1,
-    height: 8,
-    borderRadius: radii.pill,
-    backgroundColor: colors.inset,
-  },
-  bar: { height: '100%', borderRadius: radii.pill },
-  count: { minWidth: 58, textAlign: 'right' },
-}));
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 6 },
+  lowLabel: { flex: 1, paddingRight: 4, textAlign: 'right' },
+  highLabel: { flex: 1, paddingLeft: 4 },
+  swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: 7 },
+});

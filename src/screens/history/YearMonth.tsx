@@ -52,8 +52,8 @@ export const YearMonth = memo(function YearMonth({ month, area, levelsByDate, on
       onPress={() => onPress(month)}
       style={styles.month}
     >
-      <Text variant="small" color="textSecondary" maxScale={1.5}>
-        {formatDate(month, 'monthShort')}
+      <Text variant="small" color="textSecondary" maxScale={1.2}>
+        {formatDate(month, 'month')}
       </Text>
       <View aria-hidden style={styles.drawing}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
@@ -67,6 +67,6 @@ export const YearMonth = memo(function YearMonth({ month, area, levelsByDate, on
 });
 
 const styles = StyleSheet.create({
-  month: { width: '33.3%', paddingHorizontal: 7, gap: 2 },
+  month: { width: '33.3%', paddingHorizontal: 7, paddingTop: 2, gap: 1 },
   drawing: { aspectRatio: WIDTH / HEIGHT },
 });

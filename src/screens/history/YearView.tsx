@@ -12,6 +12,7 @@ import type { Month } from '../../domain/calendar';
 import { getLevelsByDate } from '../../domain/yearLevels';
 import { useYearHistory } from '../../hooks/useHistory';
 import { YearPicker } from './PeriodPickers';
+import { YearBreakdown } from './YearBreakdown';
 import { YearHeader } from './YearHeader';
 import { YearLegend } from './YearLegend';
 import { YearMonth } from './YearMonth';
@@ -65,10 +66,15 @@ export function YearView({ year, area, onYearChange, onAreaChange, onMonthPress 
             ))}
           </View>
         )}
+        <YearLegend area={area} />
       </Card>
       <JournalQuery queries={[historyQuery]} skeletonHeights={[400]}>
         {loadedHistory => (
-          <YearLegend year={loadedHistory.year} area={area} levels={[...levelsByDate.values()]} />
+          <YearBreakdown
+            year={loadedHistory.year}
+            area={area}
+            levels={[...levelsByDate.values()]}
+          />
         )}
       </JournalQuery>
       <ModalSheet
