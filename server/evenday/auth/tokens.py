@@ -44,7 +44,7 @@ def decode_token(purpose: TokenPurpose, token: str) -> TokenClaims | None:
     try:
         payload = jwt.decode(
             token,
-            get_settings().secret_key.get_secret_value(),
+            get_settings().accepted_secret_keys,
             algorithms=[ALGORITHM],
             audience=purpose.audience,
             options={f"require_{claim}": True for claim in ("sub", "jti", "aud", "exp")},

@@ -4,7 +4,7 @@ import base64
 import hmac
 
 import pyotp
-from cryptography.fernet import Fernet, InvalidToken
+from cryptography.fernet import Fernet, InvalidToken, MultiFernet
 from pyotp.exceptions import OTPVerificationError
 
 from evenday.core.settings import get_settings
@@ -13,10 +13,13 @@ ISSUER_NAME = "Evenday"
 CODE_LENGTH = 6
 
 
-def create_cipher() -> Fernet:
-    secret_key = get_settings().secret_key.get_secret_value().encode()
-    derived_key = hmac.digest(secret_key, b"evenday:totp-secret", "sha256")
+def derive_cipher(secret_key: str) -> Fernet:
+    derived_key = hmac.digest(secret_key.encode(), b"evenday:totp-secret", "sha256")
     return Fernet(base64.urlsafe_b64encode(derived_key))
+
+
+def create_cipher() -> MultiFernet:
+    return MultiFernet(map(derive_cipher, get_settings().accepted_secret_keys))
 
 
 def encrypt_secret(secret: str) -> str:
@@ -24,7 +27,7 @@ def encrypt_secret(secret: str) -> str:
 
 
 def decrypt_secret(encrypted_secret: str | None) -> str | None:
-    """Return None if there is no secret, or it was encrypted under a previous SECRET_KEY."""
+    """Return None if there is no secret, or its key is no longer configured."""
     if encrypted_secret is None:
         return None
     try:
