@@ -32,13 +32,19 @@ function addLibpqDefaults(databaseUrl: string): string {
   return url.href;
 }
 
+/** The caller ends the connection. */
+export async function connectToDatabase(databaseUrl: string): Promise<Client> {
+  const client = new Client(addLibpqDefaults(databaseUrl));
+  await client.connect();
+  return client;
+}
+
 export async function queryDatabase<Row extends QueryResultRow>(
   databaseUrl: string,
   statement: string,
   parameters: unknown[] = [],
 ): Promise<Row[]> {
-  const client = new Client(addLibpqDefaults(databaseUrl));
-  await client.connect();
+  const client = await connectToDatabase(databaseUrl);
   try {
     return (await client.query<Row>(statement, parameters)).rows;
   } finally {

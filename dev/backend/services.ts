@@ -60,7 +60,12 @@ function describeModule(settings: BackendSettings, name: string, command: string
   };
 }
 
-function startModule(settings: BackendSettings, name: string, command: string): ManagedProcess {
+/** Starts `python -m COMMAND` in the server directory. */
+export function startModule(
+  settings: BackendSettings,
+  name: string,
+  command: string,
+): ManagedProcess {
   return startProcess({ ...describeModule(settings, name, command), onOutput: settings.onOutput });
 }
 

@@ -40,7 +40,11 @@ export interface BackendLocations {
 }
 
 export interface Backend extends BackendLocations {
-  apiPid: number | undefined;
+  /** For starting further processes on the same database. */
+  settings: BackendSettings;
+  readonly apiPid: number | undefined;
+  /** Kills the API with SIGKILL, and starts it again on the same port. */
+  restartApi(): Promise<void>;
   /** Stops the processes, drops the database and deletes the files. */
   stop(): Promise<void>;
 }
@@ -70,8 +74,15 @@ export async function startBackend(options: BackendOptions = {}): Promise<Backen
   };
 
   // The API touches no table before its first request, so it loads while the migrations run.
-  const api = startApi(settings);
+  let api = startApi(settings);
   const processes: ManagedProcess[] = [api];
+
+  async function restartApi(): Promise<void> {
+    await api.stop('SIGKILL');
+    api = startApi(settings);
+    processes.push(api);
+    await waitForServer(api, `${apiUrl}/health`);
+  }
 
   async function stop(): Promise<void> {
     // Everything that the processes write is deleted next, so they need no graceful shutdown.
@@ -90,5 +101,16 @@ export async function startBackend(options: BackendOptions = {}): Promise<Backen
     await stop();
     throw error;
   }
-  return { apiUrl, databaseUrl, audioDirectory, mailDirectory, apiPid: api.pid, stop };
+  return {
+    apiUrl,
+    databaseUrl,
+    audioDirectory,
+    mailDirectory,
+    settings,
+    get apiPid() {
+      return api.pid;
+    },
+    restartApi,
+    stop,
+  };
 }
