@@ -1,5 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-
 import type { Platform } from '../../src/platform';
 import { createObservableValue } from '../../src/platform/subscription';
 import { createAudioPlayer } from './audioPlayer';
@@ -20,6 +18,7 @@ import { PdfView } from './PdfView';
 import { createPreviewPermission, requestBrowserMicrophone } from './permissions';
 import type { PreviewControls } from './previewControls';
 import { recordingFiles } from './recordingFiles';
+import { openStorage } from './storage';
 import { showSystemPrompt } from './systemPrompt';
 
 /** Returns the browser's stand-ins, and exposes their controls as `window.previewControls`. */
@@ -52,7 +51,7 @@ export function createPreviewPlatform({ apiUrl }: { apiUrl: string }): Platform 
     network: createNetwork(),
     appState,
     tokenStorage,
-    openStorage: createAsyncStorage,
+    openStorage,
     // A desktop browser has no vibration motor, and the page has no launch screen.
     haptics: { tap() {} },
     splashScreen: { hide() {} },

@@ -5,11 +5,11 @@ import {
   getTitleInput,
   openSavedNote,
   saveNote,
-  setStorageFull,
   writeNote,
 } from '../support/noteEditor';
 import { buildNote } from '../support/records';
 import { expectServerRecords } from '../support/serverRecords';
+import { setStorageFull } from '../support/storageFaults';
 
 test.describe('across midnight', () => {
   test.use({ timezoneId: 'UTC' });

@@ -9,12 +9,12 @@ import {
   openSavedNote,
   recordVoiceNote,
   saveNote,
-  setStorageFull,
   startRecording,
   startReflectionRecording,
   writeNote,
 } from '../support/noteEditor';
 import { expectServerRecords } from '../support/serverRecords';
+import { setStorageFull } from '../support/storageFaults';
 
 const RECORDING_FIELDS = { audioKey: expect.any(String), audioSeconds: expect.any(Number) };
 

@@ -6,17 +6,17 @@ test('quick check-in', async ({ page, createAccount, openApp, captureState }) =>
   await openApp({ account: await createAccount() });
   await getButton(page, 'Good').click();
   await getButton(page, 'Previous question').click();
-  await captureState('mood');
+  await captureState('mood', { includesSmallLargeText: true });
   await getAnswer(page, 'Good').click();
   await getButton(page, 'Half an hour more').click();
-  await captureState('sleep-hours');
+  await captureState('sleep-hours', { includesSmallLargeText: true });
   await getButton(page, 'Next').click();
   await getAnswer(page, 'Slept well').click();
   await getAnswer(page, 'Steady').click();
-  await captureState('scale');
+  await captureState('scale', { includesSmallLargeText: true });
   for (const answer of ['Calm', 'Okay', 'Close', 'Yes']) await getAnswer(page, answer).click();
   await page.getByLabel('What was it?').fill('Coffee with an old friend');
-  await captureState('positive-moment');
+  await captureState('positive-moment', { includesSmallLargeText: true });
   await saveCheckIn(page);
   await captureState('saved');
 });
@@ -28,7 +28,7 @@ test('full reflection', async ({ page, createAccount, openApp, captureState }) =
   await answerQuestions(page);
   await getButton(page, 'Next').click();
   await page.getByRole('checkbox', { name: 'Work' }).click();
-  await captureState('stressors');
+  await captureState('stressors', { includesSmallLargeText: true });
   await getButton(page, 'Next').click();
   await page.getByRole('checkbox', { name: 'Evening walk' }).click();
   await captureState('habits');
@@ -42,7 +42,7 @@ test('editing', async ({ page, today, createAccount, openApp, captureState }) =>
   const checkIns = [buildCheckIn(today)];
   await openApp({ account: await createAccount({ journal: { checkIns } }) });
   await getButton(page, "Edit today's check-in").click();
-  await captureState('edit');
+  await captureState('edit', { includesSmallLargeText: true });
 });
 
 test('after midnight', async ({ page, createAccount, openApp, captureState }) => {
@@ -54,5 +54,5 @@ test('after midnight', async ({ page, createAccount, openApp, captureState }) =>
   await page.evaluate(() => window.previewControls.setAppStatus('background'));
   await page.evaluate(() => window.previewControls.setAppStatus('active'));
   await getAnswer(page, 'Today').waitFor();
-  await captureState('earlier-day');
+  await captureState('earlier-day', { includesSmallLargeText: true });
 });

@@ -7,12 +7,12 @@ import {
   getNoteInput,
   getTitleInput,
   openSavedNote,
-  setStorageFull,
   startRecording,
   startReflectionRecording,
   writeNote,
 } from '../support/noteEditor';
 import { buildNote } from '../support/records';
+import { setStorageFull } from '../support/storageFaults';
 
 const TITLE = 'Coffee with an old friend';
 const BODY =

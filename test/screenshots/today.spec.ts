@@ -1,19 +1,21 @@
 import { generateJournal } from '../../dev/demo/generateJournal';
 import { addDays } from '../../src/domain/localDate';
-import { getButton } from '../support/checkInFlow';
+import { getAreaCard, getButton, getHeading } from '../support/checkInFlow';
 import { test } from '../support/fixtures';
+import { buildCheckIn } from '../support/records';
+import { clearReadFault, restartWithReadFault } from '../support/storageFaults';
 
 test('new account', async ({ page, createAccount, openApp, captureState }) => {
   await openApp({ account: await createAccount({ displayName: 'Demo' }) });
   await getButton(page, 'Quick check-in').waitFor();
-  await captureState('new-account', { includesFullHeight: true });
+  await captureState('new-account', { includesFullHeight: true, includesSmallLargeText: true });
 });
 
 test('checked in', async ({ page, today, createAccount, openApp, captureState }) => {
   const journal = generateJournal({ seed: 1, dayCount: 200, lastDate: today });
   await openApp({ account: await createAccount({ journal }) });
   await page.getByText('Strong history').first().waitFor();
-  await captureState('checked-in', { includesFullHeight: true });
+  await captureState('checked-in', { includesFullHeight: true, includesSmallLargeText: true });
 });
 
 test('unfinished draft, offline, long name', async ({
@@ -35,4 +37,31 @@ test('unfinished draft, offline, long name', async ({
   await captureState('draft-offline', { includesFullHeight: true });
   await getButton(page, 'Discard').click();
   await captureState('discard-draft');
+});
+
+test('area cards', async ({ page, today, createAccount, openApp, captureState }) => {
+  const checkIns = [
+    ...generateJournal({ seed: 1, dayCount: 20, lastDate: addDays(today, -1) }).checkIns,
+    buildCheckIn(today, { sleepHours: 10.5, sleepQuality: 1, energyBalance: 2, focus: 5 }),
+  ];
+  await openApp({ account: await createAccount({ journal: { checkIns } }) });
+  await page.getByText('Moderate history').first().waitFor();
+  await captureState('area-cards', {
+    includesSmallLargeText: true,
+    prepareVariant: () => getAreaCard(page, 'Sleep').evaluate(card => card.scrollIntoView()),
+  });
+});
+
+test('loading and unreadable', async ({ page, today, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount({ journal: { checkIns: [buildCheckIn(today)] } }) });
+  await getButton(page, "Edit today's check-in").waitFor();
+  await restartWithReadFault(page, { kind: 'pending', collection: 'checkIns' });
+  await getHeading(page, 'Today').waitFor();
+  await captureState('loading');
+  await restartWithReadFault(page, { kind: 'rejected', collection: 'checkIns' });
+  await getButton(page, 'Try again').waitFor();
+  await captureState('read-error');
+  await clearReadFault(page);
+  await getButton(page, 'Try again').click();
+  await getButton(page, "Edit today's check-in").waitFor();
 });

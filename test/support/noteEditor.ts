@@ -67,21 +67,6 @@ export async function expectPlayback(page: Page): Promise<void> {
   await page.waitForFunction(() => Number(document.body.dataset.playedSeconds) > 0.5);
 }
 
-/** While `isFull`, every IndexedDB write fails as it does on a full disk. */
-export async function setStorageFull(page: Page, isFull: boolean): Promise<void> {
-  await page.evaluate(isFull => {
-    const { dataset } = document.body;
-    if (dataset.isStorageFull === undefined) {
-      const { put } = IDBObjectStore.prototype;
-      IDBObjectStore.prototype.put = function (...parameters) {
-        if (dataset.isStorageFull === 'true') throw new DOMException('Full', 'QuotaExceededError');
-        return put.apply(this, parameters);
-      };
-    }
-    dataset.isStorageFull = String(isFull);
-  }, isFull);
-}
-
 export async function denyMicrophone(page: Page): Promise<void> {
   await page.evaluate(() => {
     window.previewControls.microphonePermission.status = 'denied';

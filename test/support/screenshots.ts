@@ -11,6 +11,8 @@ export const FULL_HEIGHT_SUFFIX = '.full.png';
 export interface CaptureOptions {
   /** Also writes one image that is tall enough for all the scrollable content. */
   includesFullHeight?: boolean;
+  /** Also writes the small screen with 200% text. */
+  includesSmallLargeText?: boolean;
   /** Runs before each image, for example to scroll an element into view. */
   prepareVariant?(): Promise<unknown>;
 }
@@ -29,10 +31,9 @@ const LIGHT: Variant = {
   textScale: 1,
 };
 const COLOR_VARIANTS: Variant[] = [LIGHT, { ...LIGHT, name: 'dark', colorScheme: 'dark' }];
-const SIZE_VARIANTS: Variant[] = [
-  { ...LIGHT, name: 'small', viewport: { width: 320, height: 568 } },
-  { ...LIGHT, name: 'large-text', textScale: 2 },
-];
+const SMALL: Variant = { ...LIGHT, name: 'small', viewport: { width: 320, height: 568 } };
+const SIZE_VARIANTS: Variant[] = [SMALL, { ...LIGHT, name: 'large-text', textScale: 2 }];
+const SMALL_LARGE_TEXT: Variant = { ...SMALL, name: 'small-large-text', textScale: 2 };
 const MAX_FULL_HEIGHT = 4_000;
 
 /** Waits until the document stops changing. A looping animation ends the wait by timeout. */
@@ -81,6 +82,7 @@ export async function captureState(
 ): Promise<void> {
   const basePath = path.join(SCREENSHOT_DIRECTORY, path.basename(specPath, '.spec.ts'), stateName);
   const variants = [...COLOR_VARIANTS, ...(process.env.QUICK_SCREENSHOTS ? [] : SIZE_VARIANTS)];
+  if (options.includesSmallLargeText) variants.push(SMALL_LARGE_TEXT);
   // A touch screen has no pointer that hovers over the last control.
   await page.mouse.move(0, 0);
 

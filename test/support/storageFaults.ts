@@ -1,0 +1,34 @@
+import type { Page } from '@playwright/test';
+
+import type { ReadFault } from '../../dev/standIns/storage';
+
+/**
+ * Restarts the app with `readFault` applied to every local read of its collection. The device must
+ * already hold a record of that collection: an empty one is never read.
+ */
+export async function restartWithReadFault(page: Page, readFault: ReadFault): Promise<void> {
+  await page.addInitScript(fault => {
+    window.readFault = fault;
+  }, readFault);
+  await page.reload();
+}
+
+/** Lets later reads succeed, until the next restart. */
+export async function clearReadFault(page: Page): Promise<void> {
+  await page.evaluate(() => delete window.readFault);
+}
+
+/** While `isFull`, every IndexedDB write fails as it does on a full disk. */
+export async function setStorageFull(page: Page, isFull: boolean): Promise<void> {
+  await page.evaluate(isFull => {
+    const { dataset } = document.body;
+    if (dataset.isStorageFull === undefined) {
+      const { put } = IDBObjectStore.prototype;
+      IDBObjectStore.prototype.put = function (...parameters) {
+        if (dataset.isStorageFull === 'true') throw new DOMException('Full', 'QuotaExceededError');
+        return put.apply(this, parameters);
+      };
+    }
+    dataset.isStorageFull = String(isFull);
+  }, isFull);
+}
