@@ -1,0 +1,85 @@
+import { signIn } from '../../dev/demo/apiAccount';
+import { getButton, getHeading } from '../support/checkInFlow';
+import { openMeRow } from '../support/dataTransfer';
+import { test } from '../support/fixtures';
+import {
+  enableAppLock,
+  enableTwoFactor,
+  generateCode,
+  getField,
+  leaveAndReturn,
+  readSetupKey,
+} from '../support/security';
+import { signInFromWelcome } from '../support/signIn';
+
+test('password reset', async ({ page, openApp, captureState }) => {
+  await openApp({ path: '/reset-password?token=unknown' });
+  await getField(page, 'New password').fill('a brand new passphrase');
+  await captureState('reset-password');
+  await getButton(page, 'Save password').click();
+  await getHeading(page, 'This link has expired').waitFor();
+  await captureState('reset-link-expired');
+  await getButton(page, 'Get a new link').click();
+  await getField(page, 'E-mail').fill('demo@example.com');
+  await captureState('forgot-password');
+  await getButton(page, 'Send link').click();
+  await getHeading(page, 'Check your e-mail').waitFor();
+  await captureState('forgot-password-sent');
+});
+
+test('two-factor settings', async ({ page, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount() });
+  await openMeRow(page, 'Two-factor sign-in');
+  await captureState('two-factor-off');
+  await getButton(page, 'Set up').click();
+  const secret = await readSetupKey(page);
+  await captureState('two-factor-setup');
+  await getField(page, '6-digit code').fill(generateCode(secret));
+  await getButton(page, 'I’ve saved them').waitFor();
+  await captureState('recovery-codes');
+  await getButton(page, 'I’ve saved them').click();
+  await captureState('two-factor-on');
+  await getButton(page, 'Turn off two-factor').click();
+  await captureState('two-factor-turn-off');
+});
+
+test('two-factor sign-in', async ({ page, createAccount, openApp, captureState }) => {
+  const account = await createAccount();
+  const { secret } = await enableTwoFactor(account);
+  await openApp();
+  await signInFromWelcome(page, account);
+  await getField(page, '6-digit code').fill(generateCode(secret, 100));
+  await page.getByRole('alert').waitFor();
+  await captureState('code-refused');
+  await getButton(page, 'Use a recovery code instead').click();
+  await captureState('recovery-code-entry');
+});
+
+test('app lock', async ({ page, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount() });
+  await openMeRow(page, 'App lock');
+  await enableAppLock(page);
+  await captureState('app-lock');
+  await leaveAndReturn(page);
+  await getButton(page, 'Cancel').click();
+  await captureState('locked');
+});
+
+test('account', async ({ page, backend, createAccount, openApp, captureState }) => {
+  const account = await createAccount();
+  await signIn(backend.apiUrl, account);
+  await openApp({ account });
+  await openMeRow(page, 'Signed-in devices');
+  await getButton(page, 'Sign out other devices').waitFor();
+  await captureState('devices');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Change password').click();
+  await captureState('change-password');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Privacy').click();
+  await captureState('privacy', { includesFullHeight: true });
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Delete account').click();
+  await getField(page, 'Type DELETE to confirm').fill('DELETE');
+  await captureState('delete-account');
+});
