@@ -3,10 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-export async function openMeRow(
-  page: Page,
-  label: 'Export report' | 'Export data' | 'Import',
-): Promise<void> {
+export async function openMeRow(page: Page, label: string): Promise<void> {
   await page.getByRole('tab', { name: 'Me' }).click();
   await page.getByRole('button', { name: new RegExp(`^${label}`) }).click();
 }
