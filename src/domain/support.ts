@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { INTERNATIONAL_REGION } from './regions';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const supportResourceSchema = z.object({
   id: z.string(),
   region: z.string(),
@@ -43,11 +45,12 @@ export function selectRegionSupport(directory: SupportDirectory, region: string)
 }
 
 export function formatActionLabel({ actionType, actionValue, textKeyword }: SupportAction): string {
+  const phoneNumber = actionValue.replaceAll(' ', NO_BREAK_SPACE);
   switch (actionType) {
     case 'call':
-      return `Call ${actionValue}`;
+      return `Call ${phoneNumber}`;
     case 'text':
-      return textKeyword ? `Text ${textKeyword} to ${actionValue}` : `Text ${actionValue}`;
+      return textKeyword ? `Text ${textKeyword} to ${phoneNumber}` : `Text ${phoneNumber}`;
     case 'web':
       return 'Open website';
   }
@@ -56,13 +59,14 @@ export function formatActionLabel({ actionType, actionValue, textKeyword }: Supp
 /** iOS separates an `sms:` URL's body with `&`, Android with `?`. */
 export function buildActionUrl(action: SupportAction, operatingSystem: string): string {
   const { actionType, actionValue, textKeyword } = action;
+  const digits = actionValue.replaceAll(' ', '');
   switch (actionType) {
     case 'call':
-      return `tel:${actionValue}`;
+      return `tel:${digits}`;
     case 'text': {
       const separator = operatingSystem === 'ios' ? '&' : '?';
       const body = textKeyword ? `${separator}body=${encodeURIComponent(textKeyword)}` : '';
-      return `sms:${actionValue}${body}`;
+      return `sms:${digits}${body}`;
     }
     case 'web':
       return actionValue;

@@ -25,7 +25,8 @@ ARTICLE_AREAS = (
 ActionType = Literal["call", "text", "web"]
 
 INTERNATIONAL_REGION = "ZZ"
-PHONE_NUMBER_PATTERN = "^[+]?[0-9]{2,15}$"
+EMERGENCY_NUMBER_PATTERN = "^[+]?[0-9]{2,15}$"
+PHONE_NUMBER_PATTERN = "^[+]?[0-9]( ?[0-9]){1,14}$"
 HTTPS_URL_PATTERN = r"^https://[A-Za-z0-9-]+([.][A-Za-z0-9-]+)+([/?#]\S*)?$"
 
 
@@ -71,7 +72,7 @@ class SupportResource(Base):
         require_one_of("action_type", get_args(ActionType)),
         CheckConstraint(
             f"action_type = 'web' OR action_value ~ '{PHONE_NUMBER_PATTERN}'",
-            name="phone_number_is_digits",
+            name="phone_is_digits_and_spaces",
         ),
         CheckConstraint(
             f"action_type <> 'web' OR action_value ~ '{HTTPS_URL_PATTERN}'",
@@ -96,7 +97,7 @@ class EmergencyNumber(Base):
     __tablename__ = "emergency_numbers"
     __table_args__ = (
         require_region_code(),
-        CheckConstraint(f"number ~ '{PHONE_NUMBER_PATTERN}'", name="number_is_digits"),
+        CheckConstraint(f"number ~ '{EMERGENCY_NUMBER_PATTERN}'", name="number_is_digits"),
     )
 
     id: Mapped[ContentId]

@@ -35,7 +35,7 @@ async def test_support_keeps_leading_zeros(client):
     directory = (await client.get("/support?region=AU")).json()
 
     assert directory["emergencyNumbers"] == {"AU": "000"}
-    assert "0477131114" in [row["actionValue"] for row in directory["resources"]]
+    assert "0477 131 114" in [row["actionValue"] for row in directory["resources"]]
 
 
 @pytest.mark.parametrize("region", ["", "USA", "U\x00", "US\n", "1'", "ÜS"])

@@ -57,7 +57,7 @@ async def test_an_editor_inserts_a_row_without_choosing_an_id(editor):
         "UPDATE articles SET published_at = 'infinity'",
         "UPDATE support_resources SET region = 'us'",
         "UPDATE support_resources SET action_type = 'email' WHERE action_type = 'call'",
-        "UPDATE support_resources SET action_value = '116 123' WHERE action_type = 'call'",
+        "UPDATE support_resources SET action_value = '116 123 or 999' WHERE action_type = 'call'",
         "UPDATE support_resources SET action_value = 'example.org' WHERE action_type = 'web'",
         "UPDATE support_resources SET action_value = 'http://a.org' WHERE action_type = 'web'",
         "UPDATE support_resources SET text_keyword = 'HOME' WHERE action_type = 'call'",
