@@ -85,7 +85,7 @@ export function AreaDetailScreen({ route }: ScreenProps<'AreaDetail'>) {
       <JournalQuery queries={[query]} skeletonHeights={[380, 72]}>
         {checkIns => <AreaTrends area={area} checkIns={checkIns} dayCount={dayCount} />}
       </JournalQuery>
-      <RelatedArticles area={area} />
+      <RelatedArticles topic={area} />
     </Screen>
   );
 }

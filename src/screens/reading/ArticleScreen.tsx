@@ -21,8 +21,7 @@ export function ArticleScreen({ navigation, route }: ScreenProps<'Article'>) {
   const { value: articles, isLoading } = useArticles();
   const article = articles?.find(({ id }) => id === articleId);
   return (
-    // The key resets the scroll position when a related article replaces this one.
-    <Screen key={articleId} header={<StackHeader />}>
+    <Screen scrollKey={articleId} header={<StackHeader />}>
       {article && <ArticleContent article={article} />}
       {isLoading && <Skeleton cardHeights={[140, 320]} />}
       {!article && !isLoading && (
@@ -67,7 +66,7 @@ function ArticleContent({ article }: { article: Article }) {
         </Text>
       </Card>
       <InlineMessage message="For reflection and general wellbeing. This is not medical advice." />
-      <RelatedArticles area={topic} excludedArticleId={article.id} />
+      <RelatedArticles topic={topic} excludedArticleId={article.id} />
     </>
   );
 }

@@ -7,13 +7,13 @@ import { ArticleCard } from './ArticleCards';
 const MAX_ARTICLE_COUNT = 3;
 
 interface Props {
-  area: TopicId;
+  topic: TopicId;
   excludedArticleId?: string;
 }
 
 /** A heading and cards, as direct children of a `Screen`. Renders nothing without articles. */
-export function RelatedArticles({ area, excludedArticleId }: Props) {
-  const articles = filterByTopic(useArticles().value ?? [], area)
+export function RelatedArticles({ topic, excludedArticleId }: Props) {
+  const articles = filterByTopic(useArticles().value ?? [], topic)
     .filter(article => article.id !== excludedArticleId)
     .slice(0, MAX_ARTICLE_COUNT);
   if (articles.length === 0) return null;

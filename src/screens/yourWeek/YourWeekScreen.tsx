@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { GoodMomentList } from '../../components/GoodMomentList';
+import { HabitTile } from '../../components/HabitTile';
 import { JournalQuery } from '../../components/JournalQuery';
 import { ListGroup, ListRow } from '../../components/List';
 import { Screen } from '../../components/Screen';
@@ -32,7 +33,7 @@ function WeekSections({ review }: { review: WeekReview }) {
             {habitCounts.map(({ habit, dayCount }) => (
               <ListRow
                 key={habit.id}
-                icon="sprout"
+                leading={<HabitTile type={habit.type} />}
                 label={habit.name}
                 value={formatCount(dayCount, 'day')}
               />
