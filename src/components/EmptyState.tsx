@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useTheme } from '../contexts/ThemeContext';
+import { useScreenSize } from '../hooks/useScreenSize';
 import { spacing } from '../theme';
 import { Button } from './Button';
 import type { ButtonProps } from './Button';
@@ -21,7 +21,7 @@ interface Props extends PropsWithChildren {
 /** Artwork, one sentence and one action, centred in the free space. */
 export function EmptyState({ icon, title, message, action, children }: Props) {
   const { colors } = useTheme();
-  const haloSize = useSafeAreaFrame().height < 700 ? 120 : 176;
+  const haloSize = useScreenSize().isShort ? 120 : 176;
   return (
     <View style={styles.container}>
       <View style={styles.artwork}>

@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { createThemedStyles, useTheme } from '../contexts/ThemeContext';
+import { useScreenSize } from '../hooks/useScreenSize';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
-
-const MIN_LABELLED_WIDTH = 350;
 
 /** The header control that opens Support. Its label is shown only where there is room. */
 export function SupportButton({ hasLabel = false }: { hasLabel?: boolean }) {
   const navigation = useNavigation();
   const { isLargeText } = useTheme();
-  const { width } = useSafeAreaFrame();
+  const { isNarrow } = useScreenSize();
   const styles = useStyles();
   const openSupport = () => navigation.navigate('Support');
-  if (!hasLabel || isLargeText || width < MIN_LABELLED_WIDTH) {
+  if (!hasLabel || isLargeText || isNarrow) {
     return <IconButton icon="lifebuoy" accessibilityLabel="Support" onPress={openSupport} />;
   }
   return (

@@ -8,6 +8,8 @@ import { VOICE_NOTE_BODY } from './voiceNote';
 
 export const NOTE_DRAFT_PREFIX = 'note:';
 
+export const NO_RECORDING = { audioKey: null, audioSeconds: null };
+
 export const noteDraftSchema = z.object({
   id: z.string(),
   localDate: z.string(),
@@ -26,8 +28,7 @@ export function getNoteDraftKey(noteId: string): string {
 }
 
 export function createEmptyNoteDraft(id: string, localDate: LocalDate, title = ''): NoteDraft {
-  const noRecording = { audioKey: null, audioSeconds: null };
-  return { id, localDate, openedVersion: null, title, body: '', ...noRecording };
+  return { id, localDate, openedVersion: null, title, body: '', ...NO_RECORDING };
 }
 
 /** The stand-in body of a note with only a recording becomes an empty text again. */

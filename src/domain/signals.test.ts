@@ -4,6 +4,7 @@ import {
   computePositiveMomentSignal,
   describeFieldSignal,
   describePositiveMomentSignal,
+  describeUsualRange,
 } from './signals';
 
 const TODAY = '2026-03-10';
@@ -60,4 +61,10 @@ test('an answer without a range is not compared', () => {
 test('positive moments show a count from the seventh check-in', () => {
   expect(describeMoments(Array(6).fill(true))).toBe('Building your range');
   expect(describeMoments([...Array(6).fill(true), false])).toBe('On 6 of your last 7 check-ins');
+});
+
+test('a range of sleep quality reads as one phrase', () => {
+  expect(describeUsualRange('sleepQuality', { lowerBound: 3, upperBound: 4 })).toBe(
+    'Usually slept okay to well',
+  );
 });

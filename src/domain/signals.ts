@@ -86,16 +86,17 @@ export function computePositiveMomentSignal(
   };
 }
 
-/** Formats the bounds as "Okay to Good", or as "Okay" when they are equal. */
+/** Formats the bounds as "Okay to Good" or "Slept okay to well", or as "Okay" when they are equal. */
 export function formatRangeBounds(field: NumericField, usualRange: UsualRange): string {
   const lowerLabel = formatAnswer(field, usualRange.lowerBound);
   if (usualRange.lowerBound === usualRange.upperBound) return lowerLabel;
-  return `${lowerLabel} to ${formatAnswer(field, usualRange.upperBound)}`;
+  return `${lowerLabel} to ${formatAnswer(field, usualRange.upperBound).replace('Slept ', '')}`;
 }
 
 /** Returns "Usually Okay to Good", "Usually Okay" or "Building your range". */
 export function describeUsualRange(field: NumericField, usualRange: UsualRange | null): string {
-  return usualRange ? `Usually ${formatRangeBounds(field, usualRange)}` : BUILDING_RANGE_LABEL;
+  if (!usualRange) return BUILDING_RANGE_LABEL;
+  return `Usually ${formatRangeBounds(field, usualRange).replace('Slept', 'slept')}`;
 }
 
 /** Returns the comparison's label, or describes the range when there is nothing to compare. */

@@ -2,11 +2,13 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
+import { usePlatform } from '../contexts/PlatformContext';
 import type { LocalDate } from '../domain/localDate';
 import {
   createEmptyNoteDraft,
   createNoteDraft,
   findResumableDraft,
+  NO_RECORDING,
   NOTE_DRAFT_PREFIX,
   noteDraftSchema,
 } from '../domain/noteDraft';
@@ -18,6 +20,8 @@ export interface OpenedNote {
   initialDraft: NoteDraft;
   /** The saved note, or an empty one: what is left if the draft is discarded. */
   savedContent: NoteDraft;
+  /** The stored draft named a new recording that has no file; `initialDraft` does not. */
+  isRecordingLost: boolean;
 }
 
 interface NoteSelector {
@@ -31,11 +35,12 @@ interface NoteSelector {
  * it. The data is null if `noteId` names neither a note nor a draft.
  */
 export function useOpenedNote(selector: NoteSelector): UseQueryResult<OpenedNote | null> {
+  const { recordingFiles } = usePlatform();
   const [{ newId, noteId, localDate, prompt }] = useState(() => ({
     ...selector,
     newId: createUuid(),
   }));
-  return useLocalQuery(['openedNote', newId], [], async ({ drafts, reader }) => {
+  return useLocalQuery(['openedNote', newId], [], async ({ drafts, reader, userId }) => {
     const storedDrafts = await drafts.list(NOTE_DRAFT_PREFIX, noteDraftSchema);
     const noteDrafts = storedDrafts.map(({ value }) => value);
     const draft = noteId
@@ -46,6 +51,12 @@ export function useOpenedNote(selector: NoteSelector): UseQueryResult<OpenedNote
     const savedContent = note
       ? createNoteDraft(note)
       : createEmptyNoteDraft(draft?.id ?? newId, draft?.localDate ?? localDate, prompt);
-    return { initialDraft: draft ?? savedContent, savedContent };
+    const content = draft ?? savedContent;
+    const isRecordingLost =
+      content.audioKey !== null &&
+      content.audioKey !== savedContent.audioKey &&
+      !(await recordingFiles.exists(userId, content.audioKey));
+    const initialDraft = isRecordingLost ? { ...content, ...NO_RECORDING } : content;
+    return { initialDraft, savedContent, isRecordingLost };
   });
 }

@@ -5,7 +5,7 @@ import type { FakePlatform } from '../../test/fakes/platform';
 import { renderSignedInHook } from '../../test/fakes/renderSignedInHook';
 import { createSignedInPlatform } from '../../test/fakes/storedSession';
 import { buildCheckIn } from '../../test/support/records';
-import { useDraft } from './useDraft';
+import { useDrafts, useDraftStore } from './useDraft';
 import { useJournal } from './useJournal';
 import { useCheckIns } from './useRecords';
 
@@ -18,11 +18,14 @@ async function renderJournal(platform: FakePlatform) {
       journal: useJournal(),
       march: useCheckIns(MARCH).data,
       all: useCheckIns().data,
-      ...useDraft('checkIn', draftSchema),
+      drafts: useDrafts('checkIn', draftSchema).data,
+      ...useDraftStore('checkIn'),
     }),
     platform,
   );
-  await waitFor(() => expect(view.result.current).toMatchObject({ isLoaded: true, march: [] }));
+  await waitFor(() =>
+    expect(view.result.current).toMatchObject({ drafts: expect.any(Array), march: [] }),
+  );
   return view;
 }
 
@@ -51,8 +54,8 @@ it('restores a draft after a restart, and drops it with the save', async () => {
   firstLaunch.unmount();
 
   const { result } = await renderJournal(platform);
-  expect(result.current.draft).toBe('Typed text');
+  expect(result.current.drafts).toMatchObject([{ value: 'Typed text' }]);
 
   await act(() => result.current.journal.save({}, { dropDraft: 'checkIn' }));
-  await waitFor(() => expect(result.current.draft).toBeNull());
+  await waitFor(() => expect(result.current.drafts).toEqual([]));
 });

@@ -16,6 +16,7 @@ export function useStepBack(canStepBack: boolean, stepBack: () => void): () => v
   });
 
   return () => {
+    if (isLeaving.current) return;
     isLeaving.current = true;
     navigation.goBack();
   };

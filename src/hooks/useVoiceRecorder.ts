@@ -12,12 +12,17 @@ export type { RecorderNotice, VoiceRecorder } from '../services/recording/voiceR
 
 /**
  * Returns the screen's recorder, which finishes when the screen loses focus or unmounts. The
- * `onSaved` of the first render is kept, and can be called after the screen has unmounted.
+ * `onChange` of the first render is kept, and can be called after the screen has unmounted.
  */
-export function useVoiceRecorder(onSaved: (voiceNote: VoiceNote) => void): VoiceRecorder {
+export function useVoiceRecorder(
+  onChange: (voiceNote: VoiceNote | null) => void,
+  isRecordingLost: boolean,
+): VoiceRecorder {
   const platform = usePlatform();
   const user = useUser();
-  const [recorder] = useState(() => new VoiceRecorder(platform, user.id, onSaved));
+  const [recorder] = useState(
+    () => new VoiceRecorder(platform, user.id, onChange, isRecordingLost ? 'lost' : null),
+  );
 
   useFocusEffect(useCallback(() => () => void recorder.finish(), [recorder]));
   useEffect(

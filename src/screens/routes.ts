@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AreaId } from '../domain/areas';
 import type { DateRange, LocalDate } from '../domain/localDate';
-import type { Level } from '../domain/records';
+import type { CheckInRequest } from '../domain/openedCheckIn';
 
 export type TabRoutes = {
   Today: undefined;
@@ -34,8 +34,7 @@ export type RootRoutes = {
 
   // Signed in
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** Without `localDate`, a new check-in takes the date at save time, or `earlierDate` if chosen. */
-  CheckIn: { kind: 'quick' | 'full'; localDate?: LocalDate; mood?: Level; earlierDate?: LocalDate };
+  CheckIn: CheckInRequest;
   /** Without `noteId`, creates a note on `localDate` (default: today), titled `prompt` if given. */
   NoteEditor: { noteId?: string; localDate?: LocalDate; prompt?: string } | undefined;
   HabitEditor: { habitId: string } | undefined;

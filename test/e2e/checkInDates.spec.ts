@@ -98,6 +98,17 @@ test.describe('a check-in that crosses midnight', () => {
     await expectServerRecords(account, '/checkins', [{ localDate: '2026-03-11' }]);
   });
 
+  test('is continued by the offer for that day', async ({ page, createAccount, openApp }) => {
+    const account = await createAccount();
+    await openApp({ account, time: '2026-03-10T23:50:00-07:00' });
+    await answerAcrossMidnight(page);
+    await getButton(page, 'Close check-in').click();
+    await getButton(page, /^Check in for Tuesday/).click();
+    await saveCheckIn(page);
+
+    await expectServerRecords(account, '/checkins', [{ localDate: '2026-03-10', mood: 4 }]);
+  });
+
   test('can be saved on the day it was started', async ({ page, createAccount, openApp }) => {
     const account = await createAccount();
     await openApp({ account, time: '2026-03-10T23:50:00-07:00' });

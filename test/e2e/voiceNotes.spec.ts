@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, saveCheckIn } from '../support/checkInFlow';
+import { getButton, getHeading, saveCheckIn } from '../support/checkInFlow';
 import { expect, test } from '../support/fixtures';
 import {
   denyMicrophone,
@@ -14,6 +14,7 @@ import {
   writeNote,
 } from '../support/noteEditor';
 import { expectServerRecords } from '../support/serverRecords';
+import { submitSignIn } from '../support/signIn';
 import { setStorageFull } from '../support/storageFaults';
 
 const RECORDING_FIELDS = { audioKey: expect.any(String), audioSeconds: expect.any(Number) };
@@ -170,6 +171,51 @@ test('going back while recording keeps the recording as a draft', async ({
 
   await getButton(page, 'Continue').click();
   await expectPlayback(page);
+});
+
+test('a recording in progress outlives a revoked session', async ({
+  page,
+  createAccount,
+  openApp,
+}) => {
+  const account = await createAccount();
+  await openApp({ account });
+  await getButton(page, 'Write a note').click();
+  await startRecording(page, 2);
+  await account.request('POST', '/auth/signout');
+  await getHeading(page, 'Welcome back').waitFor();
+
+  await submitSignIn(page, account);
+  await getButton(page, 'Continue').click();
+
+  await expectPlayback(page);
+});
+
+test('a recording cut off by a crash is reported, and the text is kept', async ({
+  page,
+  createAccount,
+  openApp,
+}) => {
+  await openApp({ account: await createAccount() });
+  await writeNote(page, 'Still here.');
+  await startRecording(page, 2);
+
+  await page.reload();
+  await getButton(page, 'Continue').click();
+
+  await expect(page.getByText('closed before your recording could be kept')).toBeVisible();
+  await expect(getNoteInput(page)).toHaveValue('Still here.');
+});
+
+test('the recorder can be reached in a short window', async ({ page, createAccount, openApp }) => {
+  await openApp({ account: await createAccount() });
+  await getButton(page, 'Write a note').click();
+  await page.setViewportSize({ width: 360, height: 420 });
+
+  await getButton(page, 'Show voice note controls').click();
+  await recordVoiceNote(page);
+
+  await expect(getButton(page, 'Play voice note')).toBeInViewport();
 });
 
 test('a tap on the seek bar moves the position', async ({ page, createAccount, openApp }) => {

@@ -1,6 +1,7 @@
 import { answerQuestions, getAnswer, getButton, saveCheckIn } from '../support/checkInFlow';
 import { test } from '../support/fixtures';
 import { buildCheckIn, buildHabit } from '../support/records';
+import { setStorageFull } from '../support/storageFaults';
 
 test('quick check-in', async ({ page, createAccount, openApp, captureState }) => {
   await openApp({ account: await createAccount() });
@@ -43,6 +44,17 @@ test('editing', async ({ page, today, createAccount, openApp, captureState }) =>
   await openApp({ account: await createAccount({ journal: { checkIns } }) });
   await getButton(page, "Edit today's check-in").click();
   await captureState('edit', { includesSmallLargeText: true });
+});
+
+test('full storage', async ({ page, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount() });
+  await getButton(page, 'Quick check-in').click();
+  await setStorageFull(page, true);
+  await answerQuestions(page);
+  await getButton(page, 'Save').click();
+  await captureState('save-failed');
+  await getButton(page, 'Close check-in').click();
+  await captureState('leave');
 });
 
 test('after midnight', async ({ page, createAccount, openApp, captureState }) => {

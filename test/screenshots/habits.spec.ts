@@ -1,7 +1,9 @@
+import { LIMITS } from '../../src/domain/limits';
 import { addDays } from '../../src/domain/localDate';
 import { getButton } from '../support/checkInFlow';
 import { test } from '../support/fixtures';
 import { buildHabit } from '../support/records';
+import { restartWithReadFault } from '../support/storageFaults';
 
 test('no habits', async ({ page, createAccount, openApp, captureState }) => {
   await openApp({ account: await createAccount() });
@@ -43,4 +45,23 @@ test('a week of habits', async ({ page, today, createAccount, openApp, captureSt
   await captureState('archived');
   await getButton(page, 'Delete Naps').click();
   await captureState('delete');
+});
+
+test('limit, loading and unreadable', async ({ page, createAccount, openApp, captureState }) => {
+  const habits = Array.from({ length: LIMITS.habitCount }, () => buildHabit());
+  const habitsTab = page.getByRole('tab', { name: 'Habits' });
+  await openApp({ account: await createAccount({ journal: { habits } }) });
+  await habitsTab.click();
+  await getButton(page, /^Edit Evening walk/)
+    .first()
+    .waitFor();
+  await getButton(page, 'Add a habit').click();
+  await captureState('limit');
+  await restartWithReadFault(page, { kind: 'pending', collection: 'habits' });
+  await habitsTab.click();
+  await captureState('loading');
+  await restartWithReadFault(page, { kind: 'rejected', collection: 'habits' });
+  await habitsTab.click();
+  await getButton(page, 'Try again').waitFor();
+  await captureState('read-error');
 });

@@ -7,6 +7,7 @@ import {
   getNoteInput,
   getTitleInput,
   openSavedNote,
+  recordVoiceNote,
   startRecording,
   startReflectionRecording,
   writeNote,
@@ -73,4 +74,24 @@ test('a saved note', async ({ page, context, today, createAccount, openApp, capt
   await context.setOffline(true);
   await getNoteInput(page).fill(`${BODY}\n\n`.repeat(72));
   await captureState('too-long-offline');
+});
+
+test('a lost recording and failed playback', async ({
+  page,
+  createAccount,
+  openApp,
+  captureState,
+}) => {
+  await openApp({ account: await createAccount() });
+  await writeNote(page, BODY);
+  await startRecording(page, 2);
+  await page.reload();
+  await getButton(page, 'Continue').click();
+  await captureState('recording-lost');
+  await recordVoiceNote(page);
+  await page.evaluate(() => {
+    HTMLMediaElement.prototype.play = () => Promise.reject(new Error('Unsupported source'));
+  });
+  await getButton(page, 'Play voice note').click();
+  await captureState('playback-failed');
 });

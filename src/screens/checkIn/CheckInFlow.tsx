@@ -5,142 +5,102 @@ import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineMessage';
 import { Screen } from '../../components/Screen';
 import { SupportLink } from '../../components/SupportControls';
-import { showToast } from '../../components/Toast';
-import { usePlatform } from '../../contexts/PlatformContext';
-import { SCALE_FIELDS } from '../../domain/areas';
-import { getPageError, hasAllAnswers, listCheckInPages } from '../../domain/checkInDraft';
-import type { CheckInDraft } from '../../domain/checkInDraft';
-import type { LocalDate } from '../../domain/localDate';
-import type { CheckIn, Habit } from '../../domain/records';
-import { useStepBack } from '../../hooks/useStepBack';
+import { hasAllAnswers } from '../../domain/checkInDraft';
+import type { Habit } from '../../domain/records';
+import type { LoadedCheckIn } from '../../hooks/useOpenedCheckIn';
 import { useToday } from '../../hooks/useToday';
-import { useVoiceRecorder } from '../../hooks/useVoiceRecorder';
+import { LeaveDialog } from '../drafts/LeaveDialog';
+import { CheckInButtons } from './CheckInButtons';
 import { CheckInHeader } from './CheckInHeader';
 import { CheckInPageContent } from './CheckInPageContent';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { EarlierDayChoice } from './EarlierDayChoice';
-import { useCheckInDraft } from './useCheckInDraft';
+import { useCheckInFlow } from './useCheckInFlow';
 import { useLastSleepHours } from './useLastSleepHours';
-import { useSaveCheckIn } from './useSaveCheckIn';
 
 interface Props {
-  savedContent: CheckInDraft;
-  initialDraft: CheckInDraft;
-  recentCheckIns: CheckIn[];
+  openedCheckIn: LoadedCheckIn;
   habits: Habit[];
 }
 
-export function CheckInFlow({ savedContent, initialDraft, recentCheckIns, habits }: Props) {
+export function CheckInFlow({ openedCheckIn, habits }: Props) {
   const navigation = useNavigation();
-  const { haptics } = usePlatform();
   const today = useToday();
-  const { draft, getDraft, updateDraft, closeDraft } = useCheckInDraft(initialDraft, savedContent);
-  const recorder = useVoiceRecorder(recording => updateDraft({ recording }));
-  const [earlierDate, setEarlierDate] = useState<LocalDate | null>(null);
-  const chosenDate = draft.localDate ?? earlierDate;
+  const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
+  const flow = useCheckInFlow(openedCheckIn, habits, () => setIsConfirmingLeave(true));
+  const { draft, chosenDate, updateDraft } = flow;
   const lastSleepHours = useLastSleepHours(draft.localDate ?? today);
+  const sleepHours = draft.sleepHours ?? lastSleepHours;
 
-  const pages = listCheckInPages(draft.kind, habits.length > 0 || draft.page === 'habits');
-  const pageIndex = pages.indexOf(draft.page);
-  const previousPage = pages[pageIndex - 1];
-  const nextPage = pages[pageIndex + 1];
+  const isFirstPage = flow.pageNumber === 1;
+  const isLastPage = flow.pageNumber === flow.pageCount;
   const isEditing = draft.openedVersion !== null;
+  const canUpgrade =
+    draft.kind === 'quick' && hasAllAnswers(draft) && (isLastPage || (isEditing && isFirstPage));
+  const canChooseDay =
+    draft.localDate === null && draft.startedDate < today && (isFirstPage || isLastPage);
 
-  function showPreviousPage() {
-    void recorder.finish();
-    updateDraft({ page: previousPage ?? draft.page });
-  }
-
-  const leaveFlow = useStepBack(previousPage !== undefined, showPreviousPage);
-  const { saveCheckIn, saveError } = useSaveCheckIn(() => {
-    void closeDraft();
-    leaveFlow();
-    showToast('Check-in saved');
-  });
-
-  function answerAndAdvance(changes: Partial<CheckInDraft>) {
-    haptics.tap();
-    updateDraft({ ...changes, page: nextPage ?? draft.page });
-  }
-
-  function showNextPage() {
-    if (getPageError(draft, draft.page)) return;
-    const isOnSleepHours = draft.page === 'sleepHours';
-    answerAndAdvance(isOnSleepHours ? { sleepHours: draft.sleepHours ?? lastSleepHours } : {});
-  }
-
-  async function submitDraft() {
-    if (!(await recorder.finish())) return updateDraft({ page: 'note' });
-    const invalidPage = pages.find(page => getPageError(draft, page));
-    if (invalidPage) updateDraft({ page: invalidPage });
-    else await saveCheckIn(getDraft(), chosenDate);
-  }
-
-  async function closeFlow() {
-    if (await recorder.finish()) leaveFlow();
-    else updateDraft({ page: 'note' });
-  }
-
-  function openSupport() {
+  function openSupport(): void {
     updateDraft({ supportRequested: true });
     navigation.navigate('Support', { isDuringCheckIn: true });
   }
-
-  const isPageUnanswered = draft.page === 'positiveMoment' && draft.positiveMoment === null;
-  const hasNextButton = nextPage !== undefined && !SCALE_FIELDS.some(field => field === draft.page);
-  const canUpgrade =
-    draft.kind === 'quick' && hasAllAnswers(draft) && (!nextPage || (isEditing && !previousPage));
-
-  const canChooseDay =
-    draft.localDate === null && draft.startedDate < today && (!previousPage || !nextPage);
 
   return (
     <Screen
       scrollKey={draft.page}
       header={
         <CheckInHeader
-          pageNumber={pageIndex + 1}
-          pageCount={pages.length}
-          onBack={previousPage && showPreviousPage}
-          onClose={closeFlow}
-          onSave={isEditing && nextPage ? submitDraft : undefined}
+          pageNumber={flow.pageNumber}
+          pageCount={flow.pageCount}
+          onBack={flow.showPreviousPage}
+          onClose={flow.closeFlow}
         />
       }
       footer={
         <>
-          {saveError && <InlineError message={saveError} />}
-          {hasNextButton && (
-            <Button label="Next" isDisabled={isPageUnanswered} onPress={showNextPage} />
-          )}
-          {!nextPage && <Button label="Save" isDisabled={isPageUnanswered} onPress={submitDraft} />}
+          {flow.saveError && <InlineError message={flow.saveError} />}
+          <CheckInButtons
+            key={draft.page}
+            draft={draft}
+            isLastPage={isLastPage}
+            onNext={() => flow.showNextPage(draft.page === 'sleepHours' ? { sleepHours } : {})}
+            onSave={flow.saveCheckIn}
+          />
           <SupportLink onPress={openSupport} />
         </>
       }
     >
-      <CheckInPageContent
-        draft={draft}
-        localDate={chosenDate ?? today}
-        lastSleepHours={lastSleepHours}
-        recentCheckIns={recentCheckIns}
-        habits={habits}
-        recorder={recorder}
-        onChange={updateDraft}
-        onAnswer={answerAndAdvance}
+      <DoubleTapGuard fillsHeight>
+        {canChooseDay && (
+          <EarlierDayChoice
+            startedDate={draft.startedDate}
+            value={chosenDate}
+            onChange={flow.setEarlierDate}
+          />
+        )}
+        <CheckInPageContent
+          draft={draft}
+          localDate={chosenDate ?? today}
+          sleepHours={sleepHours}
+          habits={habits}
+          recorder={flow.recorder}
+          onChange={updateDraft}
+          onAnswer={flow.showNextPage}
+        />
+        {canUpgrade && (
+          <Button
+            label="Add a full reflection"
+            icon="plus"
+            variant="plain"
+            onPress={() => updateDraft({ kind: 'full', page: 'stressors' })}
+          />
+        )}
+      </DoubleTapGuard>
+      <LeaveDialog
+        isVisible={isConfirmingLeave}
+        onLeave={flow.leaveFlow}
+        onClose={() => setIsConfirmingLeave(false)}
       />
-      {canUpgrade && (
-        <Button
-          label="Add a full reflection"
-          icon="plus"
-          variant="plain"
-          onPress={() => updateDraft({ kind: 'full', page: 'stressors' })}
-        />
-      )}
-      {canChooseDay && (
-        <EarlierDayChoice
-          startedDate={draft.startedDate}
-          value={earlierDate}
-          onChange={setEarlierDate}
-        />
-      )}
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ProgressSegments } from '../../components/Progress';
 import { Text } from '../../components/Text';
@@ -9,23 +8,21 @@ import { spacing } from '../../theme';
 interface Props {
   pageNumber: number;
   pageCount: number;
-  /** Absent on the first page. */
-  onBack?: () => void;
+  onBack: () => void;
   onClose: () => void;
-  /** Present while editing, when every page can save. */
-  onSave?: () => void;
 }
 
-export function CheckInHeader({ pageNumber, pageCount, onBack, onClose, onSave }: Props) {
+export function CheckInHeader({ pageNumber, pageCount, onBack, onClose }: Props) {
+  const isFirstPage = pageNumber === 1;
   const closeButton = (
     <IconButton icon="close" accessibilityLabel="Close check-in" onPress={onClose} />
   );
   return (
     <View style={styles.header}>
-      {onBack ? (
-        <IconButton icon="chevron-left" accessibilityLabel="Previous question" onPress={onBack} />
-      ) : (
+      {isFirstPage ? (
         closeButton
+      ) : (
+        <IconButton icon="chevron-left" accessibilityLabel="Previous question" onPress={onBack} />
       )}
       <View style={styles.progress}>
         <ProgressSegments accessibilityLabel="Question" value={pageNumber} total={pageCount} />
@@ -33,11 +30,7 @@ export function CheckInHeader({ pageNumber, pageCount, onBack, onClose, onSave }
       <Text variant="caption" color="textSecondary" maxScale={1.2}>
         {pageNumber} of {pageCount}
       </Text>
-      {onSave ? (
-        <Button label="Save" isCompact maxTextScale={1.2} onPress={onSave} />
-      ) : (
-        onBack && closeButton
-      )}
+      {!isFirstPage && closeButton}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import type { CheckInDraft } from '../../domain/checkInDraft';
 import type { LocalDate } from '../../domain/localDate';
-import type { CheckIn, Habit } from '../../domain/records';
+import type { Habit } from '../../domain/records';
 import { useAnimatedTarget } from '../../hooks/useAnimatedTarget';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -22,8 +22,8 @@ import { StressorAnswers } from './StressorAnswers';
 interface Props {
   draft: CheckInDraft;
   localDate: LocalDate;
-  lastSleepHours: number;
-  recentCheckIns: CheckIn[];
+  /** The draft's answer, or the value to suggest. */
+  sleepHours: number;
   habits: Habit[];
   recorder: VoiceRecorder;
   onChange: (changes: Partial<CheckInDraft>) => void;
@@ -38,14 +38,14 @@ function PageAnswers(props: Props) {
     case 'sleepHours':
       return (
         <SleepHoursAnswer
-          hours={draft.sleepHours ?? props.lastSleepHours}
+          hours={props.sleepHours}
           onChange={sleepHours => onChange({ sleepHours })}
         />
       );
     case 'positiveMoment':
       return <PositiveMomentAnswer draft={draft} onChange={onChange} />;
     case 'stressors':
-      return <StressorAnswers draft={draft} checkIns={props.recentCheckIns} onChange={onChange} />;
+      return <StressorAnswers draft={draft} localDate={props.localDate} onChange={onChange} />;
     case 'habits':
       return (
         <HabitAnswers
@@ -87,7 +87,7 @@ export function CheckInPageContent(props: Props) {
           {question}
         </Text>
         {hint && (
-          <Text color="textSecondary" isCentered>
+          <Text color="textSecondary" isCentered maxScale={1.5}>
             {hint}
           </Text>
         )}

@@ -20,7 +20,7 @@ export function EarlierDayChoice({ startedDate, value, onChange }: Props) {
   const startedLabel = `${formatDate(startedDate, 'weekdayShort')} ${formatDate(startedDate, 'short')}`;
   return (
     <Card>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" maxScale={1.4}>
         {formatDate(startedDate, 'long')} has no check-in yet. Which day is this one for?
       </Text>
       <SegmentedControl

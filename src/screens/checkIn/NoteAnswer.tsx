@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TextField } from '../../components/TextField';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -6,6 +6,7 @@ import { getPageError } from '../../domain/checkInDraft';
 import type { CheckInDraft } from '../../domain/checkInDraft';
 import { useRecorderState } from '../../hooks/useVoiceRecorder';
 import type { VoiceRecorder } from '../../hooks/useVoiceRecorder';
+import { spacing } from '../../theme';
 import { VoiceNoteField } from '../notes/VoiceNoteField';
 
 interface Props {
@@ -18,7 +19,7 @@ export function NoteAnswer({ draft, recorder, onChange }: Props) {
   const { isLargeText } = useTheme();
   const isCollapsed = useRecorderState(recorder).status !== 'idle' && !isLargeText;
   return (
-    <>
+    <View style={styles.page}>
       <TextField
         label="Your note (optional)"
         placeholder="What would you like to remember?"
@@ -34,11 +35,12 @@ export function NoteAnswer({ draft, recorder, onChange }: Props) {
         audioSeconds={draft.recording?.audioSeconds ?? null}
         onRemove={() => onChange({ recording: null })}
       />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  page: { gap: spacing.gap },
   // A fixed height makes long text scroll inside the field, which keeps the caret in view.
   input: { height: 132 },
   // One line leaves room for the recorder's controls on a small phone.

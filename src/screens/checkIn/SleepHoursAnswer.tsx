@@ -8,7 +8,7 @@ import { usePlatform } from '../../contexts/PlatformContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { formatSleepHours } from '../../domain/areas';
 import { useLiveAnnouncement } from '../../hooks/useAnnouncement';
-import { radii, sizes } from '../../theme';
+import { radii, sizes, spacing } from '../../theme';
 
 const STEP_HOURS = 0.5;
 const MAX_HOURS = 24;
@@ -76,7 +76,7 @@ export function SleepHoursAnswer({ hours, onChange }: Props) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { gap: 20, paddingVertical: 22 },
+  card: { gap: 20, paddingVertical: 22, paddingHorizontal: spacing.gap },
   stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   presets: { flexDirection: 'row', gap: 6 },
   preset: {

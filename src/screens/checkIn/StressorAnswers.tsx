@@ -6,26 +6,28 @@ import { Chip, ChipGroup } from '../../components/Chip';
 import { TextField } from '../../components/TextField';
 import { getPageError, listStressors } from '../../domain/checkInDraft';
 import type { CheckInDraft } from '../../domain/checkInDraft';
-import type { CheckIn } from '../../domain/records';
+import type { LocalDate } from '../../domain/localDate';
+import { getSignalRange } from '../../domain/usualRange';
+import { useCheckIns } from '../../hooks/useRecords';
 import { spacing } from '../../theme';
 
 const COMMON_STRESSORS = ['Work', 'School', 'Money', 'Health', 'Family', 'Relationships'];
 
 interface Props {
   draft: CheckInDraft;
-  /** The user's own stressors from these check-ins are offered again. */
-  checkIns: CheckIn[];
+  /** The user's own stressors from the weeks before this date are offered again. */
+  localDate: LocalDate;
   onChange: (changes: Partial<CheckInDraft>) => void;
 }
 
-export function StressorAnswers({ draft, checkIns, onChange }: Props) {
+export function StressorAnswers({ draft, localDate, onChange }: Props) {
   const { stressors, typedStressor } = draft;
-  const [initialOptions] = useState(() => [
-    ...COMMON_STRESSORS,
-    ...checkIns.flatMap(checkIn => checkIn.stressors),
-    ...stressors,
-  ]);
-  const options = [...new Set([...initialOptions, ...stressors])];
+  const { data: checkIns = [] } = useCheckIns(getSignalRange(localDate));
+  const [initialStressors] = useState(stressors);
+  const recentStressors = checkIns.flatMap(checkIn => checkIn.stressors);
+  const options = [
+    ...new Set([...COMMON_STRESSORS, ...recentStressors, ...initialStressors, ...stressors]),
+  ];
   const error = getPageError(draft, 'stressors');
 
   function toggleStressor(stressor: string) {

@@ -2,13 +2,19 @@ import { ConfirmDialog } from '../../components/Dialog';
 
 interface Props {
   isVisible: boolean;
-  message: string;
+  message?: string;
   onLeave: () => void;
-  onStay: () => void;
+  /** Called for either answer. */
+  onClose: () => void;
 }
 
 /** Asks before an editor closes with changes that are stored nowhere. */
-export function LeaveDialog({ isVisible, message, onLeave, onStay }: Props) {
+export function LeaveDialog({
+  isVisible,
+  message = 'Your latest changes couldn’t be kept on this phone, so they would be lost.',
+  onLeave,
+  onClose,
+}: Props) {
   return (
     <ConfirmDialog
       isVisible={isVisible}
@@ -16,8 +22,11 @@ export function LeaveDialog({ isVisible, message, onLeave, onStay }: Props) {
       message={message}
       cancelLabel="Keep editing"
       confirmLabel="Leave"
-      onConfirm={onLeave}
-      onCancel={onStay}
+      onConfirm={() => {
+        onClose();
+        onLeave();
+      }}
+      onCancel={onClose}
     />
   );
 }

@@ -8,13 +8,13 @@ import { DraftCard } from './DraftCard';
 function CheckInDrafts() {
   const navigation = useNavigation();
   const { data: drafts = [] } = useDrafts(CHECK_IN_DRAFT_PREFIX, checkInDraftSchema);
-  return drafts.map(({ key, value: { kind, localDate, startedDate, openedVersion } }) => (
+  return drafts.map(({ key, value: { localDate, startedDate, openedVersion } }) => (
     <DraftCard
       key={key}
       draftKey={key}
       label={openedVersion ? 'Unsaved changes to a check-in' : 'Unfinished check-in'}
       localDate={localDate ?? startedDate}
-      onContinue={() => navigation.navigate('CheckIn', { kind, localDate: localDate ?? undefined })}
+      onContinue={() => navigation.navigate('CheckIn', { localDate: localDate ?? undefined })}
     />
   ));
 }

@@ -34,7 +34,7 @@ export function useAutosavedDraft<Draft>(options: Options<Draft>): AutosavedDraf
   const [controller] = useState(() => {
     const draft = createObservableValue(options.initialDraft);
     let isClosed = false;
-    let hasReportedFailure = false;
+    let canReportFailure = true;
 
     async function storeDraft(): Promise<boolean> {
       if (isClosed) return true;
@@ -45,8 +45,8 @@ export function useAutosavedDraft<Draft>(options: Options<Draft>): AutosavedDraf
       }
       const isWritten = await saveDraft(draft.get());
       setAutosaveStatus(isWritten ? 'saved' : 'failed');
-      if (!isWritten && !hasReportedFailure) {
-        hasReportedFailure = true;
+      if (!isWritten && canReportFailure) {
+        canReportFailure = false;
         showToast('Your draft isn’t being kept. This phone may be out of space.', 'error');
       }
       return isWritten;
@@ -59,6 +59,14 @@ export function useAutosavedDraft<Draft>(options: Options<Draft>): AutosavedDraf
         draft.set({ ...draft.get(), ...changes });
         void storeDraft();
       },
+      start() {
+        canReportFailure = true;
+        void storeDraft();
+        // A write after unmounting also fails when the session has ended, with space to spare.
+        return () => {
+          canReportFailure = false;
+        };
+      },
       closeDraft() {
         isClosed = true;
         return clearDraft();
@@ -66,7 +74,7 @@ export function useAutosavedDraft<Draft>(options: Options<Draft>): AutosavedDraf
     };
   });
 
-  useEffect(() => void controller.storeDraft(), [controller]);
+  useEffect(() => controller.start(), [controller]);
   return {
     draft: useSyncExternalStore(controller.draft.subscribe, controller.draft.get),
     autosaveStatus,

@@ -106,11 +106,8 @@ export function HabitForm({ habit }: { habit?: Habit }) {
       <LeaveDialog
         isVisible={dialog === 'leave'}
         message="Your changes to this habit will be lost."
-        onLeave={() => {
-          setDialog(null);
-          leaveEditor();
-        }}
-        onStay={() => setDialog(null)}
+        onLeave={leaveEditor}
+        onClose={() => setDialog(null)}
       />
     </Screen>
   );

@@ -10,6 +10,7 @@ import { InlineError } from '../../components/InlineMessage';
 import { ScreenFrame } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
+import { NO_RECORDING } from '../../domain/noteDraft';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { OpenedNote } from '../../hooks/useOpenedNote';
 import { useToday } from '../../hooks/useToday';
@@ -20,7 +21,7 @@ import { NoteStatusBar } from './NoteStatusBar';
 import { useNoteEditor } from './useNoteEditor';
 import { VoiceNoteField } from './VoiceNoteField';
 
-/** Below this free height, as with the keyboard open, the text gets all of it. */
+/** Below this free height, as with the keyboard open, the voice note shows only on request. */
 const COMPACT_HEIGHT = 420;
 
 const DELETE_NOTE_COPY = {
@@ -40,13 +41,21 @@ export function NoteEditor({ openedNote }: { openedNote: OpenedNote }) {
   const today = useToday();
   const insets = useSafeAreaInsets();
   const [isCompact, setIsCompact] = useState(false);
+  const [isVoiceNoteRequested, setIsVoiceNoteRequested] = useState(false);
   const [dialog, setDialog] = useState<'delete' | 'leave' | null>(null);
   const editor = useNoteEditor(openedNote, () => setDialog('leave'));
   const { draft, editDraft, isSavedNote } = editor;
   const deleteCopy = isSavedNote ? DELETE_NOTE_COPY : DISCARD_DRAFT_COPY;
   const isThisYear = draft.localDate.slice(0, 4) === today.slice(0, 4);
   const paddingBottom = isCompact ? spacing.tight : Math.max(insets.bottom, spacing.gap);
+  const isVoiceNoteHidden =
+    isCompact && !isVoiceNoteRequested && editor.recorderStatus !== 'unsaved';
   const saveButton = <Button label="Save" isCompact maxTextScale={1.2} onPress={editor.saveNote} />;
+
+  function showVoiceNote(): void {
+    Keyboard.dismiss();
+    setIsVoiceNoteRequested(true);
+  }
 
   return (
     <ScreenFrame
@@ -62,15 +71,20 @@ export function NoteEditor({ openedNote }: { openedNote: OpenedNote }) {
               {formatDate(draft.localDate, isThisYear ? 'long' : 'full')}
             </Text>
           )}
-          <NoteFields draft={draft} isCompact={isCompact} onChange={editDraft} />
+          <NoteFields
+            draft={draft}
+            isCompact={isCompact}
+            onChange={editDraft}
+            onFocus={() => setIsVoiceNoteRequested(false)}
+          />
           {editor.error && <InlineError message={editor.error} />}
           <NoteStatusBar body={draft.body} autosaveStatus={editor.autosaveStatus}>
-            {isCompact && (
+            {isVoiceNoteHidden && (
               <IconButton
                 variant={editor.recorderStatus === 'idle' ? 'plain' : 'primary'}
                 icon="microphone"
                 accessibilityLabel="Show voice note controls"
-                onPress={Keyboard.dismiss}
+                onPress={showVoiceNote}
               />
             )}
             {editor.canDelete && (
@@ -86,13 +100,13 @@ export function NoteEditor({ openedNote }: { openedNote: OpenedNote }) {
         <ScrollView
           bounces={false}
           keyboardShouldPersistTaps="handled"
-          style={[styles.voiceNote, isCompact && styles.hidden]}
+          style={[styles.voiceNote, isVoiceNoteHidden && styles.hidden]}
         >
           <VoiceNoteField
             recorder={editor.recorder}
             audioKey={draft.audioKey}
             audioSeconds={draft.audioSeconds}
-            onRemove={() => editDraft({ audioKey: null, audioSeconds: null })}
+            onRemove={() => editDraft(NO_RECORDING)}
           />
         </ScrollView>
       </View>
@@ -107,12 +121,8 @@ export function NoteEditor({ openedNote }: { openedNote: OpenedNote }) {
       />
       <LeaveDialog
         isVisible={dialog === 'leave'}
-        message="Your latest changes couldn’t be kept on this phone, so they would be lost."
-        onLeave={() => {
-          setDialog(null);
-          editor.leaveEditor();
-        }}
-        onStay={() => setDialog(null)}
+        onLeave={editor.leaveEditor}
+        onClose={() => setDialog(null)}
       />
     </ScreenFrame>
   );

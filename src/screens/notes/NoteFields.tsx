@@ -14,10 +14,11 @@ interface Props {
   /** Keeps the title to one line's height. */
   isCompact: boolean;
   onChange: (changes: Partial<NoteDraft>) => void;
+  onFocus: () => void;
 }
 
 /** The text fills the free height and scrolls inside it, which keeps the caret in view. */
-export function NoteFields({ draft, isCompact, onChange }: Props) {
+export function NoteFields({ draft, isCompact, onChange, onFocus }: Props) {
   const bodyInput = useRef<TextInputHandle>(null);
   const { isLargeText } = useTheme();
   const maxTitleLineCount = isLargeText ? 2 : 3;
@@ -42,6 +43,7 @@ export function NoteFields({ draft, isCompact, onChange }: Props) {
           returnKeyType="next"
           submitBehavior="submit"
           value={draft.title}
+          onFocus={onFocus}
           onChangeText={title => onChange({ title: title.replace(/[\r\n]+/g, ' ') })}
           onSubmitEditing={() => bodyInput.current?.focus()}
           style={[styles.title, StyleSheet.absoluteFill]}
@@ -54,6 +56,7 @@ export function NoteFields({ draft, isCompact, onChange }: Props) {
         variant="reading"
         multiline
         value={draft.body}
+        onFocus={onFocus}
         onChangeText={body => onChange({ body })}
         style={styles.body}
       />

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -7,19 +6,18 @@ import { Text } from '../../components/Text';
 import { LIMITS } from '../../domain/limits';
 import { formatDuration } from '../../domain/voiceNote';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useMeterState } from '../../hooks/useVoiceRecorder';
 import type { VoiceRecorder } from '../../hooks/useVoiceRecorder';
 import { spacing } from '../../theme';
 import { LevelMeter } from './LevelMeter';
 
-const SHORT_SCREEN_HEIGHT = 700;
-
 function RecordingProgress({ recorder, isPaused }: Omit<Props, 'onDelete'>) {
   const { elapsedSeconds, levels } = useMeterState(recorder);
-  const isScreenShort = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
+  const { isShort } = useScreenSize();
   return (
     <>
-      <LevelMeter levels={levels} height={isScreenShort ? 28 : 48} />
+      <LevelMeter levels={levels} height={isShort ? 28 : 48} />
       <View accessible role="timer" style={styles.time}>
         <Text variant="heading" style={styles.digits}>
           {formatDuration(elapsedSeconds)}

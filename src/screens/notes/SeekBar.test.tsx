@@ -18,7 +18,7 @@ test.each([
     />,
   );
 
-  fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
 

@@ -25,7 +25,10 @@ function SourceStatus({ source, hasFailed }: { source: RecordingSource; hasFaile
   }
   if (isUploading) {
     return (
-      <InlineMessage icon="cloud-upload-outline" message="Still uploading from another device." />
+      <InlineMessage
+        icon="cloud-upload-outline"
+        message="Still uploading. It will play here once the phone that recorded it has backed it up."
+      />
     );
   }
   if (isUnavailable) {

@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { showToast } from '../../components/Toast';
 import {
@@ -7,6 +6,7 @@ import {
   getNoteDraftKey,
   getNoteLengthError,
   hasNoteChanges,
+  NO_RECORDING,
 } from '../../domain/noteDraft';
 import type { NoteDraft } from '../../domain/noteDraft';
 import { describeError } from '../../hooks/useApi';
@@ -20,7 +20,7 @@ const EMPTY_NOTE_MESSAGE = 'Write a few words or record a voice note first.';
 
 /** `onUnsafeLeave` replaces going back if the draft or the recording cannot be stored. */
 export function useNoteEditor(
-  { initialDraft, savedContent }: OpenedNote,
+  { initialDraft, savedContent, isRecordingLost }: OpenedNote,
   onUnsafeLeave: () => void,
 ) {
   const journal = useJournal();
@@ -41,7 +41,10 @@ export function useNoteEditor(
     updateDraft(changes);
   }
 
-  const recorder = useVoiceRecorder(editDraft);
+  const recorder = useVoiceRecorder(
+    voiceNote => editDraft(voiceNote ?? NO_RECORDING),
+    isRecordingLost,
+  );
   const recorderStatus = useRecorderState(recorder).status;
   const hasUnstoredContent = autosaveStatus === 'failed' || recorderStatus !== 'idle';
   const leaveEditor = useStepBack(hasUnstoredContent, () => void storeAndLeave());
@@ -70,11 +73,7 @@ export function useNoteEditor(
   }
 
   async function saveNote(): Promise<string | null> {
-    if (!(await recorder.finish())) {
-      // The recorder's error is hidden while the keyboard is open.
-      Keyboard.dismiss();
-      return null;
-    }
+    if (!(await recorder.finish())) return null;
     const finalDraft = getDraft();
     const note = buildNoteContent(finalDraft);
     if (!note) setActionError(EMPTY_NOTE_MESSAGE);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -8,7 +8,7 @@ import { HistorySupportLabel } from '../../components/HistorySupportLabel';
 import { AreaTile } from '../../components/IconTile';
 import { RangeBand } from '../../components/RangeBand';
 import { Text } from '../../components/Text';
-import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
+import { useTheme } from '../../contexts/ThemeContext';
 import { AREAS, formatAnswer, formatPositiveMoment } from '../../domain/areas';
 import type { AreaId } from '../../domain/areas';
 import type { LocalDate } from '../../domain/localDate';
@@ -61,18 +61,18 @@ interface Props {
   area: AreaId;
   checkIns: CheckIn[];
   today: LocalDate;
+  isSingleColumn: boolean;
   style: StyleProp<ViewStyle>;
 }
 
 /** The three signals of one area: today's answer, its comparison and the history behind it. */
-export function AreaCard({ area, checkIns, today, style }: Props) {
+export function AreaCard({ area, checkIns, today, isSingleColumn, style }: Props) {
   const navigation = useNavigation();
   const { isLargeText } = useTheme();
-  const styles = useStyles();
   const readings = listReadings(area, checkIns, today);
   const dayCount = Math.max(...readings.map(reading => reading.dayCount));
   const historyLabel = <HistorySupportLabel historySupport={getHistorySupport(dayCount)} />;
-  const hasRoomInHeader = readings.length > 1 && !isLargeText;
+  const hasRoomInHeader = !isLargeText && (readings.length > 1 || isSingleColumn);
   return (
     <Card onPress={() => navigation.navigate('AreaDetail', { area })} style={[styles.card, style]}>
       <View style={styles.header}>
@@ -82,9 +82,12 @@ export function AreaCard({ area, checkIns, today, style }: Props) {
         </Text>
         {hasRoomInHeader && historyLabel}
       </View>
-      <View style={styles.readings}>
+      <View style={[styles.readings, !isSingleColumn && styles.readingRow]}>
         {readings.map(({ answer, description, band }) => (
-          <View key={band?.field ?? area} style={styles.reading}>
+          <View
+            key={band?.field ?? area}
+            style={[styles.reading, !isSingleColumn && styles.readingColumn]}
+          >
             <Text variant="heading" color={answer ? 'text' : 'textTertiary'}>
               {answer ?? 'Not yet'}
             </Text>
@@ -98,15 +101,12 @@ export function AreaCard({ area, checkIns, today, style }: Props) {
   );
 }
 
-const useStyles = createThemedStyles(({ isLargeText }) => ({
+const styles = StyleSheet.create({
   card: { padding: 14, gap: 4 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight, paddingBottom: 2 },
   name: { flex: 1 },
-  readings: {
-    flexGrow: 1,
-    flexDirection: isLargeText ? 'column' : 'row',
-    columnGap: 42,
-    rowGap: spacing.gap,
-  },
-  reading: { flex: isLargeText ? undefined : 1, gap: 5 },
-}));
+  readings: { flexGrow: 1, columnGap: 42, rowGap: spacing.gap },
+  readingRow: { flexDirection: 'row' },
+  reading: { gap: 5 },
+  readingColumn: { flex: 1 },
+});

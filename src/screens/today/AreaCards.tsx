@@ -1,12 +1,13 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SectionHeader } from '../../components/SectionHeader';
-import { createThemedStyles } from '../../contexts/ThemeContext';
+import { useTheme } from '../../contexts/ThemeContext';
 import { AREA_IDS } from '../../domain/areas';
 import type { LocalDate } from '../../domain/localDate';
 import type { CheckIn } from '../../domain/records';
 import { MIN_RANGE_DAY_COUNT } from '../../domain/usualRange';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { spacing } from '../../theme';
 import { AreaCard } from './AreaCard';
 
@@ -16,7 +17,9 @@ interface Props {
 }
 
 export const AreaCards = memo(function AreaCards({ checkIns, today }: Props) {
-  const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const { isNarrow } = useScreenSize();
+  const isSingleColumn = isLargeText || isNarrow;
   const isBuildingRanges = checkIns.length < MIN_RANGE_DAY_COUNT;
   return (
     <>
@@ -31,7 +34,8 @@ export const AreaCards = memo(function AreaCards({ checkIns, today }: Props) {
             area={area}
             checkIns={checkIns}
             today={today}
-            style={area === 'sleep' ? styles.fullWidth : styles.halfWidth}
+            isSingleColumn={isSingleColumn}
+            style={isSingleColumn || area === 'sleep' ? styles.fullWidth : styles.halfWidth}
           />
         ))}
       </View>
@@ -39,8 +43,8 @@ export const AreaCards = memo(function AreaCards({ checkIns, today }: Props) {
   );
 });
 
-const useStyles = createThemedStyles(({ isLargeText }) => ({
+const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
   fullWidth: { width: '100%' },
-  halfWidth: isLargeText ? { width: '100%' } : { flexGrow: 1, flexBasis: '40%' },
-}));
+  halfWidth: { flexGrow: 1, flexBasis: '40%' },
+});

@@ -12,12 +12,14 @@ import { LEVEL_LABELS } from '../../domain/areas';
 import { LEVELS } from '../../domain/records';
 import type { Level } from '../../domain/records';
 import { useUser } from '../../hooks/useAuth';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { radii, spacing } from '../../theme';
 
 export function CheckInPrompt() {
   const navigation = useNavigation();
   const { haptics } = usePlatform();
   const { displayName } = useUser();
+  const { isNarrow } = useScreenSize();
   const styles = useStyles();
 
   function startWithMood(mood: Level) {
@@ -26,11 +28,11 @@ export function CheckInPrompt() {
   }
 
   return (
-    <Card variant="panel" style={styles.card}>
+    <Card variant="panel" style={[styles.card, isNarrow && styles.narrowCard]}>
       <Text variant="subheading" role="heading" style={styles.question}>
         How is your mood today, {displayName}?
       </Text>
-      <View style={styles.faces}>
+      <View style={[styles.faces, isNarrow && styles.narrowFaces]}>
         {LEVELS.map(level => (
           <Touchable key={level} onPress={() => startWithMood(level)} style={styles.face}>
             <MoodFace level={level} size={38} />
@@ -43,11 +45,13 @@ export function CheckInPrompt() {
       <View style={styles.buttons}>
         <Button
           label="Quick check-in"
+          isCompact={isNarrow}
           onPress={() => navigation.navigate('CheckIn', { kind: 'quick' })}
           style={styles.button}
         />
         <Button
           label="Full reflection"
+          isCompact={isNarrow}
           variant="secondary"
           onPress={() => navigation.navigate('CheckIn', { kind: 'full' })}
           style={styles.button}
@@ -59,8 +63,10 @@ export function CheckInPrompt() {
 
 const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   card: { padding: 14, gap: 10 },
+  narrowCard: { paddingHorizontal: 10 },
   question: { paddingHorizontal: 4 },
   faces: { flexDirection: isLargeText ? 'column' : 'row', gap: 6 },
+  narrowFaces: { columnGap: 3 },
   face: {
     flex: isLargeText ? undefined : 1,
     flexDirection: isLargeText ? 'row' : 'column',

@@ -43,6 +43,7 @@ export function ScoreCard({ checkIn, recentCheckIns }: Props) {
         icon="pencil-outline"
         variant="secondary"
         isCompact
+        maxTextScale={1.4}
         onPress={() =>
           navigation.navigate('CheckIn', { kind: 'quick', localDate: checkIn.localDate })
         }

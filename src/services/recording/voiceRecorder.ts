@@ -14,7 +14,7 @@ export type RecorderStatus = 'idle' | 'recording' | 'paused' | 'unsaved';
 
 /** Why the last recording did not start, or ended without a request. */
 export type RecorderNotice =
-  'permissionDenied' | 'startFailed' | 'stopFailed' | 'interrupted' | 'limitReached';
+  'permissionDenied' | 'startFailed' | 'stopFailed' | 'interrupted' | 'limitReached' | 'lost';
 
 export interface RecorderState {
   status: RecorderStatus;
@@ -34,18 +34,26 @@ type RecorderPlatform = Pick<
 
 const INITIAL_METER_STATE: MeterState = { elapsedSeconds: 0, levels: [] };
 
-/** Records voice notes into the user's recording files. Commands run in order and never reject. */
+/**
+ * Records voice notes into the user's recording files. Commands run in order and never reject.
+ * `onChange` gets the voice note while it is still being recorded, and null if it is dropped, so a
+ * draft names the file even if the session ends before the recording does.
+ */
 export class VoiceRecorder {
   readonly state = createObservableValue<RecorderState>({ status: 'idle', notice: null });
   readonly meter = createObservableValue(INITIAL_METER_STATE);
   private readonly queue = new SerialQueue();
   private unsavedRecording: Recording | null = null;
+  private voiceNote: VoiceNote = { audioKey: '', audioSeconds: 0 };
 
   constructor(
     private readonly platform: RecorderPlatform,
     private readonly userId: string,
-    private readonly onSaved: (voiceNote: VoiceNote) => void,
-  ) {}
+    private readonly onChange: (voiceNote: VoiceNote | null) => void,
+    initialNotice: RecorderNotice | null = null,
+  ) {
+    this.setState('idle', initialNotice);
+  }
 
   start(): Promise<void> {
     const { audioPlayer, audioRecorder, keepAwake, microphonePermission } = this.platform;
@@ -57,6 +65,7 @@ export class VoiceRecorder {
         }
         await audioPlayer.stop();
         this.meter.set(INITIAL_METER_STATE);
+        this.voiceNote = { audioKey: createUuid(), audioSeconds: 0 };
         await audioRecorder.start({
           onProgress: progress => this.handleProgress(progress),
           onInterrupt: () => void this.finish('interrupted'),
@@ -82,17 +91,20 @@ export class VoiceRecorder {
     });
   }
 
-  /** Stops any recording and passes it to `onSaved`. Resolves to false if it could not be kept. */
+  /** Stops any recording and stores its file. Resolves to false if it could not be kept. */
   finish(notice: RecorderNotice | null = null): Promise<boolean> {
     return this.queue.run(async () => {
       return this.state.get().status === 'idle' || this.saveRecording(notice);
     });
   }
 
-  /** Drops any recording that has not been passed to `onSaved`, and clears the notice. */
+  /** Drops any recording whose file has not been stored, and clears the notice. */
   discard(): Promise<void> {
     return this.queue.run(async () => {
-      if (this.state.get().status !== 'idle' && !this.unsavedRecording) await this.stopCapture();
+      if (this.state.get().status !== 'idle') {
+        if (!this.unsavedRecording) await this.stopCapture();
+        this.onChange(null);
+      }
       this.unsavedRecording = null;
       this.setState('idle');
     });
@@ -111,7 +123,15 @@ export class VoiceRecorder {
   private handleProgress({ elapsedSeconds, level }: RecordingProgress): void {
     const levels = [...this.meter.get().levels, level].slice(-LEVEL_HISTORY_LENGTH);
     this.meter.set({ elapsedSeconds, levels });
+    this.reportDuration(elapsedSeconds);
     if (elapsedSeconds >= LIMITS.recordingSeconds) void this.finish('limitReached');
+  }
+
+  private reportDuration(seconds: number): void {
+    const audioSeconds = Math.min(LIMITS.recordingSeconds, Math.max(1, Math.round(seconds)));
+    if (audioSeconds === this.voiceNote.audioSeconds) return;
+    this.voiceNote = { ...this.voiceNote, audioSeconds };
+    this.onChange(this.voiceNote);
   }
 
   /** Resolves to null if the device produced no file, as Android does for an instant stop. */
@@ -123,20 +143,19 @@ export class VoiceRecorder {
   private async saveRecording(notice: RecorderNotice | null): Promise<boolean> {
     const recording = this.unsavedRecording ?? (await this.stopCapture());
     if (!recording) {
+      this.onChange(null);
       this.setState('idle', 'stopFailed');
       return false;
     }
-    const audioKey = createUuid();
     try {
-      await this.platform.recordingFiles.save(this.userId, audioKey, recording.uri);
+      await this.platform.recordingFiles.save(this.userId, this.voiceNote.audioKey, recording.uri);
     } catch {
       this.unsavedRecording = recording;
       this.setState('unsaved');
       return false;
     }
     this.unsavedRecording = null;
-    const roundedSeconds = Math.max(1, Math.round(recording.durationSeconds));
-    this.onSaved({ audioKey, audioSeconds: Math.min(LIMITS.recordingSeconds, roundedSeconds) });
+    this.reportDuration(recording.durationSeconds);
     this.setState('idle', notice);
     return true;
   }
