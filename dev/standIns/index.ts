@@ -37,6 +37,7 @@ export function createPreviewPlatform({ apiUrl }: { apiUrl: string }): Platform 
       appStatus,
       requestBrowserMicrophone,
     ),
+    hasPasscode: true,
     setAppStatus: appStatus.set,
     isKeptAwake: keepAwake.isActive,
     isPreviewHidden: isPreviewHidden.get,
@@ -63,7 +64,7 @@ export function createPreviewPlatform({ apiUrl }: { apiUrl: string }): Platform 
     recordingFiles,
     pushService: controls.pushService,
     deviceAuthenticator: {
-      isAvailable: async () => true,
+      isAvailable: async () => controls.hasPasscode,
       authenticate: title =>
         showSystemPrompt({
           title,

@@ -6,6 +6,8 @@ import type { FakePushService } from './fakePushService';
 export interface PreviewControls {
   pushService: FakePushService;
   microphonePermission: FakePermission;
+  /** Without a passcode, a phone cannot show the app lock's prompt. */
+  hasPasscode: boolean;
   setAppStatus(status: AppStatus): void;
   isKeptAwake(): boolean;
   isPreviewHidden(): boolean;

@@ -9,7 +9,7 @@ interface Options<Values extends FieldValues> {
   schema: ZodType<Values, Values>;
   defaultValues: DefaultValues<Values>;
   onSubmit: (values: Values) => Promise<unknown>;
-  /** The field that shows an `invalid_credentials` error. */
+  /** The field that shows an `invalid_credentials` error that names no field. */
   credentialField?: Path<Values>;
 }
 
@@ -28,9 +28,9 @@ export function useServerForm<Values extends FieldValues>({
 
   function findFailedField(error: unknown): Path<Values> | undefined {
     if (!(error instanceof ApiError)) return undefined;
-    if (error.code === 'invalid_credentials') return credentialField;
     const field = error.fields[0]?.field;
-    return field !== undefined && field in defaultValues ? (field as Path<Values>) : undefined;
+    if (field !== undefined && field in defaultValues) return field as Path<Values>;
+    return error.code === 'invalid_credentials' ? credentialField : undefined;
   }
 
   const submitValidValues = form.handleSubmit(async values => {

@@ -9,6 +9,7 @@ import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary';
 import { useDeepLink } from '../contexts/DeepLinkContext';
 import { usePlatform } from '../contexts/PlatformContext';
 import { useTheme } from '../contexts/ThemeContext';
+import { closeSupportSheet } from '../hooks/closeSupportSheet';
 import { useAuth } from '../hooks/useAuth';
 import { useContentPrefetch } from '../hooks/useContent';
 import { DisclaimerScreen } from '../screens/auth/DisclaimerScreen';
@@ -55,7 +56,9 @@ export function RootNavigator() {
   useContentPrefetch();
 
   useEffect(() => {
-    if (isReady && link) navigationRef.dispatch(CommonActions.navigate(link.name, link.params));
+    if (!isReady || !link) return;
+    closeSupportSheet({ getState: navigationRef.getRootState, dispatch: navigationRef.dispatch });
+    navigationRef.dispatch(CommonActions.navigate(link.name, link.params));
   }, [navigationRef, isReady, link]);
 
   if (status === 'loading') return null;

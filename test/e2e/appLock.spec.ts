@@ -1,7 +1,13 @@
 import { getButton, getHeading } from '../support/checkInFlow';
 import { openMeRow } from '../support/dataTransfer';
 import { expect, test } from '../support/fixtures';
-import { enableAppLock, getField, leaveAndReturn, setAppStatus } from '../support/security';
+import {
+  enableAppLock,
+  getField,
+  leaveAndReturn,
+  removePasscode,
+  setAppStatus,
+} from '../support/security';
 
 test.beforeEach(async ({ page, createAccount, openApp }) => {
   await openApp({ account: await createAccount() });
@@ -46,5 +52,13 @@ test('an inactive app is covered, and returns without a prompt', async ({ page }
   await setAppStatus(page, 'inactive');
   await expect(page.getByRole('heading')).toHaveCount(0);
   await setAppStatus(page, 'active');
+  await expect(getHeading(page, 'Me')).toBeVisible();
+});
+
+test('a phone whose passcode was removed explains it and opens', async ({ page }) => {
+  await removePasscode(page);
+  await leaveAndReturn(page);
+  await expect(getHeading(page, 'App lock is paused')).toBeVisible();
+  await getButton(page, 'Open my journal').click();
   await expect(getHeading(page, 'Me')).toBeVisible();
 });

@@ -9,6 +9,7 @@ import {
   getField,
   leaveAndReturn,
   readSetupKey,
+  removePasscode,
 } from '../support/security';
 import { signInFromWelcome } from '../support/signIn';
 
@@ -63,6 +64,12 @@ test('app lock', async ({ page, createAccount, openApp, captureState }) => {
   await leaveAndReturn(page);
   await getButton(page, 'Cancel').click();
   await captureState('locked');
+  await removePasscode(page);
+  await leaveAndReturn(page);
+  await getButton(page, 'Open my journal').waitFor();
+  await captureState('locked-without-passcode');
+  await getButton(page, 'Open my journal').click();
+  await captureState('app-lock-without-passcode');
 });
 
 test('account', async ({ page, backend, createAccount, openApp, captureState }) => {

@@ -42,6 +42,12 @@ export async function leaveAndReturn(page: Page): Promise<void> {
   await setAppStatus(page, 'active');
 }
 
+export async function removePasscode(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    window.previewControls.hasPasscode = false;
+  });
+}
+
 /** Starts on the App lock screen. */
 export async function enableAppLock(page: Page): Promise<void> {
   const lockSwitch = page.getByRole('switch', { name: 'Lock Evenday' });

@@ -47,10 +47,7 @@ export function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>) {
   });
   if (recipient) return <MailSent email={recipient} onRetry={() => setRecipient(null)} />;
   return (
-    <AuthLayout
-      title="Forgot your password?"
-      subtitle="It happens. We’ll e-mail you a link to choose a new one."
-    >
+    <AuthLayout title="Forgot your password?" subtitle="We’ll e-mail you a link to reset it.">
       <FormField
         control={form.control}
         name="email"

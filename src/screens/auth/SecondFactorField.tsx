@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { CodeInput } from './CodeInput';
 
@@ -36,7 +37,12 @@ export function SecondFactorField({ children, ...inputProps }: Props) {
           onSubmitEditing={onComplete}
         />
       ) : (
-        <CodeInput {...inputProps} />
+        <>
+          <Text variant="captionStrong" color="textSecondary">
+            Code from your authenticator app
+          </Text>
+          <CodeInput {...inputProps} />
+        </>
       )}
       {children}
       <Button

@@ -17,7 +17,6 @@ export function TwoFactorChallengeScreen({ navigation, route }: ScreenProps<'Two
   const form = useServerForm({
     schema: challengeSchema,
     defaultValues: { code: '' },
-    credentialField: 'code',
     async onSubmit({ code }) {
       try {
         await verifyTwoFactor({ challengeToken: route.params.challengeToken, code });
@@ -29,7 +28,7 @@ export function TwoFactorChallengeScreen({ navigation, route }: ScreenProps<'Two
   });
   const codeField = useCodeField(form);
   return (
-    <AuthLayout title="Enter your code" subtitle="Your authenticator app has one for Evenday.">
+    <AuthLayout title="Enter your code" subtitle="One more step keeps your journal safe.">
       <SecondFactorField {...codeField} autoFocus onComplete={form.submit}>
         {form.formError && <InlineError message={form.formError} />}
         <Button label="Continue" isBusy={form.isSubmitting} onPress={form.submit} />

@@ -67,6 +67,7 @@ export function FriendsScreen() {
     );
   }
 
+  const isListStale = friends.data !== undefined && (friends.isRefetchError || !isOnline);
   const staleListMessage = isOnline
     ? 'This list couldn’t be refreshed. Pull down to try again.'
     : 'You’re offline, so this list may be out of date.';
@@ -103,7 +104,7 @@ export function FriendsScreen() {
             icon="lock-outline"
             message="Friends never see your answers, notes or scores."
           />
-          {friends.data && (friends.isRefetchError || !isOnline) && (
+          {!isSearching && isListStale && (
             <InlineMessage icon="cloud-off-outline" message={staleListMessage} />
           )}
         </View>

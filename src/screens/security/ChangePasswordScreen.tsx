@@ -23,7 +23,6 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   const form = useServerForm({
     schema: changePasswordSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
-    credentialField: 'currentPassword',
     async onSubmit({ currentPassword, newPassword }) {
       await changePassword(currentPassword, newPassword);
       navigation.goBack();

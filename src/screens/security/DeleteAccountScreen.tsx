@@ -37,21 +37,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   });
   const isConfirmed = deletionSchema.safeParse(form.watch()).success;
   return (
-    <Screen
-      header={<StackHeader title="Delete account" />}
-      footer={
-        <>
-          {form.formError && <InlineError message={form.formError} />}
-          <Button
-            label="Delete my account"
-            variant="danger"
-            isDisabled={!isConfirmed}
-            isBusy={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
-    >
+    <Screen header={<StackHeader title="Delete account" />}>
       <Card variant="panel">
         <Text variant="subheading" role="heading">
           Want to keep a copy?
@@ -95,6 +81,14 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           autoComplete="off"
           autoCorrect={false}
           returnKeyType="done"
+        />
+        {form.formError && <InlineError message={form.formError} />}
+        <Button
+          label="Delete my account"
+          variant="danger"
+          isDisabled={!isConfirmed}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
         />
       </Card>
     </Screen>

@@ -7,19 +7,24 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SupportLink } from '../../components/SupportControls';
 import { useAppLock } from '../../contexts/AppLockContext';
+import { usePlatform } from '../../contexts/PlatformContext';
 import { useIsAuthenticatorAvailable } from '../../hooks/useAppLockState';
 
 export function LockScreen({ isPromptDue }: { isPromptDue: boolean }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { unlock } = useAppLock();
-  const isAvailable = useIsAuthenticatorAvailable();
-  const hasNoPasscode = isAvailable === false;
+  const { deviceAuthenticator } = usePlatform();
+  const hasNoPasscode = useIsAuthenticatorAvailable() === false;
 
   // No prompt interrupts Support, for example on return from a call to a helpline.
   useEffect(() => {
-    if (isPromptDue && isFocused && isAvailable) void unlock();
-  }, [isPromptDue, isFocused, isAvailable, unlock]);
+    if (!isPromptDue || !isFocused) return;
+    // `hasNoPasscode` can still be the answer from before the app entered the background.
+    void deviceAuthenticator.isAvailable().then(isAvailable => {
+      if (isAvailable) void unlock();
+    });
+  }, [isPromptDue, isFocused, deviceAuthenticator, unlock]);
 
   // Without this handler, the back button would pop the hidden navigator's screens.
   useEffect(() => {

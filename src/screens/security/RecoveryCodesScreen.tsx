@@ -34,7 +34,7 @@ export function RecoveryCodesScreen({ navigation, route }: ScreenProps<'Recovery
     >
       <Card variant="panel" style={styles.intro}>
         <Text variant="subheading" role="heading">
-          Keep these somewhere safe
+          Two-factor is on. Keep these safe.
         </Text>
         <Text color="textSecondary">
           If you lose your authenticator, they are the only way in. Each works once, and we can’t
@@ -48,7 +48,7 @@ export function RecoveryCodesScreen({ navigation, route }: ScreenProps<'Recovery
               <Text variant="caption" color="textSecondary" maxScale={1.3} style={styles.number}>
                 {index + 1}
               </Text>
-              <Text variant="reading" maxScale={1.4} selectable style={styles.code}>
+              <Text variant="reading" maxScale={1.25} selectable style={styles.code}>
                 {code}
               </Text>
             </View>

@@ -6,7 +6,6 @@ import { FormField } from '../../components/FormField';
 import { InlineError } from '../../components/InlineMessage';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
-import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { currentPasswordSchema } from '../../domain/accountFields';
@@ -64,9 +63,6 @@ export function TwoFactorChangeScreen({ navigation, route }: ScreenProps<'TwoFac
           autoComplete="current-password"
           returnKeyType="done"
         />
-      </Card>
-      <SectionHeader title="Your code" />
-      <Card>
         <SecondFactorField {...codeField}>
           {form.formError && <InlineError message={form.formError} />}
           <Button {...button} isBusy={form.isSubmitting} onPress={form.submit} />

@@ -74,24 +74,13 @@ export function TwoFactorSetupScreen({ navigation }: ScreenProps<'TwoFactorSetup
   const form = useServerForm({
     schema: setupSchema,
     defaultValues: { code: '' },
-    credentialField: 'code',
     async onSubmit({ code }) {
       navigation.replace('RecoveryCodes', { recoveryCodes: await enable(code) });
     },
   });
   const codeField = useCodeField(form);
   return (
-    <Screen
-      header={<StackHeader title="Set up two-factor" />}
-      footer={
-        setup.data && (
-          <>
-            {form.formError && <InlineError message={form.formError} />}
-            <Button label="Turn on" isBusy={form.isSubmitting} onPress={form.submit} />
-          </>
-        )
-      }
-    >
+    <Screen header={<StackHeader title="Set up two-factor" />}>
       {setup.data ? (
         <>
           <SectionHeader title="1. Add Evenday to your authenticator" />
@@ -99,10 +88,12 @@ export function TwoFactorSetupScreen({ navigation }: ScreenProps<'TwoFactorSetup
           <SectionHeader title="2. Enter the code it shows" />
           <Card>
             <CodeInput {...codeField} onComplete={form.submit} />
+            {form.formError && <InlineError message={form.formError} />}
+            <Button label="Turn on" isBusy={form.isSubmitting} onPress={form.submit} />
           </Card>
         </>
       ) : (
-        <ServerQueryState query={setup} cardHeights={[380, 92]} />
+        <ServerQueryState query={setup} cardHeights={[380, 156]} />
       )}
     </Screen>
   );
