@@ -11,10 +11,7 @@ export type {
   SaveOptions,
 } from '../services/store/journalWriter';
 
-export type JournalActions = Pick<
-  JournalWriter,
-  'save' | 'remove' | 'importMissing' | 'countMissing'
-> &
+export type JournalActions = Pick<JournalWriter, 'save' | 'remove' | 'importMissing'> &
   Pick<JournalReader, 'readAll' | 'readCheckIns'>;
 
 /** Each write is atomic and local. Show a rejection with `describeError`. */
@@ -25,7 +22,6 @@ export function useJournal(): JournalActions {
       save: writer.save.bind(writer),
       remove: writer.remove.bind(writer),
       importMissing: writer.importMissing.bind(writer),
-      countMissing: writer.countMissing.bind(writer),
       readAll: reader.readAll.bind(reader),
       readCheckIns: reader.readCheckIns.bind(reader),
     }),

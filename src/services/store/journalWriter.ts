@@ -41,8 +41,9 @@ function cleanValue(value: unknown): unknown {
 
 /** Drops unknown fields and unstorable characters. Throws for content that could not be read back. */
 function normalizeContent(collection: CollectionName, content: Content): Content {
-  const fields = Object.entries(content).map(([name, value]) => [name, cleanValue(value)]);
-  return CONTENT_SCHEMAS[collection].parse(Object.fromEntries(fields));
+  const fields: Record<string, unknown> = { ...content };
+  for (const name of Object.keys(fields)) fields[name] = cleanValue(fields[name]);
+  return CONTENT_SCHEMAS[collection].parse(fields);
 }
 
 function listRecordKeys(collection: CollectionName, contents: Content[]): string[] {
@@ -125,19 +126,6 @@ export class JournalWriter {
       }
       await this.commit(batches, entries);
       onProgress?.(1);
-      return counts;
-    });
-  }
-
-  /** Returns the counts that `importMissing` would return, without writing. */
-  countMissing(records: ImportedRecords): Promise<RecordCounts> {
-    return this.tables.database.runExclusive(async () => {
-      const counts = { checkIns: 0, notes: 0, habits: 0, habitLogs: 0 };
-      for (const collection of COLLECTION_NAMES) {
-        const keys = [...new Set(listRecordKeys(collection, records[collection] ?? []))];
-        const batch = await this.tables.openBatch(collection, keys);
-        counts[collection] = keys.filter(key => !batch.get(key)?.content).length;
-      }
       return counts;
     });
   }

@@ -1,5 +1,5 @@
 import type { CollectionName } from '../../domain/records';
-import { getIdentity, getLocalDate, type StoredRecord } from './storedRecord';
+import { getLocalDate, type StoredRecord } from './storedRecord';
 
 const MONTH_PATTERN = /\/(\d{4}-\d{2})(?:\/|$)/;
 
@@ -25,10 +25,9 @@ export function getPartitionKey(
       return prefix + getMonth(record.key);
     case 'habits':
       return `${prefix}all`;
-    case 'habitLogs': {
-      const { localDate, habitId } = getIdentity(collection, record.key);
-      return `${prefix}${getMonth(localDate)}/${habitId}`;
-    }
+    case 'habitLogs':
+      // A log's key starts with its date. The tens digit of the day gives spans such as `1x`.
+      return `${prefix}${getMonth(record.key)}/${record.key[8]}x`;
     case 'notes': {
       const localDate = getLocalDate(record);
       return `${prefix}${localDate ? getMonth(localDate) : 'deleted'}/${record.key}`;
@@ -41,7 +40,7 @@ export function getPartitionMonth(partitionKey: string): string | null {
   return MONTH_PATTERN.exec(partitionKey)?.[1] ?? null;
 }
 
-/** Returns the note id or habit id that ends the key of a note or log partition. */
+/** Returns the note id that ends the key of a note partition. */
 export function getPartitionSuffix(partitionKey: string): string {
   return partitionKey.slice(partitionKey.lastIndexOf('/') + 1);
 }

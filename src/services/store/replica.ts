@@ -4,7 +4,6 @@ import { z } from 'zod';
 import type { CollectionName } from '../../domain/records';
 import type { Entries } from './database';
 import { parseJson } from './parseJson';
-import { getPartitionSuffix } from './partitions';
 import type { RecordBatch } from './recordBatch';
 import type { RecordTables } from './recordTables';
 import { getIdentity, type PendingWrite, type StoredRecord } from './storedRecord';
@@ -119,7 +118,7 @@ export class Replica {
       const batches: RecordBatch[] = [batch];
       const entries = createRewindEntry(collection);
       if (collection === 'habits' && local.revision === null) {
-        batches.push(await this.evictLogs(key));
+        batches.push(await this.evictPendingLogs(key));
         Object.assign(entries, createRewindEntry('habitLogs'));
       }
       await this.tables.commit(batches, entries);
@@ -206,11 +205,16 @@ export class Replica {
     return true;
   }
 
-  private async evictLogs(habitId: string): Promise<RecordBatch> {
+  private async evictPendingLogs(habitId: string): Promise<RecordBatch> {
     const table = this.tables.get('habitLogs');
-    const keys = table.listPartitionKeys().filter(key => getPartitionSuffix(key) === habitId);
-    const batch = await table.openBatch(keys);
-    for (const log of batch.list()) batch.evict(log);
+    const logs = (await table.readPending()).filter(
+      log => getIdentity('habitLogs', log.key).habitId === habitId,
+    );
+    const batch = await this.tables.openBatch(
+      'habitLogs',
+      logs.map(log => log.key),
+    );
+    for (const log of logs) batch.evict(log);
     return batch;
   }
 }

@@ -12,6 +12,17 @@ export interface Edit {
   openedVersion?: string | null;
 }
 
+/** The first four groups of a random UUID, drawn once per launch. */
+let writeIdPrefix: string | undefined;
+let writeCount = 0;
+
+/** Ends in a counter: on a phone, each random UUID is a native call, and an import needs 30,000. */
+function createWriteId(): string {
+  writeIdPrefix ??= createUuid().slice(0, -12);
+  writeCount += 1;
+  return writeIdPrefix + writeCount.toString(16).padStart(12, '0');
+}
+
 function getBaseRevision({ openedVersion }: Edit, previous?: StoredRecord): number | null {
   const isEditorStale = openedVersion !== undefined && openedVersion !== previous?.updatedAt;
   if (!previous || isEditorStale) return null;
@@ -41,7 +52,7 @@ export function stampRecord(
     updatedAt,
     revision: previous?.revision ?? null,
     pending: {
-      writeId: createUuid(),
+      writeId: createWriteId(),
       baseRevision: getBaseRevision(edit, previous),
       priorDeletion: getPriorDeletion(edit, previous),
       refusal: null,
