@@ -44,8 +44,15 @@ function isMonthBeforeDay(localeTag: string): boolean {
 /** Returns English formatting that follows the device's date order, clock and decimal separator. */
 export function createFormatter(settings: FormatSettings): Formatter {
   const patternIndex = isMonthBeforeDay(settings.localeTag) ? 1 : 0;
+  // Calendars and habit cards format the same few dates on every render.
+  const dateTexts = new Map<string, string>();
   return {
-    formatDate: (date, style) => format(parseISO(date), DATE_PATTERNS[style][patternIndex]),
+    formatDate(date, style) {
+      const key = `${date}/${style}`;
+      const text = dateTexts.get(key) ?? format(parseISO(date), DATE_PATTERNS[style][patternIndex]);
+      dateTexts.set(key, text);
+      return text;
+    },
     formatTime: (hour, minute) =>
       format(new Date(2000, 0, 1, hour, minute), settings.uses24HourClock ? 'HH:mm' : 'h:mm aaa'),
     formatDecimal: (value, fractionDigits = 1) =>

@@ -65,16 +65,27 @@ export interface LocalTime {
   hour: number;
 }
 
+/** A format costs far more to create than to use. Each one names its zone, so none goes stale. */
+const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function getDateTimeFormat(timeZone: string): Intl.DateTimeFormat {
+  const format =
+    formatsByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      hourCycle: 'h23',
+    });
+  formatsByTimeZone.set(timeZone, format);
+  return format;
+}
+
 /** Returns the calendar date and hour of the instant `epochMilliseconds` in `timeZone`. */
 export function getLocalTime(epochMilliseconds: number, timeZone: string): LocalTime {
-  const parts = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    hourCycle: 'h23',
-  }).formatToParts(epochMilliseconds);
+  const parts = getDateTimeFormat(timeZone).formatToParts(epochMilliseconds);
   const getPart = (type: string) => parts.find(part => part.type === type)?.value;
   return {
     date: `${getPart('year')}-${getPart('month')}-${getPart('day')}`,
