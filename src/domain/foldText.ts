@@ -8,7 +8,7 @@ const IGNORED_RANGES = [
   '\u0640', // Arabic tatweel
   '\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff', // Format characters
 ];
-const IGNORED_PATTERN = new RegExp(`[${IGNORED_RANGES.join('')}]`, 'g');
+const IGNORED_PATTERN = new RegExp(IGNORED_RANGES.map(range => `[${range}]`).join('|'), 'g');
 
 /** Characters that neither `toLowerCase` nor normalisation reduces to their plain form. */
 const REPLACEMENTS: Record<string, string> = {

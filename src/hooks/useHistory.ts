@@ -1,33 +1,47 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  queryOptions,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useUserSession } from '../contexts/AuthContext';
 import type { LocalSource } from '../contexts/JournalQueryProvider';
-import { getMonthRange, getYearRange, type Month } from '../domain/calendar';
+import { getMonthRange, getYearRange, type Month, shiftMonth } from '../domain/calendar';
 import { type JournalDay, listJournalDays } from '../domain/journalDays';
 import { buildSearchIndex, type SearchEntry } from '../domain/journalSearch';
-import type { CheckIn, Note } from '../domain/records';
+import type { CheckIn } from '../domain/records';
 import type { JournalReader } from '../services/store/journalReader';
+import { readRecentNotes, type RecentNotes } from '../services/store/recentNotes';
+import { useToday } from './useToday';
 
-/**
- * A local query that reruns only while its screen is focused, and keeps its previous data until the
- * next result is ready. Data that depends on `key` must therefore name the key it belongs to.
- */
-function useFocusedQuery<Data>(
+/** Keeps a prefetch out of the frames that draw the requested month. */
+const PREFETCH_DELAY_MILLISECONDS = 150;
+
+/** A query keeps its previous data until the next is read, so the data names its month or year. */
+function createQueryOptions<Data>(
   key: readonly unknown[],
   sources: readonly LocalSource[],
-  read: (reader: JournalReader) => Promise<Data>,
-): UseQueryResult<Data> {
-  const { reader } = useUserSession().store;
-  return useQuery({
+  read: () => Promise<Data>,
+) {
+  return queryOptions({
     queryKey: ['history', ...key],
-    queryFn: () => read(reader),
+    queryFn: read,
     meta: { sources },
     staleTime: Infinity,
     structuralSharing: false,
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
   });
+}
+
+/** Reruns only while the screen is focused, and catches up when it regains focus. */
+function useFocusedQuery<Data>(
+  options: ReturnType<typeof createQueryOptions<Data>>,
+): UseQueryResult<Data> {
+  return useQuery({ ...options, subscribed: useIsFocused() });
 }
 
 export interface MonthHistory {
@@ -36,12 +50,26 @@ export interface MonthHistory {
   days: JournalDay[];
 }
 
-export function useMonthHistory(month: Month): UseQueryResult<MonthHistory> {
-  return useFocusedQuery(['month', month], ['checkIns', 'notes'], async reader => {
+function createMonthOptions(reader: JournalReader, month: Month) {
+  return createQueryOptions(['month', month], ['checkIns', 'notes'], async () => {
     const range = getMonthRange(month);
     const records = await Promise.all([reader.readCheckIns(range), reader.readNotes(range)]);
     return { month, days: listJournalDays(...records) };
   });
+}
+
+/** Also prefetches the month before, so that paging back needs no read. */
+export function useMonthHistory(month: Month): UseQueryResult<MonthHistory> {
+  const { reader } = useUserSession().store;
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    const timeoutId = setTimeout(
+      () => void queryClient.prefetchQuery(createMonthOptions(reader, shiftMonth(month, -1))),
+      PREFETCH_DELAY_MILLISECONDS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [queryClient, reader, month]);
+  return useFocusedQuery(createMonthOptions(reader, month));
 }
 
 export interface YearHistory {
@@ -50,21 +78,31 @@ export interface YearHistory {
 }
 
 export function useYearHistory(year: number): UseQueryResult<YearHistory> {
-  return useFocusedQuery(['year', year], ['checkIns'], async reader => ({
-    year,
-    checkIns: await reader.readCheckIns(getYearRange(year)),
-  }));
+  const { reader } = useUserSession().store;
+  return useFocusedQuery(
+    createQueryOptions(['year', year], ['checkIns'], async () => ({
+      year,
+      checkIns: await reader.readCheckIns(getYearRange(year)),
+    })),
+  );
 }
 
-/** Every note, newest first. */
-export function useNoteHistory(): UseQueryResult<Note[]> {
-  return useFocusedQuery(['notes'], ['notes'], async reader =>
-    (await reader.readNotes()).reverse(),
+/** At least the newest `minCount` notes, or all of them if there are fewer. */
+export function useRecentNotes(minCount: number): UseQueryResult<RecentNotes> {
+  const { reader } = useUserSession().store;
+  const today = useToday();
+  return useFocusedQuery(
+    createQueryOptions(['notes', minCount], ['notes'], () =>
+      readRecentNotes(reader, today, minCount),
+    ),
   );
 }
 
 export function useSearchIndex(): UseQueryResult<SearchEntry[]> {
-  return useFocusedQuery(['searchIndex'], ['checkIns', 'notes'], async reader =>
-    buildSearchIndex(...(await Promise.all([reader.readCheckIns(), reader.readNotes()]))),
+  const { reader } = useUserSession().store;
+  return useFocusedQuery(
+    createQueryOptions(['searchIndex'], ['checkIns', 'notes'], async () =>
+      buildSearchIndex(...(await Promise.all([reader.readCheckIns(), reader.readNotes()]))),
+    ),
   );
 }

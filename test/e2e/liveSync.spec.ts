@@ -1,23 +1,17 @@
-import type { Page } from '@playwright/test';
-
 import { generateJournal } from '../../dev/demo/generateJournal';
-import { completeQuickCheckIn, getButton, getHeading } from '../support/checkInFlow';
+import { completeQuickCheckIn, getButton } from '../support/checkInFlow';
 import { expect, test } from '../support/fixtures';
 import {
   getCalendarDay,
-  getVisibleText,
   openDay,
   openHistory,
   requestCheckInDeletion,
+  waitForBackup,
+  waitForSyncState,
 } from '../support/history';
 import { getNoteInput, openSavedNote, saveNote } from '../support/noteEditor';
 import { buildNote } from '../support/records';
 import { expectServerRecords } from '../support/serverRecords';
-
-async function expectSyncState(page: Page, title: string) {
-  await page.getByRole('tab', { name: 'Me' }).click();
-  await expect(getVisibleText(page, title)).toBeVisible();
-}
 
 test('a save and a deletion appear live on a second device', async ({
   page,
@@ -28,7 +22,7 @@ test('a save and a deletion appear live on a second device', async ({
   const account = await createAccount();
   await openApp({ account });
   const secondPage = await openSecondDevice({ account });
-  await expectSyncState(secondPage, 'Everything is backed up');
+  await waitForBackup(secondPage);
   await openHistory(secondPage);
 
   await completeQuickCheckIn(page, 'Great');
@@ -49,11 +43,11 @@ test('an offline check-in yields to a later one from another device', async ({
 }) => {
   const account = await createAccount();
   await openApp({ account });
-  await expectSyncState(page, 'Everything is backed up');
+  await waitForBackup(page);
   await context.setOffline(true);
   await page.getByRole('tab', { name: 'Today' }).click();
   await completeQuickCheckIn(page, 'Low');
-  await expectSyncState(page, '1 change waiting to back up');
+  await waitForSyncState(page, '1 change waiting to back up');
   const secondPage = await openSecondDevice({ account });
   await completeQuickCheckIn(secondPage, 'Good');
   await expectServerRecords(account, '/checkins', [{ mood: 4 }]);
@@ -61,7 +55,7 @@ test('an offline check-in yields to a later one from another device', async ({
   await context.setOffline(false);
 
   for (const devicePage of [page, secondPage]) {
-    await expectSyncState(devicePage, 'Everything is backed up');
+    await waitForBackup(devicePage);
     await openHistory(devicePage);
     await expect(getCalendarDay(devicePage, 'Today')).toHaveAccessibleName(/mood Good$/);
   }
@@ -96,7 +90,7 @@ test('concurrent edits of a note leave both texts on both devices', async ({
     await expect(
       getButton(devicePage, 'Today Copy from another device Written offline'),
     ).toBeVisible();
-    await expect(getHeading(devicePage, '2 notes')).toBeVisible();
+    await expect(getButton(devicePage, /Written/)).toHaveCount(2);
   }
 });
 

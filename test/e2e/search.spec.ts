@@ -1,6 +1,6 @@
 import { getButton, getHeading } from '../support/checkInFlow';
 import { expect, test } from '../support/fixtures';
-import { getSearchInput, getVisibleText, openHistory } from '../support/history';
+import { getSearchInput, getVisibleText, openHistory, waitForBackup } from '../support/history';
 import { getNoteInput, saveNote } from '../support/noteEditor';
 import { buildCheckIn, buildNote } from '../support/records';
 
@@ -16,8 +16,8 @@ test.beforeEach(async ({ page, context, createAccount, openApp }) => {
     ],
   };
   await openApp({ account: await createAccount({ journal }) });
-  await openHistory(page, 'Notes');
-  await getHeading(page, '2 notes').waitFor();
+  await waitForBackup(page);
+  await openHistory(page);
   await context.setOffline(true);
   await getButton(page, 'Search').click();
 });

@@ -1,7 +1,7 @@
 import { generateJournal } from '../../dev/demo/generateJournal';
 import { getAnswer, getButton, getHeading } from '../support/checkInFlow';
 import { test } from '../support/fixtures';
-import { getCalendarDay, getSearchInput, openHistory } from '../support/history';
+import { getCalendarDay, getSearchInput, openHistory, waitForBackup } from '../support/history';
 
 const TIME = '2026-03-19T15:00:00Z';
 
@@ -33,9 +33,9 @@ test('filled journal', async ({ page, createAccount, openApp, captureState }) =>
     habitCount: 1,
   });
   await openApp({ account: await createAccount({ journal }), time: TIME });
+  await waitForBackup(page);
   await openHistory(page, 'Notes');
-  await getHeading(page, `${journal.notes.length} notes`).waitFor();
-  await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+  await getHeading(page, 'Your notes').waitFor();
   await captureState('notes');
 
   await openHistory(page, 'Month');

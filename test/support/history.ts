@@ -32,3 +32,13 @@ export function getSearchInput(page: Page): Locator {
 export function getVisibleText(page: Page, text: string): Locator {
   return page.getByText(text, { exact: true }).filter({ visible: true });
 }
+
+/** Starts on any tab and ends on Me, once it shows the sync state `title`. */
+export async function waitForSyncState(page: Page, title: string): Promise<void> {
+  await page.getByRole('tab', { name: 'Me' }).click();
+  await getVisibleText(page, title).waitFor();
+}
+
+export function waitForBackup(page: Page): Promise<void> {
+  return waitForSyncState(page, 'Everything is backed up');
+}

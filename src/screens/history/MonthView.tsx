@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -25,6 +25,8 @@ export function MonthView({ month, onMonthChange }: Props) {
   const historyQuery = useMonthHistory(month);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const history = historyQuery.data;
+  // The list lies below the calendar, so it is drawn a frame later.
+  const listedHistory = useDeferredValue(history);
   return (
     <>
       <Card style={styles.card}>
@@ -39,7 +41,7 @@ export function MonthView({ month, onMonthChange }: Props) {
         {history && <MonthGrid {...history} />}
       </Card>
       <JournalQuery queries={[historyQuery]} skeletonHeights={[280, 68, 68]}>
-        {loadedHistory => <MonthDayList {...loadedHistory} />}
+        {loadedHistory => <MonthDayList {...(listedHistory ?? loadedHistory)} />}
       </JournalQuery>
       <ModalSheet
         isVisible={isPickerOpen}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { Badge } from '../../components/Badge';
@@ -10,9 +10,10 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { describeRecording, getTypedBody } from '../../domain/journalDays';
 import type { Note } from '../../domain/records';
 import { createExcerpt } from '../../domain/searchExcerpt';
-import { formatCount } from '../../domain/text';
-import { useNoteHistory } from '../../hooks/useHistory';
+import { useRecentNotes } from '../../hooks/useHistory';
 import { EntryCard } from './EntryCard';
+
+const PAGE_SIZE = 20;
 
 const NoteRow = memo(function NoteRow({ note }: { note: Note }) {
   const navigation = useNavigation();
@@ -45,8 +46,11 @@ interface Props {
 
 export function NoteList(screenProps: Props) {
   const navigation = useNavigation();
-  const notesQuery = useNoteHistory();
-  const notes = notesQuery.isSuccess ? notesQuery.data : [];
+  const [minCount, setMinCount] = useState(PAGE_SIZE);
+  const notesQuery = useRecentNotes(minCount);
+  const { notes, isComplete } = notesQuery.isSuccess
+    ? notesQuery.data
+    : { notes: [], isComplete: true };
   const writeAction = { label: 'Write a note', onPress: () => navigation.navigate('NoteEditor') };
   return (
     <ListScreen
@@ -55,11 +59,10 @@ export function NoteList(screenProps: Props) {
       keyExtractor={note => note.id}
       initialNumToRender={6}
       windowSize={7}
+      onEndReached={isComplete ? undefined : () => setMinCount(notes.length + PAGE_SIZE)}
       renderItem={({ item }) => <NoteRow note={item} />}
       ListHeaderComponent={
-        notes.length > 0 ? (
-          <SectionHeader title={formatCount(notes.length, 'note')} action={writeAction} />
-        ) : null
+        notes.length > 0 ? <SectionHeader title="Your notes" action={writeAction} /> : null
       }
       ListEmptyComponent={
         <JournalQuery queries={[notesQuery]} skeletonHeights={[110, 110, 110]}>
