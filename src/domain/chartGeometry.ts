@@ -13,7 +13,7 @@ export interface Rectangle extends Point {
   height: number;
 }
 
-export interface ChartInput {
+interface ChartInput {
   field: keyof Answers;
   /** One entry per consecutive date, as `listDailyValues` returns. */
   days: readonly DailyValue[];
@@ -29,7 +29,7 @@ export interface ChartPoint extends Point {
   value: number;
 }
 
-export interface DateTick {
+interface DateTick {
   date: LocalDate;
   x: number;
   textAnchor: 'start' | 'middle' | 'end';

@@ -32,10 +32,19 @@ const OUTCOME_PHRASES: Record<ScaleField, { higher: string; lower: string }> = {
   },
 };
 
-export interface InsightWording {
+interface InsightWording {
   sentence: string;
   presentLabel: string;
   absentLabel: string;
+}
+
+export function getPredictorHabit(
+  predictor: Predictor,
+  habits: readonly HabitContent[],
+): HabitContent {
+  const habit = habits.find(({ id }) => getHabitPredictor(id) === predictor);
+  if (!habit) throw new Error(`habits has no entry for predictor ${predictor}`);
+  return habit;
 }
 
 function describePredictor(predictor: Predictor, habits: readonly HabitContent[]) {
@@ -53,9 +62,8 @@ function describePredictor(predictor: Predictor, habits: readonly HabitContent[]
       absentLabel: 'Other days',
     };
   }
-  const habit = habits.find(({ id }) => getHabitPredictor(id) === predictor);
-  if (!habit) throw new Error(`habits has no entry for predictor ${predictor}`);
-  return { phrase: `“${habit.name}”`, presentLabel: 'After it', absentLabel: 'Other days' };
+  const { name } = getPredictorHabit(predictor, habits);
+  return { phrase: `“${name}”`, presentLabel: 'After it', absentLabel: 'Other days' };
 }
 
 /** `habits` must be the list that `insight` was computed from. */

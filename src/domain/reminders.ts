@@ -33,7 +33,7 @@ export interface ReminderOccurrence {
   timestamp: number;
 }
 
-export interface ReminderScheduleInput {
+interface ReminderScheduleInput {
   settings: ReminderSettings;
   /** Epoch milliseconds. */
   now: number;

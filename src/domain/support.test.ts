@@ -36,8 +36,8 @@ test.each(['IS', 'ZZ'])('region %s has only the directories', region => {
 test.each<[SupportAction, string, string]>([
   [{ actionType: 'call', actionValue: '000' }, 'Call 000', 'tel:000'],
   [{ actionType: 'text', actionValue: '988', textKeyword: null }, 'Text 988', 'sms:988'],
-  [{ actionType: 'call', actionValue: '0800 1111' }, 'Call 0800\u00A01111', 'tel:08001111'],
-  [{ actionType: 'text', actionValue: '+61 477' }, 'Text +61\u00A0477', 'sms:+61477'],
+  [{ actionType: 'call', actionValue: '0800 1111' }, 'Call 0800 1111', 'tel:08001111'],
+  [{ actionType: 'text', actionValue: '+61 477' }, 'Text +61 477', 'sms:+61477'],
   [{ actionType: 'web', actionValue: 'https://a.test' }, 'Open website', 'https://a.test'],
 ])('the action %j has a label and a URL', (action, expectedLabel, expectedUrl) => {
   expect(formatActionLabel(action)).toBe(expectedLabel);

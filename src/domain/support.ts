@@ -2,8 +2,6 @@ import { z } from 'zod';
 
 import { INTERNATIONAL_REGION } from './regions';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 const supportResourceSchema = z.object({
   id: z.string(),
   region: z.string(),
@@ -45,12 +43,11 @@ export function selectRegionSupport(directory: SupportDirectory, region: string)
 }
 
 export function formatActionLabel({ actionType, actionValue, textKeyword }: SupportAction): string {
-  const phoneNumber = actionValue.replaceAll(' ', NO_BREAK_SPACE);
   switch (actionType) {
     case 'call':
-      return `Call ${phoneNumber}`;
+      return `Call ${actionValue}`;
     case 'text':
-      return textKeyword ? `Text ${textKeyword} to ${phoneNumber}` : `Text ${phoneNumber}`;
+      return textKeyword ? `Text ${textKeyword} to ${actionValue}` : `Text ${actionValue}`;
     case 'web':
       return 'Open website';
   }

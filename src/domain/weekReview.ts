@@ -56,7 +56,7 @@ export interface WeekReview {
   prompt: string;
 }
 
-export interface WeekReviewSource {
+interface WeekReviewSource {
   /** Must cover `getSignalRange(today)`, which contains last week. */
   checkIns: readonly CheckInContent[];
   habits: readonly HabitContent[];

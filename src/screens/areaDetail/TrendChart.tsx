@@ -29,7 +29,7 @@ function formatValueTick(field: TrendField, value: number): string {
 
 /** A line over the usual-range band. Touching or dragging selects the nearest answered day. */
 export function TrendChart({ trend, color, selectedDate, onSelectDate }: Props) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { formatDate, formatDecimal } = useFormatter();
   const [width, setWidth] = useState(0);
   const { field, days, averageDays, usualRange } = trend;
@@ -49,8 +49,14 @@ export function TrendChart({ trend, color, selectedDate, onSelectDate }: Props) 
   );
   const selectedPoint = geometry.points.find(point => point.date === selectedDate);
   const hasAverage = averageDays.length > 0;
+  // Over many days, a line between Yes and No is a zigzag that hides the average.
+  const hasDailyLine = !hasAverage || field !== 'positiveMoment';
   const lineProps = { fill: 'none', stroke: color, strokeLinecap: 'round' } as const;
-  const labelProps = { fill: colors.textTertiary, fontFamily: fonts.medium, fontSize: 12 };
+  const labelProps = {
+    fill: colors.textTertiary,
+    fontFamily: fonts.medium,
+    fontSize: isLargeText ? 15 : 12,
+  };
 
   function selectTouchedDay({ nativeEvent }: GestureResponderEvent) {
     const point = findNearestPoint(geometry.points, nativeEvent.locationX);
@@ -87,8 +93,10 @@ export function TrendChart({ trend, color, selectedDate, onSelectDate }: Props) 
             {geometry.band && (
               <Rect {...geometry.band} rx={7} fill={color} opacity={BAND_OPACITY} />
             )}
-            <G opacity={hasAverage ? 0.35 : 1}>
-              <Path d={geometry.linePath} {...lineProps} strokeWidth={hasAverage ? 1 : 2.4} />
+            <G opacity={hasAverage && hasDailyLine ? 0.35 : 1}>
+              {hasDailyLine && (
+                <Path d={geometry.linePath} {...lineProps} strokeWidth={hasAverage ? 1 : 2.4} />
+              )}
               {geometry.points.map(({ date, x, y }) => (
                 <Circle key={date} cx={x} cy={y} r={days.length > 28 ? 1.6 : 2.6} fill={color} />
               ))}

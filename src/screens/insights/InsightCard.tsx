@@ -2,25 +2,35 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { HabitTile } from '../../components/HabitTile';
 import { Icon } from '../../components/Icon';
-import { AreaTile, IconTile } from '../../components/IconTile';
+import { AreaTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../contexts/ThemeContext';
 import { getFieldArea } from '../../domain/areas';
-import type { Predictor } from '../../domain/insightPairs';
 import type { Insight, InsightGroup } from '../../domain/insights';
-import { EVIDENCE_LABELS, EVIDENCE_STATEMENTS } from '../../domain/insightWording';
-import type { InsightWording } from '../../domain/insightWording';
+import {
+  describeInsight,
+  EVIDENCE_LABELS,
+  EVIDENCE_STATEMENTS,
+  getPredictorHabit,
+} from '../../domain/insightWording';
+import type { HabitContent } from '../../domain/records';
 import { formatCount } from '../../domain/text';
 import { useFormatter } from '../../hooks/useFormatter';
 import { applyOpacity, fonts, radii, spacing } from '../../theme';
 
 const TILE_SIZE = 34;
 
-function PredictorTile({ predictor }: { predictor: Predictor }) {
+interface Props {
+  insight: Insight;
+  habits: readonly HabitContent[];
+}
+
+function PredictorTile({ insight: { predictor }, habits }: Props) {
   if (predictor === 'sleepHours') return <AreaTile area="sleep" size={TILE_SIZE} />;
   if (predictor === 'positiveMoment') return <AreaTile area="positiveMoments" size={TILE_SIZE} />;
-  return <IconTile icon="sprout" size={TILE_SIZE} />;
+  return <HabitTile type={getPredictorHabit(predictor, habits).type} size={TILE_SIZE} />;
 }
 
 function GroupBar({ label, group, color }: { label: string; group: InsightGroup; color: string }) {
@@ -50,16 +60,17 @@ function GroupBar({ label, group, color }: { label: string; group: InsightGroup;
   );
 }
 
-export function InsightCard({ insight, wording }: { insight: Insight; wording: InsightWording }) {
+export function InsightCard({ insight, habits }: Props) {
   const { colors, areaColors } = useTheme();
   const area = getFieldArea(insight.area);
   const { color } = areaColors[area];
+  const wording = describeInsight(insight, habits);
   const isConsistent = insight.evidenceLevel === 'consistent';
   return (
     <Card>
       <View style={styles.header}>
         <View style={styles.tiles}>
-          <PredictorTile predictor={insight.predictor} />
+          <PredictorTile insight={insight} habits={habits} />
           <Icon name="arrow-right" size={18} color={colors.textTertiary} />
           <AreaTile area={area} size={TILE_SIZE} />
         </View>

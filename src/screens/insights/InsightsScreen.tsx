@@ -12,7 +12,6 @@ import { StackHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { INSIGHT_WINDOW_DAY_COUNT } from '../../domain/insightPairs';
 import { countFeaturedInsights, MIN_PAIR_COUNT } from '../../domain/insights';
-import { describeInsight } from '../../domain/insightWording';
 import { useInsights } from '../../hooks/useInsights';
 import type { InsightResult } from '../../hooks/useInsights';
 import { spacing } from '../../theme';
@@ -23,7 +22,7 @@ const header = <StackHeader title="Insights" />;
 function NoInsights({ pairCount }: { pairCount: number }) {
   const hasEnoughDays = pairCount >= MIN_PAIR_COUNT;
   const progressLabel = hasEnoughDays
-    ? 'You have enough days. None of the differences is large or varied enough to show.'
+    ? 'You have enough days. It’s fine if no pattern shows.'
     : `${pairCount} of ${MIN_PAIR_COUNT} back-to-back days so far`;
   return (
     <EmptyState
@@ -54,9 +53,7 @@ function InsightList({ insights, habits }: InsightResult) {
       header={header}
       data={insights.slice(0, visibleCount)}
       keyExtractor={insight => `${insight.predictor}/${insight.area}`}
-      renderItem={({ item }) => (
-        <InsightCard insight={item} wording={describeInsight(item, habits)} />
-      )}
+      renderItem={({ item }) => <InsightCard insight={item} habits={habits} />}
       ListHeaderComponent={<Text color="textSecondary">What tended to follow, one day later.</Text>}
       ListFooterComponentStyle={styles.footer}
       ListFooterComponent={
@@ -65,7 +62,7 @@ function InsightList({ insights, habits }: InsightResult) {
             <Button label="Show more" variant="secondary" onPress={() => setIsExpanded(true)} />
           )}
           <InlineMessage
-            message={`Averages from 1 to 5, over your last ${INSIGHT_WINDOW_DAY_COUNT} days. A pattern is called consistent when chance rarely gives one as clear, even allowing for weekends and how you felt the day before.`}
+            message={`Averages from 1 to 5, over your last ${INSIGHT_WINDOW_DAY_COUNT} days. “Consistent” means that chance alone rarely gives a pattern this clear, even allowing for weekends and how you felt the day before.`}
           />
         </>
       }

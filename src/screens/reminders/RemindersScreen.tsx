@@ -25,6 +25,10 @@ import { WeekdayPicker } from './WeekdayPicker';
 
 const PERMISSION_TITLE = 'Notifications are off for Evenday';
 
+function showSaveError() {
+  showToast('That change wasn’t saved. Please try again.', 'error');
+}
+
 function PermissionNotice({ onOpenSettings }: { onOpenSettings: () => void }) {
   useAnnouncement(PERMISSION_TITLE);
   return (
@@ -51,9 +55,7 @@ function ReminderForm() {
   const formattedTime = useFormatter().formatTime(settings.time.hour, settings.time.minute);
 
   function saveChanges(changes: Partial<ReminderSettings>) {
-    updateSettings(changes).catch(() =>
-      showToast('That change wasn’t saved. Please try again.', 'error'),
-    );
+    updateSettings(changes).catch(showSaveError);
   }
 
   async function setIsEnabled(isEnabled: boolean) {
@@ -78,7 +80,7 @@ function ReminderForm() {
           icon="bell-outline"
           label="Remind me to check in"
           isOn={settings.isEnabled}
-          onChange={isOn => void setIsEnabled(isOn)}
+          onChange={isOn => void setIsEnabled(isOn).catch(showSaveError)}
         />
         {settings.isEnabled && (
           <ListRow
@@ -112,7 +114,7 @@ function ReminderForm() {
           </View>
         )}
       </ListGroup>
-      <InlineMessage message="No reminder on a day you’ve already checked in. After six weeks away, they may slow to one a week, and later stop until you’re back." />
+      <InlineMessage message="We skip the reminder on days you’ve already checked in. If you’re away for many weeks, reminders slow down, then pause until you’re back." />
     </>
   );
 }

@@ -53,6 +53,7 @@ export function WeekAverages({ review: { fields, positiveMomentCount } }: { revi
   return (
     <>
       <SectionHeader title="Your averages" />
+      <InlineMessage message="The dot is last week. The band is your usual range." />
       <ListGroup>
         {fields.map(summary => (
           <AverageRow key={summary.field} {...summary} />
@@ -60,12 +61,13 @@ export function WeekAverages({ review: { fields, positiveMomentCount } }: { revi
         <ListRow
           leading={<AreaTile area="positiveMoments" />}
           label={AREAS.positiveMoments.name}
-          value={dayCount === 0 ? 'No answers' : `${yesCount} of ${formatCount(dayCount, 'day')}`}
+          value={
+            dayCount === 0 ? 'No answers' : `On ${yesCount} of ${formatCount(dayCount, 'day')}`
+          }
           hasChevron={false}
           onPress={() => navigation.navigate('AreaDetail', { area: 'positiveMoments' })}
         />
       </ListGroup>
-      <InlineMessage message="Dot: last week’s average. Band: your usual range." />
     </>
   );
 }

@@ -12,7 +12,7 @@ import type { WeekReview } from '../../domain/weekReview';
 import { useFormatter } from '../../hooks/useFormatter';
 import { radii } from '../../theme';
 
-const FACE_SIZE = 34;
+const FACE_SIZE = 32;
 
 function DayCell({ date, mood, hasCheckIn }: WeekReview['days'][number]) {
   const navigation = useNavigation();
