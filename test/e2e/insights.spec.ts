@@ -53,18 +53,19 @@ test('early patterns beyond three are behind "Show more"', async ({
   createAccount,
   openApp,
 }) => {
+  const buildAnswers = level => ({
+    mood: level,
+    calm: level,
+    focus: level,
+    connection: level,
+    energyBalance: level,
+  });
   const entries = [5, 5, 5, 5, 1, 1, 3].flatMap(level => [
     { sleepHours: 8 },
-    { mood: level, calm: level, focus: level, connection: level, energyBalance: level },
+    buildAnswers(level),
     null,
     { sleepHours: 6 },
-    {
-      mood: 6 - level,
-      calm: 6 - level,
-      focus: 6 - level,
-      connection: 6 - level,
-      energyBalance: 6 - level,
-    },
+    buildAnswers(6 - level),
     null,
   ]);
   await openApp({

@@ -8,23 +8,19 @@ import {
 } from '../support/checkInFlow';
 import { setTimeZone } from '../support/device';
 import { expect, test as base } from '../support/fixtures';
+import { getReminderSwitch, openReminders, setNotificationPermission } from '../support/reminders';
 
 const test = base.extend({
-  openReminders: ({ page, createAccount, openApp }, use) =>
+  openRemindersAt: ({ page, createAccount, openApp }, use) =>
     use(async time => {
       const account = await createAccount();
       await openApp({ account, time });
-      await page.getByRole('tab', { name: 'Me' }).click();
-      await getButton(page, 'Reminders, Off').click();
+      await openReminders(page);
       return account;
     }),
 });
 
 test.use({ timezoneId: 'Europe/Berlin' });
-
-function getReminderSwitch(page) {
-  return page.getByRole('switch', { name: 'Remind me to check in' });
-}
 
 async function enableReminder(page, time) {
   await getReminderSwitch(page).click();
@@ -49,21 +45,15 @@ async function resumeApp(page) {
   });
 }
 
-async function setPermissionStatus(page, status) {
-  await page.evaluate(value => {
-    window.previewControls.pushService.permission.status = value;
-  }, status);
-}
-
 async function tapReminder(page, localDate) {
   await page.evaluate(date => window.previewControls.pushService.tapReminder(date), localDate);
 }
 
 test('21:00 keeps its wall time over the end of daylight saving, then in New York', async ({
   page,
-  openReminders,
+  openRemindersAt,
 }) => {
-  await openReminders('2026-10-24T10:00:00Z');
+  await openRemindersAt('2026-10-24T10:00:00Z');
   await enableReminder(page, '21:00');
   await expectNextReminders(page, ['2026-10-24T19:00Z', '2026-10-25T20:00Z']);
 
@@ -77,9 +67,9 @@ test('21:00 keeps its wall time over the end of daylight saving, then in New Yor
 test('an offline check-in at 17:00 skips the 18:00 reminder and keeps tomorrowâ€™s', async ({
   page,
   context,
-  openReminders,
+  openRemindersAt,
 }) => {
-  await openReminders('2026-03-10T17:00:00+01:00');
+  await openRemindersAt('2026-03-10T17:00:00+01:00');
   await enableReminder(page, '18:00');
   await expectNextReminders(page, ['2026-03-10T18:00+01:00']);
   await getButton(page, 'Back').click();
@@ -91,8 +81,8 @@ test('an offline check-in at 17:00 skips the 18:00 reminder and keeps tomorrowâ€
   await expectNextReminders(page, ['2026-03-11T18:00+01:00']);
 });
 
-test('a cleared weekday is skipped, and Me shows the choice', async ({ page, openReminders }) => {
-  await openReminders('2026-03-13T12:00:00+01:00');
+test('a cleared weekday is skipped, and Me shows the choice', async ({ page, openRemindersAt }) => {
+  await openRemindersAt('2026-03-13T12:00:00+01:00');
   await getReminderSwitch(page).click();
 
   await page.getByRole('checkbox', { name: 'Saturday' }).click();
@@ -102,8 +92,8 @@ test('a cleared weekday is skipped, and Me shows the choice', async ({ page, ope
   await expect(getButton(page, 'Reminders, 6 days a week, 8:00 pm')).toBeVisible();
 });
 
-test('a tap opens the check-in', async ({ page, openReminders }) => {
-  await openReminders('2026-03-10T22:05:00+01:00');
+test('a tap opens the check-in', async ({ page, openRemindersAt }) => {
+  await openRemindersAt('2026-03-10T22:05:00+01:00');
 
   await tapReminder(page, '2026-03-10');
 
@@ -112,9 +102,9 @@ test('a tap opens the check-in', async ({ page, openReminders }) => {
 
 test('a reminder tapped at 00:20 offers the empty yesterday by name', async ({
   page,
-  openReminders,
+  openRemindersAt,
 }) => {
-  const account = await openReminders('2026-03-11T00:20:00+01:00');
+  const account = await openRemindersAt('2026-03-11T00:20:00+01:00');
 
   await tapReminder(page, '2026-03-10');
   await answerQuestions(page);
@@ -129,10 +119,10 @@ test('a reminder tapped at 00:20 offers the empty yesterday by name', async ({
 
 test('a denied permission is explained, with a link to settings, until it is granted', async ({
   page,
-  openReminders,
+  openRemindersAt,
 }) => {
-  await openReminders('2026-03-10T12:00:00+01:00');
-  await setPermissionStatus(page, 'denied');
+  await openRemindersAt('2026-03-10T12:00:00+01:00');
+  await setNotificationPermission(page, 'denied');
 
   await getReminderSwitch(page).click();
   await getButton(page, 'Open settings').click();
@@ -141,13 +131,13 @@ test('a denied permission is explained, with a link to settings, until it is gra
   expect(
     await page.evaluate(() => window.previewControls.pushService.permission.openSettingsCount),
   ).toBe(1);
-  await setPermissionStatus(page, 'granted');
+  await setNotificationPermission(page, 'granted');
   await resumeApp(page);
   await expect(getButton(page, 'Open settings')).toBeHidden();
 });
 
-test('turning reminders off empties the schedule', async ({ page, openReminders }) => {
-  await openReminders('2026-03-10T12:00:00+01:00');
+test('turning reminders off empties the schedule', async ({ page, openRemindersAt }) => {
+  await openRemindersAt('2026-03-10T12:00:00+01:00');
   await getReminderSwitch(page).click();
   await expectNextReminders(page, ['2026-03-10T20:00+01:00']);
 
@@ -156,8 +146,8 @@ test('turning reminders off empties the schedule', async ({ page, openReminders 
   await expectNextReminders(page, []);
 });
 
-test('signing out empties the schedule', async ({ page, openReminders }) => {
-  await openReminders('2026-03-10T12:00:00+01:00');
+test('signing out empties the schedule', async ({ page, openRemindersAt }) => {
+  await openRemindersAt('2026-03-10T12:00:00+01:00');
   await getReminderSwitch(page).click();
   await expectNextReminders(page, ['2026-03-10T20:00+01:00']);
 

@@ -1,8 +1,8 @@
 import { generateJournal } from '../../dev/demo/generateJournal';
 import { buildDailyCheckIns } from '../fixtures/dailyCheckIns';
 import { test as base } from '../support/fixtures';
-import { injectReadFault } from '../support/localReads';
 import { buildHabit } from '../support/records';
+import { restartWithReadFault } from '../support/storageFaults';
 
 const TODAY = '2026-03-10';
 
@@ -98,28 +98,29 @@ test('long names and long moments', async ({ page, openJournal, captureState }) 
   });
 });
 
-test('loading and failed reads', async ({ page, openApp, openJournal, captureState }) => {
-  // Area detail and Insights read this month; Today does not.
-  const keyPrefix = 'records/checkIns/2026-01';
-  await openJournal({ checkIns: buildDailyCheckIns(TODAY, Array(50).fill({})) });
-  await page.getByRole('button', { name: /^Insights No pattern/ }).waitFor();
+const READ_STATES = [
+  { stateName: 'loading', kind: 'pending', role: 'progressbar', name: 'Loading' },
+  { stateName: 'error', kind: 'rejected', role: 'button', name: 'Try again' },
+] as const;
 
-  for (const [fault, stateName] of [
-    ['pending', 'loading'],
-    ['failing', 'error'],
-  ]) {
-    await injectReadFault(page, keyPrefix, fault);
-    await openApp();
-    const indicator =
-      fault === 'pending'
-        ? page.getByRole('progressbar', { name: 'Loading' })
-        : page.getByRole('button', { name: 'Try again' });
-    await pressButton(page, /^Mood.*history/);
-    await indicator.waitFor();
-    await captureState(`area-${stateName}`);
-    await pressButton(page, 'Back');
+for (const { stateName, kind, role, name } of READ_STATES) {
+  test(`${kind} reads`, async ({ page, openJournal, captureState }) => {
+    const checkIns = buildDailyCheckIns(TODAY, Array(50).fill({}));
+    await openJournal({ checkIns, habits: [buildHabit()] });
+    await page.getByRole('button', { name: /^Insights No pattern/ }).waitFor();
+
+    await restartWithReadFault(page, { kind, collection: 'habits' });
     await pressButton(page, /^Insights/);
-    await indicator.waitFor();
+    await page.getByRole(role, { name }).waitFor();
     await captureState(`insights-${stateName}`);
-  }
-});
+
+    await pressButton(page, 'Back');
+    // Today has loaded its own months by now; Area detail also needs earlier ones.
+    await page.evaluate(kind => {
+      window.readFault = { kind, collection: 'checkIns' };
+    }, kind);
+    await pressButton(page, /^Mood.*history/);
+    await page.getByRole(role, { name }).waitFor();
+    await captureState(`area-${stateName}`);
+  });
+}

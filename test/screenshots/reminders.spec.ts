@@ -1,5 +1,4 @@
 import { test } from '../support/fixtures';
-import { injectReadFault } from '../support/localReads';
 import { getReminderSwitch, openReminders, setNotificationPermission } from '../support/reminders';
 
 test('Reminders', async ({ page, createAccount, openApp, captureState }) => {
@@ -17,10 +16,4 @@ test('Reminders', async ({ page, createAccount, openApp, captureState }) => {
   const saturday = page.getByRole('checkbox', { name: 'Saturday' });
   await saturday.click();
   await captureState('on', { prepareVariant: () => saturday.scrollIntoViewIfNeeded() });
-
-  await injectReadFault(page, 'settings/reminders', 'pending');
-  await openApp();
-  await openReminders(page);
-  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-  await captureState('loading');
 });

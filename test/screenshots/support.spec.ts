@@ -9,6 +9,11 @@ test('Support', async ({ page, createAccount, openApp, captureState }) => {
   await selectSupportRegion(page, 'Switzerland');
   await captureState('long-name');
 
+  await selectSupportRegion(page, 'India');
+  await captureState('long-number', {
+    prepareVariant: () => page.getByRole('button', { name: /Vandrevala/ }).scrollIntoViewIfNeeded(),
+  });
+
   await selectSupportRegion(page, 'Iceland');
   await captureState('unlisted-region');
 
