@@ -31,7 +31,7 @@ test('report', async ({ page, today, createAccount, openApp, captureState, conso
   await openApp({ account: await createAccount({ journal }) });
   await openMeRow(page, 'Export report');
   await expect(page.getByText(/\d+ check-ins in these dates/)).toBeVisible();
-  await captureState('report-options', { includesFullHeight: true });
+  await captureState('report-options', { includesFullHeight: true, includesSmallLargeText: true });
 
   await page.route(`**${PDF_PRINT_PATH}`, route => route.abort(), { times: 1 });
   await page.getByRole('button', { name: 'Preview report' }).click();
@@ -44,6 +44,19 @@ test('report', async ({ page, today, createAccount, openApp, captureState, conso
   releasePrint();
   await expect(page.getByText(/\d+ pages/)).toBeVisible({ timeout: 60_000 });
   await captureState('report-preview');
+});
+
+test('report and export of an empty journal', async ({ page, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount() });
+  await openMeRow(page, 'Export report');
+  await expect(page.getByText('No check-ins in these dates')).toBeVisible();
+  for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
+  await captureState('report-no-areas');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Export data' }).click();
+  await expect(page.getByText('No check-ins yet')).toBeVisible();
+  await captureState('export-empty', { includesFullHeight: true });
 });
 
 test('export data', async ({
@@ -91,7 +104,7 @@ test('import', async ({ page, today, createAccount, openApp, captureState, conso
 
   await chooseImportFile(page, 'daylio_export.csv', buildDaylioCsv(today));
   await page.getByRole('radiogroup', { name: 'cosy' }).getByRole('radio', { name: 'Good' }).click();
-  await captureState('import-preview', { includesFullHeight: true });
+  await captureState('import-preview', { includesFullHeight: true, includesSmallLargeText: true });
   await page.getByRole('radiogroup', { name: 'wiped' }).getByRole('radio').nth(1).click();
 
   const releaseSync = await holdRequests(page, /\/checkins/);
@@ -142,4 +155,15 @@ test('import of an Evenday file', async ({
   await page.getByRole('button', { name: 'Export everything' }).click();
   await expect(page.getByText('Not everything is backed up')).toBeVisible();
   await captureState('export-unsynced');
+});
+
+test('import of a file with long names and hundreds of activities', async ({ page, today, createAccount, openApp, captureState }) => {
+  const rows = listDates(getTrailingRange(today, 300)).map((date, index) =>
+    [date, MOODS[index % 2], index === 299 ? MOODS.join(' and ') : `activity ${index + 1}`].join(),
+  );
+  await openApp({ account: await createAccount() });
+  await openMeRow(page, 'Import');
+  await chooseImportFile(page, `daylio_export_${today} (copy from my old phone).csv`, ['full_date,mood,activities', ...rows.reverse()].join('\n'));
+  await page.getByRole('button', { name: /recognised moods/ }).click();
+  await captureState('import-long-content', { includesFullHeight: true });
 });
