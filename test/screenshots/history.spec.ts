@@ -2,6 +2,8 @@ import { generateJournal } from '../../dev/demo/generateJournal';
 import { getAnswer, getButton, getHeading } from '../support/checkInFlow';
 import { test } from '../support/fixtures';
 import { getCalendarDay, getSearchInput, openHistory, waitForBackup } from '../support/history';
+import { buildNote } from '../support/records';
+import { restartWithReadFault } from '../support/storageFaults';
 
 const TIME = '2026-03-19T15:00:00Z';
 
@@ -59,3 +61,24 @@ test('filled journal', async ({ page, createAccount, openApp, captureState }) =>
   await page.getByText(/^\d+ results$/).waitFor();
   await captureState('search-results');
 });
+
+for (const [fault, stateName] of [
+  ['pending', 'loading'],
+  ['rejected', 'error'],
+] as const) {
+  test(stateName, async ({ page, createAccount, openApp, captureState }) => {
+    const account = await createAccount({ journal: { notes: [buildNote('2026-03-18')] } });
+    await openApp({ account, time: TIME });
+    await waitForBackup(page);
+    await restartWithReadFault(page, { kind: fault, collection: 'notes' });
+    await openHistory(page);
+    await (
+      fault === 'pending'
+        ? page.getByRole('progressbar', { name: 'Loading' }).last()
+        : getHeading(page, 'Your journal didn’t open').last()
+    ).waitFor();
+    await captureState(`month-${stateName}`);
+    await openHistory(page, 'Notes');
+    await captureState(`notes-${stateName}`);
+  });
+}
