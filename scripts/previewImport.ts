@@ -2,19 +2,22 @@
 import { readFile, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
-import { createImportPreview } from '../src/services/import/importPreview';
+import { format } from 'date-fns';
+
 import { buildImportRecords } from '../src/services/import/importRecords';
-import { checkImportFileSize, parseImportFile } from '../src/services/import/parseImportFile';
+import { readImportFile } from '../src/services/import/readImportFile';
 
 async function previewFile(filePath: string): Promise<void> {
-  checkImportFileSize((await stat(filePath)).size);
-  const source = await parseImportFile(await readFile(filePath, 'utf8'));
-  const { format, dayCount, range, moodLabels, activities, ignoredFields } =
-    await createImportPreview(source);
+  const { size } = await stat(filePath);
+  const { source, preview } = await readImportFile(
+    { name: filePath, sizeBytes: size, readText: () => readFile(filePath, 'utf8') },
+    format(new Date(), 'yyyy-MM-dd'),
+  );
+  const { dayCount, range, moodLabels, activities, ignoredFields } = preview;
   const records = await buildImportRecords(source, { moodLevels: new Map(), activities }, []);
 
   const output = {
-    format,
+    format: preview.format,
     dayCount,
     range,
     unknownMoodLabels: moodLabels

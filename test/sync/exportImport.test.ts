@@ -33,7 +33,7 @@ async function exportJson(device: TestDevice): Promise<string> {
 
 async function importJson({ platform, session: { store, sync } }: TestDevice, text: string) {
   const choices = { moodLevels: new Map(), activities: [] };
-  return runImport({ platform, store, sync }, await parseImportFile(text), choices);
+  return runImport({ platform, store, sync }, await parseImportFile(text, TODAY), choices);
 }
 
 /** An import stamps `updatedAt` anew; every other field has to survive. */
@@ -73,6 +73,25 @@ describe('export and import', () => {
       );
     });
     await fc.assert(property, { seed: 6, numRuns: 4, endOnFailure: true });
+  });
+
+  it('adds nothing to the account that it came from', async () => {
+    const { device, text } = await createUserWithRecording();
+    const journal = await device.readJournal();
+
+    await importJson(device, text);
+
+    assert.deepEqual(await device.readJournal(), journal);
+  });
+
+  it('keeps a replacement character that is part of a note', async () => {
+    const [source, target] = await Promise.all([createUser(), createUser()]);
+    const note = buildNote(TODAY, { body: 'Pasted \uFFFD text' });
+    await source.device.save({ notes: [note] });
+
+    await importJson(target.device, await exportJson(source.device));
+
+    assert.equal((await target.device.readJournal()).notes[0]?.body, note.body);
   });
 
   it('restores a recording, which another device can then save', async () => {

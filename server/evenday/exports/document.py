@@ -51,6 +51,11 @@ SECTIONS = (
 )
 
 
+def encode_json(text: str) -> bytes:
+    """Encode `text` with U+FFFD escaped. The import takes a literal one for a decoding error."""
+    return text.replace("\ufffd", "\\ufffd").encode()
+
+
 async def build_header(database: AsyncSession, user_id: UUID) -> ExportHeader:
     audio_keys = await database.scalars(
         select(Recording.id)
@@ -80,7 +85,7 @@ async def write_document(
 ) -> None:
     """Write the user's export to `file`, one journal record per line."""
     header = await build_header(database, user_id)
-    file.write(header.model_dump_json(indent=2).removesuffix("\n}").encode())
+    file.write(encode_json(header.model_dump_json(indent=2).removesuffix("\n}")))
 
     total_count = await count_records(database, user_id)
     written_count = 0
@@ -94,7 +99,7 @@ async def write_document(
         async for rows in result.partitions():
             for row in rows:
                 record = section.schema.model_validate(row).model_dump_json(exclude=SYNC_FIELDS)
-                file.write(f"{separator}\n    {record}".encode())
+                file.write(encode_json(f"{separator}\n    {record}"))
                 separator = ","
             written_count += len(rows)
             await on_progress(written_count / total_count)

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { yieldToEventLoop } from '../chunking';
-import { ImportError, quoteValue } from './importError';
+import { ImportError } from './importError';
 import { normalizeLabel } from './importText';
 
 const DELIMITERS = [',', ';', '\t'];
@@ -20,6 +20,8 @@ export interface CsvTable {
   columnNames: string[];
   /** Without blank rows. */
   rows: CsvRow[];
+  delimiter: string;
+  endsWithLineBreak: boolean;
 }
 
 interface CsvHeader {
@@ -93,25 +95,6 @@ function parseRows(body: string, header: CsvHeader): Promise<CsvRow[]> {
   });
 }
 
-function checkColumns({ columnNames, rows }: CsvTable): void {
-  const duplicateName = columnNames.find(
-    (name, index) => name !== '' && columnNames.indexOf(name) !== index,
-  );
-  if (duplicateName !== undefined) {
-    throw new ImportError(
-      `The file has two columns named ${quoteValue(duplicateName)}. Remove one and try again.`,
-    );
-  }
-  const overlongRow = rows.find(({ cells }) =>
-    cells.some((cell, index) => !columnNames[index] && cell.trim() !== ''),
-  );
-  if (overlongRow) {
-    throw new ImportError(
-      `Row ${overlongRow.rowNumber} has text in a column that has no name. A separator inside a note may have split it. Fix that row or export the file again.`,
-    );
-  }
-}
-
 /**
  * Parses CSV with any common delimiter and line ending. The table starts at the first line for
  * which `isHeader` is true; returns null when there is none.
@@ -128,7 +111,10 @@ export async function parseCsvTable(
     header.isPadded ? removeQuotePadding(body, header.delimiter) : body,
     header,
   );
-  const table = { columnNames: header.columnNames, rows };
-  checkColumns(table);
-  return table;
+  return {
+    columnNames: header.columnNames,
+    delimiter: header.delimiter,
+    rows,
+    endsWithLineBreak: body.endsWith('\n'),
+  };
 }

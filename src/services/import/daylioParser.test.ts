@@ -107,6 +107,13 @@ describe('notes', () => {
     expect(records.notes[0]?.body).toBe(expectedBody);
   });
 
+  test('a line that starts with a date stays in its note', async () => {
+    const body = 'Plans\n2025-02-01, pack, clean, drive, eat, rest, sleep';
+    const { records } = await convertRows(`2025-01-01,09:00,good,,,"${body}"`);
+
+    expect(records.notes[0]?.body).toBe(body);
+  });
+
   test('a title without text becomes the body', async () => {
     const { records } = await convertRows('2025-01-01,09:00,good,,Only a title,');
 
@@ -151,6 +158,12 @@ describe('notes', () => {
 
     expect(records.notes.map(note => note.body)).toEqual(['Earlier', 'Later']);
   });
+});
+
+test('the preview says when times cannot be read', async () => {
+  const { preview } = await convertRows('2025-01-01,evening,good,,,');
+
+  expect(preview.ignoredFields).toEqual(['unreadable times of day']);
 });
 
 test('activities that differ only in case are one habit', async () => {

@@ -1,11 +1,13 @@
 import type { LocalDate } from '../../domain/localDate';
 import type { Level } from '../../domain/records';
 import { mapInChunks } from '../chunking';
+import { checkCsvIntegrity } from './csvIntegrity';
 import { parseCsvTable, type CsvRow, type CsvTable } from './csvTable';
 import { parseDateColumn } from './dateColumn';
 import { ImportError, quoteValue } from './importError';
 import type { MoodEntry, MoodLogSource } from './importSource';
 import { cleanText, convertMarkupToText, normalizeLabel } from './importText';
+import { parseTimeCell } from './timeCell';
 
 /** Daylio's default labels from level 1 to 5, in English, Italian, Polish, French and German. */
 const DEFAULT_MOOD_LABELS = [
@@ -27,7 +29,8 @@ const KNOWN_COLUMNS = [
   ...REQUIRED_COLUMNS,
   ...['year', 'date', 'weekday', 'time', 'activities', 'note_title', 'note'],
 ];
-const TIME_PATTERN = /^(\d{1,2})[:.](\d{2})(?:[:.]\d{2})?(?:\s?([ap])\.?\s?m\.?)?$/i;
+/** What a spreadsheet leaves of text that starts with `=`, `+` or `-`. */
+const FORMULA_ERROR_PATTERN = /^(?:#(?:NAME|NOM|NOME|NAZWA)\?|#(?:ERROR|VALUE)!|Err:5\d\d)$/;
 
 function isDaylioHeader(columnNames: string[]): boolean {
   const knownColumnCount = columnNames.filter(name => KNOWN_COLUMNS.includes(name)).length;
@@ -48,15 +51,16 @@ function checkRequiredColumns(columnNames: string[]): void {
   }
 }
 
-/** Returns the instant of a wall time such as `21:10` or `5:01 PM` in the device's time zone. */
-function parseTimestamp(localDate: LocalDate, time: string): number | null {
-  const [, hourText, minuteText, meridiem] = TIME_PATTERN.exec(time.trim()) ?? [];
-  if (!hourText) return null;
-  const hour = meridiem
-    ? (Number(hourText) % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0)
-    : Number(hourText);
-  const timestamp = Date.parse(`${localDate}T${String(hour).padStart(2, '0')}:${minuteText}:00`);
-  return Number.isNaN(timestamp) ? null : timestamp;
+function checkRow({ rowNumber, cells }: CsvRow, moodLabel: string): void {
+  if (moodLabel === '') {
+    throw new ImportError(`Row ${rowNumber} has no mood. Add one or remove that row.`);
+  }
+  const formulaError = cells.find(cell => FORMULA_ERROR_PATTERN.test(cell));
+  if (formulaError) {
+    throw new ImportError(
+      `A spreadsheet has replaced some of your words in row ${rowNumber} with ${quoteValue(formulaError)}. Use the original export, which still has them.`,
+    );
+  }
 }
 
 function listIgnoredColumns({ columnNames, rows }: CsvTable): string[] {
@@ -66,29 +70,32 @@ function listIgnoredColumns({ columnNames, rows }: CsvTable): string[] {
 }
 
 /** Parses a Daylio CSV export. Returns null when `text` has no Daylio header. */
-export async function parseDaylioCsv(text: string): Promise<MoodLogSource | null> {
+export async function parseDaylioCsv(
+  text: string,
+  today: LocalDate,
+): Promise<MoodLogSource | null> {
   const table = await parseCsvTable(text, isDaylioHeader);
   if (!table) return null;
   const { columnNames } = table;
   checkRequiredColumns(columnNames);
+  checkCsvIntegrity(table);
 
   const getCell = (row: CsvRow, columnName: string) =>
     row.cells[columnNames.indexOf(columnName)] ?? '';
   const rows = table.rows.filter(row => KNOWN_COLUMNS.some(name => getCell(row, name).trim()));
   const dates = await parseDateColumn(
     rows.map(row => getCell(row, 'full_date')),
+    today,
     index => `Row ${rows[index]?.rowNumber}`,
   );
 
   const entries = await mapInChunks(rows, (row, index): MoodEntry => {
     const localDate = dates[index] as LocalDate;
     const moodLabel = normalizeLabel(getCell(row, 'mood'));
-    if (moodLabel === '') {
-      throw new ImportError(`Row ${row.rowNumber} has no mood. Add one or remove that row.`);
-    }
+    checkRow(row, moodLabel);
     return {
       localDate,
-      timestamp: parseTimestamp(localDate, getCell(row, 'time')),
+      timestamp: parseTimeCell(localDate, getCell(row, 'time')),
       moodLabel,
       sleepQuality: null,
       activities: cleanText(getCell(row, 'activities'))
@@ -99,11 +106,18 @@ export async function parseDaylioCsv(text: string): Promise<MoodLogSource | null
     };
   });
 
+  const hasUnreadableTime = rows.some(
+    (row, index) => entries[index]?.timestamp === null && getCell(row, 'time').trim() !== '',
+  );
+
   return {
     format: 'daylio',
     // Daylio writes the newest row first.
     entries: entries.reverse(),
     knownMoodLevels: MOOD_LEVELS,
-    ignoredFields: listIgnoredColumns(table),
+    ignoredFields: [
+      ...listIgnoredColumns(table),
+      ...(hasUnreadableTime ? ['unreadable times of day'] : []),
+    ],
   };
 }

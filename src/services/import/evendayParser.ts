@@ -5,6 +5,7 @@ import { LIMITS } from '../../domain/limits';
 import { isLocalDate } from '../../domain/localDate';
 import { LEVELS } from '../../domain/records';
 import { countCodePoints, removeUnstorableCharacters } from '../../domain/text';
+import { EARLIEST_IMPORT_DATE } from './dateColumn';
 import { ImportError } from './importError';
 import type { EvendaySource, ImportRecords } from './importSource';
 import { parseItems, parseValue } from './jsonValidation';
@@ -24,8 +25,10 @@ function createRequiredTextSchema(maxLength: number) {
 }
 
 const idSchema = z.guid().toLowerCase();
-const dateSchema = z.string().refine(isLocalDate);
-const instantSchema = z.iso.datetime({ offset: true }).transform(at => new Date(at).toISOString());
+const dateSchema = z.string().refine(date => isLocalDate(date) && date >= EARLIEST_IMPORT_DATE);
+const instantSchema = z.iso
+  .datetime({ offset: true })
+  .transform(instant => new Date(instant).toISOString());
 const levelSchema = z.literal(LEVELS).nullable();
 
 const checkInSchema = z

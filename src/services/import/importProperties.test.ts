@@ -16,7 +16,7 @@ const textArbitrary = fc
   .map(parts => parts.join(''));
 
 const rowArbitrary = fc.record({
-  full_date: fc.nat(800).map(dayCount => addDays('2024-01-01', dayCount)),
+  full_date: fc.nat(790).map(dayCount => addDays('2024-01-01', dayCount)),
   time: fc.constantFrom('08:05', '12:30 AM', '5:01 PM', '21:10'),
   mood: fc.constantFrom('rad', 'Good', 'meh ', 'bad', 'custom'),
   activities: fc.subarray(['walk', 'tea, green', 'work']).map(names => names.join(' | ')),

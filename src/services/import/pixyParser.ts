@@ -43,11 +43,12 @@ const itemSchema = z.object({
 });
 
 /** Parses the decoded JSON of a Pixy export. */
-export async function parsePixyJson(json: unknown): Promise<MoodLogSource> {
+export async function parsePixyJson(json: unknown, today: LocalDate): Promise<MoodLogSource> {
   const file = parseValue(fileSchema, json, 'This Pixy file');
   const items = await parseItems(itemSchema, Object.values(file.items), 'Entry');
   const dates = await parseDateColumn(
     items.map(item => item.date),
+    today,
     index => `Entry ${index + 1}`,
   );
   const tags = [...(file.settings?.tags ?? []), ...(file.tags ?? [])];
