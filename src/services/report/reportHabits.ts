@@ -4,7 +4,7 @@ import { formatCount } from '../../domain/text';
 import { html, type Markup } from './html';
 import type { ReportInput } from './reportInput';
 
-const HABIT_AIMS: Record<HabitType, string> = {
+const HABIT_TYPE_LABELS: Record<HabitType, string> = {
   build: 'Building',
   reduce: 'Reducing',
   observe: 'Observing',
@@ -36,7 +36,8 @@ export function renderHabits({ journal, range }: ReportInput): Markup | null {
         ({ habit, tickCount }) =>
           html`<li class="spread">
             <span
-              ><bdi>${habit.name}</bdi> <span class="caption">${HABIT_AIMS[habit.type]}</span></span
+              ><bdi>${habit.name}</bdi>
+              <span class="caption">${HABIT_TYPE_LABELS[habit.type]}</span></span
             >
             <b>${formatCount(tickCount, 'day')}</b>
           </li>`,

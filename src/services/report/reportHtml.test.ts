@@ -55,7 +55,13 @@ test('a day without data is a gap in the line and is left out of the average', (
 test('compares the halves of the range', () => {
   const text = extractText(buildHtml([{ mood: 1 }, { mood: 2 }, { mood: 4 }, { mood: 5 }]));
 
-  expect(text).toContain('Mood Very low (1) to Great (5) 3.0 near Okay 1.5 4.5 4');
+  expect(text).toContain('Mood Very low (1) to Great (5) 3.0 near “Okay” 1.5 → 4.5');
+});
+
+test('counts the days at 1 or 2 beside the days with an answer', () => {
+  const entries = [{ mood: 1 }, { mood: 2 }, null, { mood: 3 }] as const;
+
+  expect(extractText(buildHtml([...entries], { areas: ['mood'] }))).toContain('1.5 → 3.0 2 3');
 });
 
 test('an area without answers has no chart and no zero average', () => {

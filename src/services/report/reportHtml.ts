@@ -1,3 +1,4 @@
+import type { LocalDate } from '../../domain/localDate';
 import { formatCount } from '../../domain/text';
 import { html, type Markup } from './html';
 import { renderChart } from './reportCharts';
@@ -8,24 +9,17 @@ import { renderNotes } from './reportNotes';
 import { renderStyles } from './reportStyles';
 import { renderCoverage, renderSummaryTable } from './reportSummary';
 
-function renderHeader({
-  displayName,
-  range,
-  createdOn,
-  includesNotes,
-  formatter,
-}: ReportInput): Markup {
-  const [from, to, created] = [range.from, range.to, createdOn].map(date =>
-    formatter.formatDate(date, 'medium'),
-  );
+function renderHeader(input: ReportInput): Markup {
+  const { displayName, range, createdOn, includesNotes, formatter } = input;
+  const formatDate = (date: LocalDate) => formatter.formatDate(date, 'medium');
   return html`<header>
       <div class="spread">
         <h1>Wellbeing report</h1>
-        <span class="caption">Made with Evenday on ${`${created}`}</span>
+        <span class="caption">Made with Evenday on ${formatDate(createdOn)}</span>
       </div>
       <div class="spread">
         <p class="subtitle">
-          <b><bdi>${displayName}</bdi></b> · ${`${from} to ${to}`}
+          <b><bdi>${displayName}</bdi></b> · ${formatDate(range.from)} to ${formatDate(range.to)}
         </p>
         <span class="caption">${includesNotes ? 'Notes included' : 'Notes not included'}</span>
       </div>

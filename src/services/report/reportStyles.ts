@@ -113,6 +113,7 @@ export function renderStyles(palette: ReportPalette): Markup {
       border-color: ${inputBorder};
       color: ${textSecondary};
       font-size: 11px;
+      vertical-align: bottom;
     }
     th:last-child,
     td:last-child {
@@ -126,7 +127,7 @@ export function renderStyles(palette: ReportPalette): Markup {
       text-align: right;
     }
     .sparkline {
-      width: 30%;
+      width: 27%;
     }
 
     figure {

@@ -7,6 +7,8 @@ import { renderCoverageStrip, renderSparkline } from './reportCharts';
 import type { ReportInput } from './reportInput';
 import { formatMean, listValues, type Measure } from './reportMeasures';
 
+const MAX_LOW_LEVEL = 2;
+
 export function renderCoverage({ journal, range, formatter, palette }: ReportInput): Markup {
   const checkIns = journal.checkIns.filter(checkIn => isInRange(checkIn.localDate, range));
   const checkInDates = new Set(checkIns.map(checkIn => checkIn.localDate));
@@ -38,7 +40,13 @@ function describeScale({ field }: Measure): string {
 function describeAverage({ field, answers }: Measure): string {
   if (field === 'positiveMoment') return `on ${formatCount(computeSum(answers), 'day')}`;
   if (field === 'sleepHours') return 'a night';
-  return `near ${formatAnswer(field, Math.round(Number(computeMean(answers))))}`;
+  return `near “${formatAnswer(field, Math.round(Number(computeMean(answers))))}”`;
+}
+
+/** An average hides a few very low days, so the summary counts them. */
+function formatLowDayCount({ field, answers }: Measure): string {
+  if (field === 'positiveMoment' || field === 'sleepHours') return '';
+  return String(answers.filter(answer => answer <= MAX_LOW_LEVEL).length);
 }
 
 function renderSummaryRow(measure: Measure, input: ReportInput): Markup {
@@ -52,6 +60,9 @@ function renderSummaryRow(measure: Measure, input: ReportInput): Markup {
     </tr>`;
   }
   const halfIndex = Math.ceil(days.length / 2);
+  const halfMeans = [days.slice(0, halfIndex), days.slice(halfIndex)].map(halfDays =>
+    formatMean(field, listValues(halfDays), input),
+  );
   return html`<tr>
     ${heading}
     <td>
@@ -59,8 +70,8 @@ function renderSummaryRow(measure: Measure, input: ReportInput): Markup {
       ><small>${describeAverage(measure)}</small>
     </td>
     <td class="sparkline">${renderSparkline(measure)}</td>
-    <td class="number">${formatMean(field, listValues(days.slice(0, halfIndex)), input)}</td>
-    <td class="number">${formatMean(field, listValues(days.slice(halfIndex)), input)}</td>
+    <td class="number">${halfMeans.join(' → ')}</td>
+    <td class="number">${formatLowDayCount(measure)}</td>
     <td class="number">${answers.length}</td>
   </tr>`;
 }
@@ -74,17 +85,17 @@ export function renderSummaryTable(measures: readonly Measure[], input: ReportIn
           <th>Area</th>
           <th>Average</th>
           <th>${measures[0]?.averageDays ? '7-day average' : 'Day by day'}</th>
-          <th class="number">First half</th>
-          <th class="number">Second half</th>
-          <th class="number">Days</th>
+          <th class="number">First half →<br />second half</th>
+          <th class="number">Days at<br />1 or 2</th>
+          <th class="number">Days<br />answered</th>
         </tr>
       </thead>
       ${measures.map(measure => renderSummaryRow(measure, input))}
     </table>
     <p class="caption">
-      On every scale, 5 is the favourable end; the dotted line marks the middle. “First half” and
-      “Second half” are the averages of the earlier and later dates. A day without an answer is a
-      gap and is left out of averages.
+      On every scale, 5 is the favourable end; the dotted line marks the middle. The halves are the
+      averages of the earlier and later dates. A day without an answer is a gap and is left out of
+      averages.
     </p>
   </section>`;
 }
