@@ -25,7 +25,11 @@ export type ExportState = { kind: ExportKind } & (
   | { status: 'failed'; message: string }
 );
 
-export interface DataExport {
+export function isExportRunning(state: ExportState | null): boolean {
+  return state?.status === 'syncing' || state?.status === 'preparing';
+}
+
+interface DataExport {
   /** Null before the first export and after `cancel`. */
   state: ExportState | null;
   start(kind: ExportKind, options?: { allowsUnsynced: boolean }): void;

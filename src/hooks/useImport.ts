@@ -13,7 +13,7 @@ import { useToday } from './useToday';
 export type { Activity, ImportPreview, MoodLabel } from '../services/import/importPreview';
 export type { ImportChoices, ImportFile, ImportProgress, ImportSummary };
 
-export type ImportState =
+type ImportState =
   | { status: 'idle' }
   | { status: 'reading' }
   | { status: 'refused'; message: string }
@@ -22,7 +22,7 @@ export type ImportState =
   | { status: 'importing'; file: ImportFile; progress: ImportProgress }
   | { status: 'finished'; summary: ImportSummary };
 
-export interface ImportFlow {
+interface ImportFlow {
   state: ImportState;
   /** Cancelling the picker keeps the current state. */
   pickFile(): Promise<void>;
@@ -42,11 +42,15 @@ export function useImport(): ImportFlow {
 
   async function pickFile(): Promise<void> {
     try {
-      const picked = await platform.documentPicker.pickDocument();
-      if (!picked) return;
+      const pickedDocument = await platform.documentPicker.pickDocument();
+      if (!pickedDocument) return;
       setState({ status: 'reading' });
       await yieldToEventLoop();
-      setState({ status: 'previewing', file: await readImportFile(picked, today), failure: null });
+      setState({
+        status: 'previewing',
+        file: await readImportFile(pickedDocument, today),
+        failure: null,
+      });
     } catch (error) {
       setState({ status: 'refused', message: describeImportError(error) });
     }

@@ -14,7 +14,7 @@ import { useToday } from './useToday';
 /** Paper is white in every appearance. */
 const REPORT_PALETTE = { ...lightColors, areaColors: lightAreaColors };
 
-export interface ReportPdf {
+interface ReportPdf {
   /** Undefined while printing and after a failure. */
   file: ExportFile | undefined;
   error: Error | null;

@@ -46,7 +46,12 @@ test('report', async ({ page, today, createAccount, openApp, captureState, conso
   await captureState('report-preview');
 });
 
-test('report and export of an empty journal', async ({ page, createAccount, openApp, captureState }) => {
+test('report and export of an empty journal', async ({
+  page,
+  createAccount,
+  openApp,
+  captureState,
+}) => {
   await openApp({ account: await createAccount() });
   await openMeRow(page, 'Export report');
   await expect(page.getByText('No check-ins in these dates')).toBeVisible();
@@ -124,11 +129,7 @@ test('import of an Evenday file', async ({
 }) => {
   consoleLog.allowMessage(/Failed to load resource/);
   const file = JSON.parse(readImportFixture('evenday-v1.json'));
-  const audioKey = file.notes[0].id;
-  Object.assign(file.notes[0], { audioKey, audioSeconds: 30 });
-  file.recordings = [
-    { audioKey, url: '/downloads/recording?token=x', expiresAt: '2999-01-01T00:00:00Z' },
-  ];
+  file.recordings[0].expiresAt = '2999-01-01T00:00:00Z';
   await openApp({ account: await createAccount() });
   await openMeRow(page, 'Import');
   const importButton = page.getByRole('button', { name: 'Import 3 days' });
@@ -157,13 +158,28 @@ test('import of an Evenday file', async ({
   await captureState('export-unsynced');
 });
 
-test('import of a file with long names and hundreds of activities', async ({ page, today, createAccount, openApp, captureState }) => {
+test('import of a file with long names and hundreds of activities', async ({
+  page,
+  today,
+  createAccount,
+  openApp,
+  captureState,
+}) => {
   const rows = listDates(getTrailingRange(today, 300)).map((date, index) =>
     [date, MOODS[index % 2], index === 299 ? MOODS.join(' and ') : `activity ${index + 1}`].join(),
   );
   await openApp({ account: await createAccount() });
   await openMeRow(page, 'Import');
-  await chooseImportFile(page, `daylio_export_${today} (copy from my old phone).csv`, ['full_date,mood,activities', ...rows.reverse()].join('\n'));
+  await chooseImportFile(
+    page,
+    `daylio_export_${today} (copy from my old phone).csv`,
+    ['full_date,mood,activities', ...rows.reverse()].join('\n'),
+  );
   await page.getByRole('button', { name: /recognised moods/ }).click();
   await captureState('import-long-content', { includesFullHeight: true });
+
+  await page.getByRole('button', { name: 'Show 160 more' }).click();
+  await captureState('import-all-activities', {
+    prepareVariant: () => page.getByText(/^Left out/).scrollIntoViewIfNeeded(),
+  });
 });

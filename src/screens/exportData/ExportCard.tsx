@@ -2,14 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CardHeading } from '../../components/CardHeading';
 import type { IconName } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
 import { InlineError, InlineMessage } from '../../components/InlineMessage';
 import { ProgressBar } from '../../components/Progress';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../domain/text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { ExportState } from '../../hooks/useDataExport';
+import { isExportRunning, type ExportState } from '../../hooks/useDataExport';
 import { spacing } from '../../theme';
 
 type FinishedState = Extract<ExportState, { status: 'finished' }>;
@@ -25,7 +25,7 @@ function describeOmission({ kind, isSynced, missingRecordingCount }: FinishedSta
 }
 
 function SharedMessage({ state }: { state: FinishedState }) {
-  const message = 'Shared. No copy is left in the app.';
+  const message = 'Shared. Your journal stays here, just as it was.';
   const omission = describeOmission(state);
   useAnnouncement(`${message} ${omission ?? ''}`);
   return (
@@ -60,20 +60,9 @@ interface Props {
 }
 
 export function ExportCard({ icon, title, subtitle, description, action, state, onCancel }: Props) {
-  const isRunning = state?.status === 'syncing' || state?.status === 'preparing';
   return (
     <Card>
-      <View style={styles.heading}>
-        <IconTile icon={icon} size={44} />
-        <View style={styles.titles}>
-          <Text variant="subheading" role="heading">
-            {title}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        </View>
-      </View>
+      <CardHeading icon={icon} title={title} subtitle={subtitle} />
       <Text color="textSecondary">{description}</Text>
       {state?.status === 'syncing' && <ExportProgress label="Backing up first" fraction={0} />}
       {state?.status === 'preparing' && (
@@ -81,7 +70,7 @@ export function ExportCard({ icon, title, subtitle, description, action, state, 
       )}
       {state?.status === 'failed' && <InlineError message={state.message} />}
       {state?.status === 'finished' && state.isShared && <SharedMessage state={state} />}
-      {isRunning ? (
+      {isExportRunning(state) ? (
         <Button label="Cancel" variant="tonal" isCompact onPress={onCancel} />
       ) : (
         <Button isCompact {...action} />
@@ -91,7 +80,5 @@ export function ExportCard({ icon, title, subtitle, description, action, state, 
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  titles: { flex: 1 },
   progress: { gap: spacing.tight },
 });

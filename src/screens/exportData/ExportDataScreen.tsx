@@ -4,7 +4,7 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { formatCount } from '../../domain/text';
-import { useDataExport, type ExportKind } from '../../hooks/useDataExport';
+import { isExportRunning, useDataExport, type ExportKind } from '../../hooks/useDataExport';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCheckIns, useNotes } from '../../hooks/useRecords';
 import { ExportCard } from './ExportCard';
@@ -20,21 +20,20 @@ export function ExportDataScreen() {
   const checkInCount = useCheckIns().data?.length;
   const recordingCount = useNotes().data?.filter(note => note.audioKey !== null).length;
 
-  const isRunning = state?.status === 'syncing' || state?.status === 'preparing';
   const getCardProps = (kind: ExportKind, label: string, isAvailable: boolean) => ({
     state: state?.kind === kind ? state : null,
     onCancel: cancel,
     action: {
       label,
       variant: kind === 'json' ? ('primary' as const) : ('tonal' as const),
-      isDisabled: isRunning || !isAvailable,
+      isDisabled: isExportRunning(state) || !isAvailable,
       onPress: () => start(kind),
     },
   });
 
   return (
     <Screen header={<StackHeader title="Export data" />}>
-      <Text color="textSecondary">Your journal is yours. Take a copy whenever you like.</Text>
+      <Text color="textSecondary">Your journal is yours. Take a copy any time.</Text>
       {!isOnline && (
         <InlineMessage
           icon="cloud-off-outline"
@@ -45,7 +44,7 @@ export function ExportDataScreen() {
         icon="archive-arrow-up-outline"
         title="Everything"
         subtitle="JSON · Can be imported again"
-        description="Every check-in, note and habit. It links to your recordings for 24 hours at most, so save those below."
+        description="Every check-in, note and habit. Links to your recordings last 24 hours, so save those too."
         {...getCardProps('json', 'Export everything', isOnline)}
       />
       <ExportCard

@@ -1,34 +1,49 @@
+import { useState } from 'react';
+
+import { Button } from '../../components/Button';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { InlineMessage } from '../../components/InlineMessage';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { LIMITS } from '../../domain/limits';
 import { formatCount } from '../../domain/text';
 import type { Activity } from '../../hooks/useImport';
 
+/** This many of the most frequent activities are shown and chosen at first. */
+export const INITIAL_ACTIVITY_COUNT = 40;
+
 interface Props {
+  /** Most frequent first. */
   activities: Activity[];
-  /** The number of rarer activities in the file that are not offered. */
-  omittedCount: number;
   chosenActivities: readonly Activity[];
   onChange: (activities: readonly Activity[]) => void;
 }
 
-export function ActivityChoice({ activities, omittedCount, chosenActivities, onChange }: Props) {
-  const isAllChosen = chosenActivities.length === activities.length;
+export function ActivityChoice({ activities, chosenActivities, onChange }: Props) {
+  const [showsAll, setShowsAll] = useState(() =>
+    activities.slice(INITIAL_ACTIVITY_COUNT).some(activity => chosenActivities.includes(activity)),
+  );
+  const offeredActivities = activities.slice(0, LIMITS.habitCount);
+  const visibleActivities = showsAll
+    ? offeredActivities
+    : activities.slice(0, INITIAL_ACTIVITY_COUNT);
+  const hiddenCount = offeredActivities.length - visibleActivities.length;
+  const omittedCount = activities.length - offeredActivities.length;
+  const isAllChosen = chosenActivities.length === visibleActivities.length;
   return (
     <>
       <SectionHeader
         title="Activities"
         action={{
           label: isAllChosen ? 'Select none' : 'Select all',
-          onPress: () => onChange(isAllChosen ? [] : activities),
+          onPress: () => onChange(isAllChosen ? [] : visibleActivities),
         }}
       />
       <Text color="textSecondary">
         Each one you choose becomes a habit to observe, ticked on the days it happened.
       </Text>
       <ChipGroup>
-        {activities.map(activity => {
+        {visibleActivities.map(activity => {
           const isChosen = chosenActivities.includes(activity);
           return (
             <Chip
@@ -48,9 +63,17 @@ export function ActivityChoice({ activities, omittedCount, chosenActivities, onC
           );
         })}
       </ChipGroup>
-      {omittedCount > 0 && (
+      {hiddenCount > 0 && (
+        <Button
+          label={`Show ${hiddenCount} more`}
+          variant="tonal"
+          isCompact
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      {showsAll && omittedCount > 0 && (
         <InlineMessage
-          message={`Left out: ${formatCount(omittedCount, 'rarer activity', 'rarer activities')}. A journal can have ${activities.length} habits.`}
+          message={`Left out: ${formatCount(omittedCount, 'rarer activity', 'rarer activities')}. A journal can have ${LIMITS.habitCount} habits.`}
         />
       )}
     </>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { IconTile } from '../../components/IconTile';
+import { CardHeading } from '../../components/CardHeading';
 import { InlineMessage } from '../../components/InlineMessage';
 import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../contexts/ThemeContext';
@@ -31,15 +31,11 @@ export function FileOverview({ file: { name, preview } }: { file: ImportFile }) 
   const { format, range, recordingCount, ignoredFields } = preview;
   return (
     <Card>
-      <View style={styles.heading}>
-        <IconTile icon="file-check-outline" size={44} />
-        <View style={styles.titles}>
-          <Text variant="subheading" role="heading">{`From ${FORMAT_NAMES[format]}`}</Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
-            {name}
-          </Text>
-        </View>
-      </View>
+      <CardHeading
+        icon="file-check-outline"
+        title={`From ${FORMAT_NAMES[format]}`}
+        subtitle={name}
+      />
       <View style={styles.totals}>
         {listTotals(preview).map(([count, singular, plural]) => (
           <View key={singular} accessible style={styles.total}>
@@ -59,7 +55,7 @@ export function FileOverview({ file: { name, preview } }: { file: ImportFile }) 
       {recordingCount > 0 && (
         <InlineMessage
           icon="microphone-outline"
-          message="Recordings come along for 24 hours after the export, while the account that made it exists."
+          message="Recordings come too, if the export is under 24 hours old and its account still exists."
         />
       )}
       {ignoredFields.length > 0 && (
@@ -70,8 +66,6 @@ export function FileOverview({ file: { name, preview } }: { file: ImportFile }) 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  titles: { flex: 1 },
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
   total: {
     flexGrow: 1,

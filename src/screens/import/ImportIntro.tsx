@@ -1,5 +1,5 @@
-import { InlineMessage } from '../../components/InlineMessage';
 import { EmptyState } from '../../components/EmptyState';
+import { InlineMessage } from '../../components/InlineMessage';
 import { ListGroup, ListRow } from '../../components/List';
 
 export function ImportIntro() {
@@ -14,7 +14,7 @@ export function ImportIntro() {
         <ListRow
           icon="file-delimited-outline"
           label="Daylio"
-          description="Export your entries as a CSV file, not as a backup."
+          description="Export entries as CSV, not as a backup."
         />
         <ListRow
           icon="dots-grid"
@@ -24,7 +24,7 @@ export function ImportIntro() {
         <ListRow
           icon="archive-arrow-up-outline"
           label="Evenday"
-          description="The JSON file from Me, then Export data."
+          description="The JSON file from “Export data”."
         />
       </ListGroup>
       <InlineMessage

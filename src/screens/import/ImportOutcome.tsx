@@ -28,7 +28,7 @@ export function ImportOutcome({ summary }: { summary: ImportSummary }) {
       <EmptyState
         icon="check-all"
         title={title}
-        message="Everything in this file is already in your journal."
+        message="Your journal already has these days, and they stay as they are."
       />
     );
   }
@@ -53,7 +53,7 @@ export function ImportOutcome({ summary }: { summary: ImportSummary }) {
       </ListGroup>
       {keptDayCount > 0 && (
         <InlineMessage
-          message={`${formatCount(keptDayCount, 'day')} already had a check-in and kept it.`}
+          message={`${formatCount(keptDayCount, 'day')} already had a check-in, which stayed as it was.`}
         />
       )}
     </>

@@ -8,12 +8,11 @@ import { ProgressBar } from '../../components/Progress';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
-import { LIMITS } from '../../domain/limits';
 import type { Level } from '../../domain/records';
 import { formatCount } from '../../domain/text';
 import type { Activity, ImportChoices, ImportFile, ImportProgress } from '../../hooks/useImport';
 import { spacing } from '../../theme';
-import { ActivityChoice } from './ActivityChoice';
+import { ActivityChoice, INITIAL_ACTIVITY_COUNT } from './ActivityChoice';
 import { FileOverview } from './FileOverview';
 import { MoodMapping } from './MoodMapping';
 
@@ -51,9 +50,10 @@ interface Props {
 
 export function ImportReview({ file, progress, failure, onImport, onPickFile }: Props) {
   const { format, dayCount, moodLabels, activities } = file.preview;
-  const offeredActivities = activities.slice(0, LIMITS.habitCount);
   const [moodLevels, setMoodLevels] = useState<ReadonlyMap<string, Level>>(new Map());
-  const [chosenActivities, setChosenActivities] = useState<readonly Activity[]>(offeredActivities);
+  const [chosenActivities, setChosenActivities] = useState<readonly Activity[]>(
+    activities.slice(0, INITIAL_ACTIVITY_COUNT),
+  );
 
   if (progress) {
     return (
@@ -77,7 +77,7 @@ export function ImportReview({ file, progress, failure, onImport, onPickFile }: 
           {unmappedCount === 0 && activities.length > 0 && (
             <InlineMessage
               icon="sprout-outline"
-              message={`${formatCount(chosenActivities.length, 'activity', 'activities')} chosen as habits.`}
+              message={`${chosenActivities.length} of ${formatCount(activities.length, 'activity', 'activities')} chosen as habits.`}
             />
           )}
           <Button
@@ -99,8 +99,7 @@ export function ImportReview({ file, progress, failure, onImport, onPickFile }: 
       )}
       {activities.length > 0 && (
         <ActivityChoice
-          activities={offeredActivities}
-          omittedCount={activities.length - offeredActivities.length}
+          activities={activities}
           chosenActivities={chosenActivities}
           onChange={setChosenActivities}
         />

@@ -15,7 +15,7 @@ import type { ExportFile } from '../../platform';
 import type { ScreenProps } from '../routes';
 
 const HEADER = <StackHeader title="Your report" />;
-const PAGE_SKELETON_HEIGHTS = [460, 160];
+const PAGE_SKELETON_HEIGHTS = [72, 72, 200, 200];
 
 interface ReportPagesProps {
   file: ExportFile;
@@ -83,18 +83,22 @@ export function ReportPreviewScreen({ route }: ScreenProps<'ReportPreview'>) {
   if (file) {
     return <ReportPages file={file} includesNotes={route.params.includesNotes} onRetry={retry} />;
   }
-  return (
-    <Screen header={HEADER}>
-      {error ? (
+  if (error) {
+    return (
+      <Screen header={HEADER}>
         <ErrorState
           title="The report couldn’t be made"
           message="Your phone may be short of space. Free some up, or choose fewer dates."
           icon="file-alert-outline"
           onRetry={retry}
         />
-      ) : (
-        <Skeleton cardHeights={PAGE_SKELETON_HEIGHTS} />
-      )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={HEADER}>
+      <Text color="textSecondary">Putting your pages together…</Text>
+      <Skeleton cardHeights={PAGE_SKELETON_HEIGHTS} />
     </Screen>
   );
 }

@@ -75,7 +75,6 @@ export function ReportRangePicker({ choice, onChange }: Props) {
         value={choice}
         onChange={onChange}
       />
-
       <ListGroup>
         {/* Moving one end past the other takes the other along. */}
         <DateRow
