@@ -36,6 +36,8 @@ def create_engine(pool_size: int, isolation_level: str) -> AsyncEngine:
         pool_size=pool_size,
         max_overflow=0,
         pool_pre_ping=True,
+        # The app gives up after 10 seconds, so a longer queue would serve abandoned requests.
+        pool_timeout=10,
         isolation_level=isolation_level,
         hide_parameters=True,
         connect_args={"options": "-c timezone=UTC", **CONNECTION_TIMEOUTS},
