@@ -20,10 +20,13 @@ export function InlineMessage({
   icon = 'information-outline',
   color = 'textSecondary',
 }: Props) {
-  const { colors } = useTheme();
+  const { colors, typography, systemFontScale } = useTheme();
+  const lineHeight = typography.caption.lineHeight * Math.min(2, systemFontScale);
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={18} color={colors[color]} />
+      <View style={[styles.icon, { height: lineHeight }]}>
+        <Icon name={icon} size={18} color={colors[color]} />
+      </View>
       <Text variant="caption" color={color} style={styles.text}>
         {message}
       </Text>
@@ -42,5 +45,6 @@ export function InlineError({ message }: { message: string }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.tight, paddingHorizontal: 2 },
+  icon: { justifyContent: 'center' },
   text: { flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import { radii, sizes } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
 }

@@ -11,7 +11,7 @@ const DEFAULT_MAX_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 1.6,
 };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;

@@ -1,6 +1,7 @@
-import { createContext, type ReactNode, useContext } from 'react';
+import { createContext, type ReactNode } from 'react';
 
 import type { Platform } from '../platform';
+import { useRequiredContext } from './useRequiredContext';
 
 const PlatformContext = createContext<Platform | null>(null);
 
@@ -14,7 +15,5 @@ export function PlatformProvider({ platform, children }: PlatformProviderProps) 
 }
 
 export function usePlatform(): Platform {
-  const platform = useContext(PlatformContext);
-  if (platform === null) throw new Error('usePlatform requires a PlatformProvider ancestor');
-  return platform;
+  return useRequiredContext(PlatformContext, 'PlatformProvider');
 }

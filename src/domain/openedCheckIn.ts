@@ -19,7 +19,7 @@ export interface CheckInRequest {
   earlierDate?: LocalDate;
 }
 
-export interface StoredCheckInState {
+interface StoredCheckInState {
   today: LocalDate;
   drafts: CheckInDraft[];
   /** The check-in of the requested date, or of `today` without one. */

@@ -29,9 +29,9 @@ export interface PositiveMomentSignal extends PositiveMomentCount {
   historySupport: HistorySupport;
 }
 
-export const BUILDING_RANGE_LABEL = 'Building your range';
+const BUILDING_RANGE_LABEL = 'Building your range';
 
-export const COMPARISON_LABELS: Record<Comparison, string> = {
+const COMPARISON_LABELS: Record<Comparison, string> = {
   below: 'Lower than your usual',
   within: 'Within your usual',
   above: 'Higher than your usual',
@@ -48,10 +48,7 @@ export function getHistorySupport(dayCount: number): HistorySupport {
   return dayCount < STRONG_HISTORY_DAY_COUNT ? 'moderate' : 'strong';
 }
 
-export function compareWithRange(
-  value: number | null,
-  usualRange: UsualRange | null,
-): Comparison | null {
+function compareWithRange(value: number | null, usualRange: UsualRange | null): Comparison | null {
   if (value === null || usualRange === null) return null;
   if (value < usualRange.lowerBound) return 'below';
   return value > usualRange.upperBound ? 'above' : 'within';

@@ -5,7 +5,7 @@ import type { FakePlatform } from '../../test/fakes/platform';
 import { renderSignedInHook } from '../../test/fakes/renderSignedInHook';
 import { createSignedInPlatform } from '../../test/fakes/storedSession';
 import { buildCheckIn } from '../../test/support/records';
-import { useDrafts, useDraftStore } from './useDraft';
+import { useDrafts, useDraftStore } from './useDrafts';
 import { useJournal } from './useJournal';
 import { useCheckIns } from './useRecords';
 

@@ -5,7 +5,7 @@ export const fonts = {
   extraBold: 'Pretendard-ExtraBold',
 };
 
-export interface TextStyleToken {
+interface TextStyleToken {
   fontFamily: string;
   fontSize: number;
   lineHeight: number;

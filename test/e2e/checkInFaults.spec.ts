@@ -2,6 +2,7 @@ import {
   answerQuestions,
   completeQuickCheckIn,
   getAnswer,
+  getAreaCard,
   getButton,
   getHeading,
   saveCheckIn,
@@ -115,4 +116,22 @@ test('unreadable habits do not prevent a check-in', async ({ page, createAccount
   await completeQuickCheckIn(page);
 
   await expect(getButton(page, "Edit today's check-in")).toBeVisible();
+});
+
+test('saving an unchanged edit keeps a newer answer from another device', async ({
+  page,
+  today,
+  createAccount,
+  openApp,
+}) => {
+  const account = await createAccount({ journal: { checkIns: [buildCheckIn(today)] } });
+  await openApp({ account });
+  await getButton(page, "Edit today's check-in").click();
+  await getHeading(page, 'How is your mood today?').waitFor();
+  await account.seedJournal({ checkIns: [buildCheckIn(today, { calm: 5 })] });
+  await page.getByText('Very calm').waitFor({ state: 'attached' });
+
+  await saveCheckIn(page);
+
+  await expect(getAreaCard(page, 'Calm')).toContainText('Very calm');
 });

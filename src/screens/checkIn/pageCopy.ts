@@ -1,6 +1,6 @@
+import type { IconName } from '../../components/Icon';
 import type { AreaId } from '../../domain/areas';
 import type { CheckInPage } from '../../domain/checkInDraft';
-import type { IconName } from '../../components/Icon';
 
 interface PageCopy {
   question: string;

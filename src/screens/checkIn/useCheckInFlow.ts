@@ -71,7 +71,12 @@ export function useCheckInFlow(
   async function writeCheckIn(): Promise<void> {
     const localDate = chosenDate ?? getLocalTime(clock.now(), clock.getTimeZone()).date;
     const [savedCheckIn] = await journal.readCheckIns({ from: localDate, to: localDate });
-    const records = buildCheckInRecords(getDraft(), localDate, savedCheckIn);
+    const finalDraft = getDraft();
+    const isUnchanged =
+      finalDraft.kind === savedContent.kind && !hasCheckInChanges(finalDraft, savedContent);
+    // Writing an unchanged check-in would replace a newer edit from another device.
+    if (savedCheckIn && isUnchanged) return;
+    const records = buildCheckInRecords(finalDraft, localDate, savedCheckIn);
     // A habit can be deleted after the draft has ticked it.
     const habitLogs = records.habitLogs.filter(log => habits.some(({ id }) => id === log.habitId));
     await journal.save(

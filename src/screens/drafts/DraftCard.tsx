@@ -8,7 +8,7 @@ import { ListRow } from '../../components/List';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import type { LocalDate } from '../../domain/localDate';
-import { useDraftStore } from '../../hooks/useDraft';
+import { useDraftStore } from '../../hooks/useDrafts';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../theme';
 

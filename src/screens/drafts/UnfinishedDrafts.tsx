@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 
 import { CHECK_IN_DRAFT_PREFIX, checkInDraftSchema } from '../../domain/checkInDraft';
 import { buildNoteContent, NOTE_DRAFT_PREFIX, noteDraftSchema } from '../../domain/noteDraft';
-import { useDrafts } from '../../hooks/useDraft';
+import { useDrafts } from '../../hooks/useDrafts';
 import { DraftCard } from './DraftCard';
 
 function CheckInDrafts() {

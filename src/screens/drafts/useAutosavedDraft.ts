@@ -1,7 +1,7 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { showToast } from '../../components/Toast';
-import { useDraftStore } from '../../hooks/useDraft';
+import { useDraftStore } from '../../hooks/useDrafts';
 import { createObservableValue } from '../../platform/subscription';
 
 export type AutosaveStatus = 'unchanged' | 'saved' | 'failed';
@@ -13,7 +13,7 @@ interface Options<Draft> {
   hasChanges(draft: Draft): boolean;
 }
 
-export interface AutosavedDraft<Draft> {
+interface AutosavedDraft<Draft> {
   draft: Draft;
   autosaveStatus: AutosaveStatus;
   /** Returns the draft with every update so far, rendered or not. */

@@ -11,6 +11,7 @@ import { HABIT_TYPE_LABELS, RECENT_DAY_COUNT } from '../../domain/habits';
 import { listDates } from '../../domain/localDate';
 import type { DateRange, LocalDate } from '../../domain/localDate';
 import type { Habit } from '../../domain/records';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { radii, sizes, spacing } from '../../theme';
 import { HabitDays } from './HabitDays';
 import { useHabitTick } from './useHabitTick';
@@ -28,7 +29,9 @@ export function HabitCard({ habit, range, doneDates }: Props) {
   const styles = useStyles();
   const tickHabit = useHabitTick();
   const isDoneToday = doneDates.includes(range.to);
-  const summary = `${HABIT_TYPE_LABELS[habit.type]} · ${doneDates.length} of the last ${RECENT_DAY_COUNT} days`;
+  const { isNarrow } = useScreenSize();
+  const period = `${isNarrow || isLargeText ? '' : 'the last '}${RECENT_DAY_COUNT} days`;
+  const summary = `${HABIT_TYPE_LABELS[habit.type]} · ${doneDates.length} of ${period}`;
 
   const toggleDate = (localDate: LocalDate) =>
     tickHabit({ habitId: habit.id, localDate, done: !doneDates.includes(localDate) });

@@ -10,6 +10,7 @@ import { InlineError } from '../../components/InlineMessage';
 import { ScreenFrame } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
+import { getYear } from '../../domain/calendar';
 import { NO_RECORDING } from '../../domain/noteDraft';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { OpenedNote } from '../../hooks/useOpenedNote';
@@ -46,7 +47,7 @@ export function NoteEditor({ openedNote }: { openedNote: OpenedNote }) {
   const editor = useNoteEditor(openedNote, () => setDialog('leave'));
   const { draft, editDraft, isSavedNote } = editor;
   const deleteCopy = isSavedNote ? DELETE_NOTE_COPY : DISCARD_DRAFT_COPY;
-  const isThisYear = draft.localDate.slice(0, 4) === today.slice(0, 4);
+  const isThisYear = getYear(draft.localDate) === getYear(today);
   const paddingBottom = isCompact ? spacing.tight : Math.max(insets.bottom, spacing.gap);
   const isVoiceNoteHidden =
     isCompact && !isVoiceNoteRequested && editor.recorderStatus !== 'unsaved';
