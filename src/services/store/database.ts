@@ -23,6 +23,8 @@ export function createQuarantineEntry(key: string, text: string): Entries {
 /** One user's key-value storage, with an in-memory key index, atomic writes and a writer lock. */
 export class Database {
   private readonly writers = new SerialQueue();
+  /** Results of `listKeys`, so that a read does not scan the thousands of keys of a long journal. */
+  private readonly keysByPrefix = new Map<string, readonly string[]>();
   private isClosed = false;
 
   private constructor(
@@ -47,7 +49,10 @@ export class Database {
   }
 
   listKeys(prefix: string): string[] {
-    return [...this.keys].filter(key => key.startsWith(prefix));
+    const keys =
+      this.keysByPrefix.get(prefix) ?? [...this.keys].filter(key => key.startsWith(prefix));
+    this.keysByPrefix.set(prefix, keys);
+    return [...keys];
   }
 
   async read(key: string): Promise<string | undefined> {
@@ -94,8 +99,7 @@ export class Database {
       // The write is already committed: a key that stays behind reads as absent.
       await this.storage.removeMany(removedKeys).catch(() => undefined);
     }
-    for (const key of Object.keys(values)) this.keys.add(key);
-    for (const key of removedKeys) this.keys.delete(key);
+    this.updateKeyIndex(Object.keys(values), removedKeys);
   }
 
   /** Waits for queued writers, and rejects later ones. */
@@ -103,5 +107,14 @@ export class Database {
     return this.writers.run(async () => {
       this.isClosed = true;
     });
+  }
+
+  private updateKeyIndex(writtenKeys: string[], removedKeys: string[]): void {
+    const changedKeys = [...writtenKeys.filter(key => !this.keys.has(key)), ...removedKeys];
+    for (const key of writtenKeys) this.keys.add(key);
+    for (const key of removedKeys) this.keys.delete(key);
+    for (const prefix of this.keysByPrefix.keys()) {
+      if (changedKeys.some(key => key.startsWith(prefix))) this.keysByPrefix.delete(prefix);
+    }
   }
 }

@@ -1,6 +1,6 @@
 import { type DateRange, isInRange, type LocalDate } from '../../domain/localDate';
 import type { CollectionName, Journal, Note, Timestamps } from '../../domain/records';
-import { getMonth, getPartitionMonth } from './partitions';
+import { getPartitionKeyRange, getPartitionMonth } from './partitions';
 import type { RecordTables } from './recordTables';
 import type { Content, StoredRecord } from './storedRecord';
 
@@ -102,12 +102,9 @@ export class JournalReader {
     range: DateRange | undefined,
   ): Promise<LiveRecord<Name>[]> {
     const table = this.tables.get(collection);
-    const monthRange = range && { from: getMonth(range.from), to: getMonth(range.to) };
+    const keyRange = getPartitionKeyRange(collection, range);
     const storedRecords = await table.read(() =>
-      table.listPartitionKeys().filter(key => {
-        const month = getPartitionMonth(key);
-        return month !== null && (!monthRange || isInRange(month, monthRange));
-      }),
+      table.listPartitionKeys().filter(key => key >= keyRange.from && key < keyRange.to),
     );
     return toLiveRecords(storedRecords)
       .filter(record => !range || isInRange(record.localDate, range))

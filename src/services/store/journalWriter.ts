@@ -71,6 +71,7 @@ export class JournalWriter {
       const batches: RecordBatch[] = [];
       for (const collection of COLLECTION_NAMES) {
         const contents: Content[] = changes[collection] ?? [];
+        if (contents.length === 0) continue;
         const batch = await this.tables.openBatch(collection, listRecordKeys(collection, contents));
         for (const content of contents) {
           this.putContent(batch, content, entries, {

@@ -1,9 +1,10 @@
+import type { DateRange } from '../../domain/localDate';
 import type { CollectionName } from '../../domain/records';
 import { getLocalDate, type StoredRecord } from './storedRecord';
 
 const MONTH_PATTERN = /\/(\d{4}-\d{2})(?:\/|$)/;
 
-export function getMonth(localDate: string): string {
+function getMonth(localDate: string): string {
   return localDate.slice(0, 7);
 }
 
@@ -33,6 +34,16 @@ export function getPartitionKey(
       return `${prefix}${localDate ? getMonth(localDate) : 'deleted'}/${record.key}`;
     }
   }
+}
+
+/** Returns the bounds between which the keys of `range`'s months sort. `to` is exclusive. */
+export function getPartitionKeyRange(
+  collection: CollectionName,
+  range: DateRange = { from: '0000-01-01', to: '9999-12-31' },
+): { from: string; to: string } {
+  const prefix = getPartitionPrefix(collection);
+  // `~` sorts after the `/` that can follow a month.
+  return { from: prefix + getMonth(range.from), to: `${prefix}${getMonth(range.to)}~` };
 }
 
 /** Returns null for the partitions of habits and of deleted notes. */
