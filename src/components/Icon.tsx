@@ -1,5 +1,6 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 
 import { useTheme } from '../contexts/ThemeContext';
 
@@ -13,7 +14,7 @@ interface Props {
 }
 
 /** Decorative: the surrounding control or text carries the accessible name. */
-export function Icon({ name, size = 20, color }: Props) {
+export const Icon = memo(function Icon({ name, size = 20, color }: Props) {
   const { colors } = useTheme();
   return <MaterialDesignIcons name={name} size={size} color={color ?? colors.text} aria-hidden />;
-}
+});

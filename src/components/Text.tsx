@@ -1,7 +1,7 @@
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
 
-import { useTheme } from '../contexts/ThemeContext';
+import { createThemedStyles, useTheme } from '../contexts/ThemeContext';
 import type { ColorName, TextVariant } from '../theme';
 
 // Larger type grows less, as in Dynamic Type, so that single words still fit a narrow phone.
@@ -27,23 +27,34 @@ export function Text({
   style,
   ...textProps
 }: TextProps) {
-  const { typography, colors, textScale } = useTheme();
-  const token = typography[variant];
+  const { typography, textScale } = useTheme();
+  const variantStyles = useVariantStyles();
+  const colorStyles = useColorStyles();
+  const { fontSize, lineHeight } = typography[variant];
   const capRatio = Math.min(1, maxScale / textScale);
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}
       style={[
-        token,
-        {
-          fontSize: token.fontSize * capRatio,
-          lineHeight: token.lineHeight * capRatio,
-          color: colors[color],
-        },
-        isCentered && { textAlign: 'center' },
+        variantStyles[variant],
+        colorStyles[color],
+        capRatio < 1 && { fontSize: fontSize * capRatio, lineHeight: lineHeight * capRatio },
+        isCentered && styles.centered,
         style,
       ]}
       {...textProps}
     />
   );
 }
+
+// Shared style objects let React skip the style comparison of each of a screen's many texts.
+const useVariantStyles = createThemedStyles(({ typography }) => typography);
+
+const useColorStyles = createThemedStyles(({ colors }) => {
+  const entries = Object.entries(colors).map(([name, color]) => [name, { color }]);
+  return Object.fromEntries(entries) as Record<ColorName, { color: string }>;
+});
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+});

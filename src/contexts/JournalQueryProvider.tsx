@@ -1,5 +1,6 @@
 import {
   focusManager,
+  notifyManager,
   onlineManager,
   QueryClient,
   QueryClientProvider,
@@ -19,6 +20,9 @@ declare module '@tanstack/react-query' {
     queryMeta: { sources?: readonly LocalSource[] };
   }
 }
+
+// The default is a timer, which shows a frame of skeletons even if the records are in memory.
+notifyManager.setScheduler(callback => void Promise.resolve().then(callback));
 
 function createQueryClient(): QueryClient {
   return new QueryClient({

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -23,7 +24,16 @@ interface Props {
   doneDates: LocalDate[];
 }
 
-export function HabitCard({ habit, range, doneDates }: Props) {
+/** Compares dates by value, so that a tick renders only its own card. */
+function arePropsEqual(previous: Props, next: Props): boolean {
+  return (
+    previous.habit === next.habit &&
+    previous.range.to === next.range.to &&
+    previous.doneDates.join() === next.doneDates.join()
+  );
+}
+
+export const HabitCard = memo(function HabitCard({ habit, range, doneDates }: Props) {
   const navigation = useNavigation();
   const { colors, isLargeText } = useTheme();
   const styles = useStyles();
@@ -70,7 +80,7 @@ export function HabitCard({ habit, range, doneDates }: Props) {
       />
     </Card>
   );
-}
+}, arePropsEqual);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
