@@ -1,3 +1,4 @@
+import { foldText } from './foldText';
 // English names of ISO 3166-1 regions from Unicode CLDR 48 (Unicode License v3), in name order.
 // Hermes has no Intl.DisplayNames.
 import REGION_NAMES from './regionNames.json';
@@ -39,6 +40,5 @@ export function searchRegions(query: string): Region[] {
 
 /** Returns the words of `text` in lower case without accents, each after one space. */
 function toSearchKey(text: string): string {
-  const unaccentedText = text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
-  return ` ${unaccentedText}`.toLowerCase().replace(/[\s.,'’()&-]+/g, ' ');
+  return ` ${foldText(text)}`.replace(/[\s.,'’()&-]+/g, ' ');
 }

@@ -8,6 +8,7 @@ import {
   saveCheckIn,
 } from '../support/checkInFlow';
 import { expect, test } from '../support/fixtures';
+import { openDay, requestCheckInDeletion } from '../support/history';
 import { buildCheckIn, buildHabit } from '../support/records';
 import { expectServerRecords } from '../support/serverRecords';
 import { restartWithReadFault, setStorageFull } from '../support/storageFaults';
@@ -134,4 +135,24 @@ test('saving an unchanged edit keeps a newer answer from another device', async 
   await saveCheckIn(page);
 
   await expect(getAreaCard(page, 'Calm')).toContainText('Very calm');
+});
+
+test('deleting a check-in also drops its abandoned edit', async ({
+  page,
+  today,
+  createAccount,
+  openApp,
+}) => {
+  await openApp({ account: await createAccount({ journal: { checkIns: [buildCheckIn(today)] } }) });
+  await getButton(page, "Edit today's check-in").click();
+  await getAnswer(page, 'Great').click();
+  await getButton(page, 'Close check-in').click();
+  await openDay(page, 'Today');
+  await requestCheckInDeletion(page);
+  await getButton(page, 'Delete').click();
+  await page.getByText('Check-in deleted').waitFor();
+
+  await getButton(page, 'Check in for this day').click();
+
+  await expect(getAnswer(page, 'Great')).not.toBeChecked();
 });

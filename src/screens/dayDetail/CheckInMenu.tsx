@@ -5,23 +5,26 @@ import { ActionMenu } from '../../components/ActionMenu';
 import type { MenuAction } from '../../components/ActionMenu';
 import { ConfirmDialog } from '../../components/Dialog';
 import { showToast } from '../../components/Toast';
+import { getCheckInDraftKey } from '../../domain/checkInDraft';
 import type { CheckIn } from '../../domain/records';
-import { describeError } from '../../hooks/useApi';
+import { useDraftStore } from '../../hooks/useDrafts';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useJournal } from '../../hooks/useJournal';
+import { showErrorToast } from '../showErrorToast';
 
 export function CheckInMenu({ checkIn: { localDate, kind } }: { checkIn: CheckIn }) {
   const navigation = useNavigation();
   const journal = useJournal();
+  const { clearDraft } = useDraftStore(getCheckInDraftKey(localDate));
   const { formatDate } = useFormatter();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function deleteCheckIn(): void {
+  async function deleteCheckIn(): Promise<void> {
     setIsConfirming(false);
-    journal.remove('checkIns', { localDate }).then(
-      () => showToast('Check-in deleted'),
-      error => showToast(describeError(error), 'error'),
-    );
+    await journal.remove('checkIns', { localDate });
+    // An abandoned edit holds a copy of the deleted words.
+    await clearDraft();
+    showToast('Check-in deleted');
   }
 
   const actions: MenuAction[] = [
@@ -49,7 +52,7 @@ export function CheckInMenu({ checkIn: { localDate, kind } }: { checkIn: CheckIn
         title="Delete this check-in?"
         message="Its answers and anything you wrote in it will be gone from all your devices. This day’s separate notes and habits stay."
         confirmLabel="Delete"
-        onConfirm={deleteCheckIn}
+        onConfirm={() => void deleteCheckIn().catch(showErrorToast)}
         onCancel={() => setIsConfirming(false)}
       />
     </>

@@ -1,5 +1,3 @@
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
-
 import { Button } from '../../components/Button';
 import { JournalQuery } from '../../components/JournalQuery';
 import { Screen } from '../../components/Screen';
@@ -7,6 +5,7 @@ import { StackHeader } from '../../components/ScreenHeader';
 import { getYear } from '../../domain/calendar';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCheckIns, useHabitLogs, useHabits, useNotes } from '../../hooks/useRecords';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useSyncNow } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../routes';
@@ -17,14 +16,11 @@ import { DayHabits } from './DayHabits';
 import { DayNotes } from './DayNotes';
 import { MissedDayCard } from './MissedDayCard';
 
-/** Below this width, a weekday and month name do not fit between the header's buttons. */
-const MIN_LONG_TITLE_WIDTH = 360;
-
 export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>) {
   const { localDate } = route.params;
   const today = useToday();
   const { formatDate } = useFormatter();
-  const { width } = useSafeAreaFrame();
+  const { isNarrow } = useScreenSize();
   const syncNow = useSyncNow();
   const range = { from: localDate, to: localDate };
   const checkInsQuery = useCheckIns(range);
@@ -34,7 +30,7 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
 
   const checkIn = checkInsQuery.data?.[0];
   const isFuture = localDate > today;
-  const hasLongTitle = getYear(localDate) === getYear(today) && width >= MIN_LONG_TITLE_WIDTH;
+  const hasLongTitle = getYear(localDate) === getYear(today) && !isNarrow;
   const header = (
     <StackHeader
       title={formatDate(localDate, hasLongTitle ? 'long' : 'medium')}

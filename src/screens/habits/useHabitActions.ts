@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { showToast } from '../../components/Toast';
 import { usePlatform } from '../../contexts/PlatformContext';
 import type { HabitContent } from '../../domain/records';
-import { describeError } from '../../hooks/useApi';
 import { useJournal } from '../../hooks/useJournal';
+import { showErrorToast } from '../showErrorToast';
 
 type HabitAction = (habit: HabitContent) => Promise<boolean>;
 
@@ -19,7 +19,7 @@ async function reportOutcome(write: Promise<void>, successMessage: string): Prom
     showToast(successMessage);
     return true;
   } catch (error) {
-    showToast(describeError(error), 'error');
+    showErrorToast(error);
     return false;
   }
 }

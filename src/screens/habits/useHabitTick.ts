@@ -1,10 +1,9 @@
 import { useCallback } from 'react';
 
-import { showToast } from '../../components/Toast';
 import { usePlatform } from '../../contexts/PlatformContext';
 import type { HabitLogContent } from '../../domain/records';
-import { describeError } from '../../hooks/useApi';
 import { useJournal } from '../../hooks/useJournal';
+import { showErrorToast } from '../showErrorToast';
 
 /** Returns a function that saves a habit log with a haptic, and shows a toast if that fails. */
 export function useHabitTick(): (log: HabitLogContent) => void {
@@ -13,7 +12,7 @@ export function useHabitTick(): (log: HabitLogContent) => void {
   return useCallback(
     log => {
       haptics.tap();
-      journal.save({ habitLogs: [log] }).catch(error => showToast(describeError(error), 'error'));
+      journal.save({ habitLogs: [log] }).catch(showErrorToast);
     },
     [haptics, journal],
   );
