@@ -6,12 +6,10 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from evenday.auth.models import PasswordResetToken
-from evenday.auth.rate_limits import PASSWORD_PER_ACCOUNT
-from evenday.auth.service import lock_user, replace_password
+from evenday.auth.service import lock_user, replace_password, reset_sign_in_limits
 from evenday.auth.sessions import revoke_sessions
 from evenday.auth.tokens import compute_digest
 from evenday.core.errors import ApiError
-from evenday.core.rate_limits import reset_rate_limit
 
 RESET_TOKEN_LIFETIME = timedelta(minutes=30)
 
@@ -45,7 +43,7 @@ async def find_reset_user_id(database: AsyncSession, token: str) -> UUID | None:
     )
 
 
-async def reset_password(database: AsyncSession, token: str, password: str) -> None:
+async def reset_password(database: AsyncSession, token: str, password: str, address: str) -> None:
     user_id = await find_reset_user_id(database, token)
     if user_id is None:
         raise InvalidResetTokenError
@@ -56,7 +54,7 @@ async def reset_password(database: AsyncSession, token: str, password: str) -> N
     await replace_password(database, user, password)
     await revoke_sessions(database, user_id)
     await database.commit()
-    await reset_rate_limit(PASSWORD_PER_ACCOUNT, user.email)
+    await reset_sign_in_limits(user.email, address)
 
 
 async def delete_expired_reset_tokens(database: AsyncSession) -> None:

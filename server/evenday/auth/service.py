@@ -10,7 +10,12 @@ from evenday.accounts.models import User
 from evenday.auth.errors import InvalidCredentialsError, SessionExpiredError
 from evenday.auth.models import PasswordResetToken, UserSession
 from evenday.auth.passwords import hash_password, verify_password
-from evenday.auth.rate_limits import PASSWORD_PER_ACCOUNT, SIGN_UP_PER_ACCOUNT
+from evenday.auth.rate_limits import (
+    CONFIRMATION_PER_ACCOUNT,
+    SIGN_IN_PER_ACCOUNT,
+    SIGN_IN_PER_ACCOUNT_AND_ADDRESS,
+    SIGN_UP_PER_ACCOUNT,
+)
 from evenday.auth.schemas import ChangePasswordRequest, SignInRequest, SignUpRequest
 from evenday.auth.sessions import create_session, revoke_other_sessions
 from evenday.core.errors import ApiError, FieldError
@@ -59,12 +64,10 @@ async def authenticate_password(database: AsyncSession, email: str, password: st
     Commits first, so that no pooled connection is held while bcrypt runs. The locking read
     then keeps a concurrent reset from missing a session opened with the previous password.
     """
-    await enforce_rate_limit(PASSWORD_PER_ACCOUNT, email)
     password_hash = await database.scalar(select(User.password_hash).where(User.email == email))
     await database.commit()
     if not await verify_password(password, password_hash):
         return None
-    await reset_rate_limit(PASSWORD_PER_ACCOUNT, email)
     return await database.scalar(
         select(User)
         .where(User.email == email, User.password_hash == password_hash)
@@ -75,11 +78,23 @@ async def authenticate_password(database: AsyncSession, email: str, password: st
 
 async def confirm_password(database: AsyncSession, user: User, password: str, field: str) -> None:
     """Raise a 401 that names `field` unless `password` is the signed-in user's."""
+    await enforce_rate_limit(CONFIRMATION_PER_ACCOUNT, user.id)
     if await authenticate_password(database, user.email, password) is None:
         raise InvalidCredentialsError("That password isn't right.", field)
+    await reset_rate_limit(CONFIRMATION_PER_ACCOUNT, user.id)
 
 
-async def sign_in(database: AsyncSession, request: SignInRequest) -> tuple[User, UserSession]:
+async def reset_sign_in_limits(email: str, address: str) -> None:
+    await reset_rate_limit(SIGN_IN_PER_ACCOUNT_AND_ADDRESS, (email, address))
+    await reset_rate_limit(SIGN_IN_PER_ACCOUNT, email)
+
+
+async def sign_in(
+    database: AsyncSession, request: SignInRequest, address: str
+) -> tuple[User, UserSession]:
+    # In this order, so that the refused requests of one address do not count against the account.
+    await enforce_rate_limit(SIGN_IN_PER_ACCOUNT_AND_ADDRESS, (request.email, address))
+    await enforce_rate_limit(SIGN_IN_PER_ACCOUNT, request.email)
     user = await authenticate_password(database, request.email, request.password)
     if user is None:
         raise InvalidCredentialsError("That e-mail and password don't match.")
@@ -87,6 +102,7 @@ async def sign_in(database: AsyncSession, request: SignInRequest) -> tuple[User,
         database, user.id, request.device_name, is_two_factor_pending=user.two_factor_enabled
     )
     await database.commit()
+    await reset_sign_in_limits(request.email, address)
     return user, session
 
 

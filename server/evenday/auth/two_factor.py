@@ -14,7 +14,7 @@ from evenday.accounts.models import User
 from evenday.auth import recovery_codes, totp
 from evenday.auth.errors import InvalidCredentialsError, SessionExpiredError
 from evenday.auth.models import UserSession
-from evenday.auth.rate_limits import CODE_PER_ACCOUNT, CODE_PER_ACCOUNT_DAILY
+from evenday.auth.rate_limits import CODE_PER_ACCOUNT, TOTP_PER_ACCOUNT_DAILY
 from evenday.auth.schemas import BothFactorsRequest, TwoFactorSetup, VerifyTwoFactorRequest
 from evenday.auth.service import confirm_password, lock_user
 from evenday.auth.tokens import CHALLENGE_TOKEN, decode_token
@@ -22,7 +22,6 @@ from evenday.core.errors import ApiError
 from evenday.core.rate_limits import enforce_rate_limit, reset_rate_limit
 from evenday.live.events import publish_change
 
-CODE_RATE_LIMITS = (CODE_PER_ACCOUNT, CODE_PER_ACCOUNT_DAILY)
 CODE_SEPARATORS = re.compile(r"[\s-]")
 
 
@@ -47,19 +46,19 @@ def consume_totp_code(user: User, code: str) -> bool:
 
 async def consume_code(database: AsyncSession, user: User, typed_code: str) -> None:
     """Consume an authenticator or recovery code of the locked `user`, or raise a 401."""
-    for rate_limit in CODE_RATE_LIMITS:
-        await enforce_rate_limit(rate_limit, user.id)
-
+    await enforce_rate_limit(CODE_PER_ACCOUNT, user.id)
     code = CODE_SEPARATORS.sub("", typed_code).lower()
     if len(code) == totp.CODE_LENGTH:
+        # Recovery codes are exempt: they are too long to guess, and let a locked-out owner in.
+        await enforce_rate_limit(TOTP_PER_ACCOUNT_DAILY, user.id)
         is_valid = consume_totp_code(user, code)
     else:
         is_valid = await recovery_codes.consume_recovery_code(database, user.id, code)
     if not is_valid:
         raise InvalidCredentialsError("That code isn't right, or was already used.", "code")
 
-    for rate_limit in CODE_RATE_LIMITS:
-        await reset_rate_limit(rate_limit, user.id)
+    await reset_rate_limit(CODE_PER_ACCOUNT, user.id)
+    await reset_rate_limit(TOTP_PER_ACCOUNT_DAILY, user.id)
 
 
 async def start_setup(database: AsyncSession, user: User) -> TwoFactorSetup:

@@ -6,7 +6,8 @@ from sqlalchemy import select, update
 
 from evenday.auth.models import PasswordResetToken
 from evenday.auth.password_reset import create_reset_token
-from evenday.auth.rate_limits import RESET_MAIL_PER_ACCOUNT
+from evenday.auth.rate_limits import RESET_MAIL_PER_ACCOUNT, SIGN_IN_PER_ACCOUNT
+from evenday.core.rate_limits import enforce_rate_limit
 from evenday.core.settings import get_settings
 from evenday.jobs.models import Job
 from tests.auth.support import NEW_PASSWORD, get_error, get_session_state, sign_in
@@ -49,6 +50,15 @@ async def test_reset_replaces_the_password(client, account, reset_token):
     await reset_password(client, reset_token)
 
     assert (await sign_in(client, account.email, PASSWORD)).status_code == 401
+    assert (await sign_in(client, account.email, NEW_PASSWORD)).status_code == 200
+
+
+async def test_reset_ends_the_throttling_of_sign_in(client, account, reset_token):
+    for _ in range(SIGN_IN_PER_ACCOUNT.max_count):
+        await enforce_rate_limit(SIGN_IN_PER_ACCOUNT, account.email)
+
+    await reset_password(client, reset_token)
+
     assert (await sign_in(client, account.email, NEW_PASSWORD)).status_code == 200
 
 

@@ -10,7 +10,8 @@ from sqlalchemy import select
 from evenday.accounts.models import User
 from evenday.auth.models import RecoveryCode
 from evenday.auth.password_reset import create_reset_token
-from evenday.auth.rate_limits import CODE_PER_ACCOUNT
+from evenday.auth.rate_limits import CODE_PER_ACCOUNT, TOTP_PER_ACCOUNT_DAILY
+from evenday.core.rate_limits import enforce_rate_limit
 from evenday.core.settings import get_settings
 from tests.auth.support import NEW_PASSWORD, get_error, sign_in
 from tests.fixtures.accounts import PASSWORD, build_headers
@@ -142,6 +143,18 @@ async def test_code_guessing_is_throttled_across_challenges(client, account, enr
     response = await sign_in_with_code(client, account, enrollment.unused_code)
 
     assert get_error(response) == (429, "rate_limited")
+
+
+async def test_daily_limit_refuses_authenticator_codes_but_not_recovery_codes(
+    client, account, enrollment
+):
+    for _ in range(TOTP_PER_ACCOUNT_DAILY.max_count):
+        await enforce_rate_limit(TOTP_PER_ACCOUNT_DAILY, account.id)
+
+    totp_response = await sign_in_with_code(client, account, enrollment.unused_code)
+    recovery_response = await sign_in_with_code(client, account, enrollment.recovery_codes[0])
+
+    assert (totp_response.status_code, recovery_response.status_code) == (429, 200)
 
 
 async def test_recovery_code_works_once(client, account, enrollment):

@@ -41,9 +41,11 @@ async def request_password_reset(request: ForgotPasswordRequest, database: Datab
 
 
 @public_router.post("/auth/reset", status_code=204, dependencies=[Depends(limit_reset_requests)])
-async def reset_password(request: ResetPasswordRequest, database: DatabaseSession) -> None:
+async def reset_password(
+    request: ResetPasswordRequest, database: DatabaseSession, address: ClientAddress
+) -> None:
     """Signs out every device. An unknown, used or expired token gets `invalid_reset_token`."""
-    await password_reset.reset_password(database, request.token, request.password)
+    await password_reset.reset_password(database, request.token, request.password, address)
 
 
 @public_router.get("/reset-password", include_in_schema=False)

@@ -46,7 +46,7 @@ async def sign_in(
     request: SignInRequest, database: DatabaseSession, address: ClientAddress
 ) -> SignedInResponse | TwoFactorChallenge:
     await enforce_rate_limit(PASSWORD_PER_ADDRESS, address)
-    user, session = await service.sign_in(database, request)
+    user, session = await service.sign_in(database, request, address)
     if session.is_two_factor_pending:
         return TwoFactorChallenge(challenge_token=sessions.issue_token(session))
     return build_signed_in_response(user, session)
