@@ -207,6 +207,20 @@ describe('sessions', () => {
     });
   });
 
+  it('clears a phone whose session had ended before the account was deleted', async () => {
+    const { account, phone } = await startPhoneWithBacklog();
+    await account.request('DELETE', '/auth/sessions');
+    phone.setOnline(true);
+    await waitUntilSignedOut(phone);
+    await account.request('DELETE', '/account');
+
+    await phone.restart();
+
+    await waitUntil('the store is empty', async () => {
+      return (await listStoredKeys(phone, account.id)).length === 0;
+    });
+  });
+
   it('sends the device’s timezone on foreground', async () => {
     const account = await harness.createAccount();
     const phone = await harness.addDevice(account.email);

@@ -69,7 +69,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         <ListRow
           icon="cellphone-link"
           label="The copies on your devices"
-          description="Other signed-in devices clear when next online"
+          description="Other phones clear when Evenday is next online there"
         />
       </ListGroup>
       <Card>

@@ -1,7 +1,7 @@
 import type { Platform, Unsubscribe } from '../../platform';
 import { SerialQueue } from '../../platform/serialQueue';
 import { createObservableValue } from '../../platform/subscription';
-import type { User } from '../api/account';
+import { isAccountDeleted, type User } from '../api/account';
 import { ApiError } from '../api/apiError';
 import {
   answerChallenge,
@@ -60,10 +60,10 @@ export class SessionManager {
       appState.subscribe(status => {
         if (status === 'active') this.handleForeground();
       }),
-      network.subscribe(() => this.retryRevocation()),
+      network.subscribe(() => this.settleEndedSession()),
     ];
     await this.transitions.run(() => this.openStoredSession());
-    this.retryRevocation();
+    this.settleEndedSession();
   }
 
   /** Releases the session's resources and keeps it stored, as when the app exits. */
@@ -106,7 +106,7 @@ export class SessionManager {
   /** Does not wait for the server, which is told now or as soon as it can be reached. */
   async signOut(session: UserSession): Promise<void> {
     await this.runIfCurrent(session, state => this.endAndClear(state));
-    this.retryRevocation();
+    this.settleEndedSession();
   }
 
   /** Deletes everything that is stored for an account that the server has deleted. */
@@ -129,7 +129,7 @@ export class SessionManager {
       this.state.set({ status: 'signedOut', expiredEmail: user.email });
       // Restoring the server from a backup ends every session.
       await session.store.replica.requestReconciliation().finally(() => session.close());
-      await this.storedSession.expire(user.email);
+      await this.storedSession.expire(user);
     });
   }
 
@@ -170,13 +170,31 @@ export class SessionManager {
       const isSignedOut = this.state.get().status === 'signedOut';
       if (isSignedOut && this.hasRestoreFailed) await this.openStoredSession();
     });
-    this.retryRevocation();
+    this.settleEndedSession();
   }
 
-  private retryRevocation(): void {
+  private settleEndedSession(): void {
     if (this.state.get().status !== 'signedOut' || !this.platform.network.isOnline()) return;
     // After a failure the token stays stored, for the next launch, foreground or reconnect.
     this.revokeStoredToken().catch(() => undefined);
+    this.clearExpiredSessionIfDeleted().catch(() => undefined);
+  }
+
+  private async clearExpiredSessionIfDeleted(): Promise<void> {
+    const expiredSession = await this.transitions.run(() =>
+      this.storedSession.readExpiredSession(),
+    );
+    if (!expiredSession) return;
+    const { userId, token } = expiredSession;
+    if (!(await isAccountDeleted(createApiClient({ baseUrl: this.platform.apiUrl, token }))))
+      return;
+    await this.transitions.run(async () => {
+      if ((await this.storedSession.readExpiredSession())?.token !== token) return;
+      await this.storedSession.markClearing(userId);
+      await this.storedSession.clearUserData(userId);
+      await this.storedSession.remove();
+      this.state.set({ status: 'signedOut', expiredEmail: null });
+    });
   }
 
   /** The request runs outside `transitions`, so that a slow server delays no sign-in. */

@@ -23,7 +23,8 @@ const userSchema: z.ZodType<User> = z.object({
 
 const sessionRecordSchema = z.discriminatedUnion('state', [
   z.object({ state: z.literal('active'), user: userSchema }),
-  z.object({ state: z.literal('expired'), email: z.string() }),
+  /** The token is kept only to learn whether the account has been deleted. */
+  z.object({ state: z.literal('expired'), email: z.string(), userId: z.string().optional() }),
   /** Written before a user's data is cleared, so that an interrupted sign-out is completed. */
   z.object({ state: z.literal('clearing'), userId: z.string() }),
   /** The user has signed out. The token is kept only to revoke their session on the server. */

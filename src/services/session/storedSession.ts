@@ -38,10 +38,16 @@ export class StoredSession {
     return writeSessionRecord(this.storage, { state: 'active', user });
   }
 
-  async expire(email: string): Promise<void> {
-    await this.platform.tokenStorage.removeToken();
+  async expire({ id, email }: User): Promise<void> {
     await this.releaseSharedResources();
-    await writeSessionRecord(this.storage, { state: 'expired', email });
+    await writeSessionRecord(this.storage, { state: 'expired', email, userId: id });
+  }
+
+  async readExpiredSession(): Promise<{ userId: string; token: string } | null> {
+    const record = await this.load();
+    if (record?.state !== 'expired' || !record.userId) return null;
+    const token = await this.platform.tokenStorage.getToken();
+    return token ? { userId: record.userId, token } : null;
   }
 
   async markClearing(userId: string): Promise<void> {
