@@ -1,12 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
-import { z } from 'zod';
+import { Platform as NativePlatform } from 'react-native';
 
 import type { AppLock } from '../contexts/AppLockContext';
+import { useUserSession } from '../contexts/AuthContext';
 import { usePlatform } from '../contexts/PlatformContext';
-import { useUserSetting } from './useUserSetting';
+import type { Platform } from '../platform';
+import { readIsAppLockEnabled, writeIsAppLockEnabled } from '../services/appLock/appLockSetting';
+import { trackSystemDialogs } from '../services/appLock/systemDialogs';
+import { useLocalQuery } from './useLocalQuery';
 
-const settingSchema = z.object({ isEnabled: z.boolean() });
+/** Bounded, because the app is not told when the user leaves a system dialog for another app. */
+export const SYSTEM_DIALOG_TIMEOUT_MS = 60_000;
 
 interface AppLockState {
   appLock: AppLock;
@@ -14,6 +19,8 @@ interface AppLockState {
   visibility: 'visible' | 'covered' | 'locked';
   /** True from a launch or a return to the foreground until the system prompt has been shown. */
   isPromptDue: boolean;
+  /** Provide it to the locked content, so that a system dialog opened there does not lock the app. */
+  trackedPlatform: Platform;
 }
 
 /** Whether the device can show its system prompt; undefined until known. */
@@ -27,9 +34,13 @@ export function useIsAuthenticatorAvailable(): boolean | undefined {
 
 /** Call once, in the component that provides `AppLockContext`. */
 export function useAppLockState(): AppLockState {
-  const { appState, deviceAuthenticator } = usePlatform();
-  const { isLoaded, value, setValue } = useUserSetting('appLock:v1', settingSchema);
-  const isEnabled = value?.isEnabled ?? false;
+  const platform = usePlatform();
+  const { appState, clock, deviceAuthenticator } = platform;
+  const dialogs = useMemo(() => trackSystemDialogs(platform), [platform]);
+  const { store } = useUserSession();
+  const setting = useLocalQuery(['appLock'], ['settings'], readIsAppLockEnabled);
+  const isLoaded = !setting.isPending;
+  const isEnabled = setting.data ?? setting.isError;
   const isActive = useSyncExternalStore(appState.subscribe, appState.getStatus) === 'active';
   const [phase, setPhase] = useState<'awaitingPrompt' | 'prompted' | 'unlocked'>('awaitingPrompt');
   const openPrompt = useRef<{ hasEnteredBackground: boolean } | null>(null);
@@ -38,16 +49,22 @@ export function useAppLockState(): AppLockState {
     if (isLoaded) deviceAuthenticator.setPreviewHidden(isEnabled);
   }, [deviceAuthenticator, isLoaded, isEnabled]);
 
-  useEffect(
-    () =>
-      appState.subscribe(status => {
-        if (status !== 'background') return;
-        // Android's passcode prompt is another activity, so it backgrounds the app by itself.
-        if (openPrompt.current) openPrompt.current.hasEnteredBackground = true;
-        else setPhase('awaitingPrompt');
-      }),
-    [appState],
-  );
+  // On Android, the passcode prompt and system dialogs are activities that background the app.
+  useEffect(() => {
+    let dialogDeadline = Infinity;
+    return appState.subscribe(status => {
+      if (status !== 'background') {
+        if (clock.now() > dialogDeadline) setPhase('awaitingPrompt');
+        dialogDeadline = Infinity;
+      } else if (openPrompt.current) {
+        openPrompt.current.hasEnteredBackground = true;
+      } else if (NativePlatform.OS === 'android' && dialogs.isDialogOpen()) {
+        dialogDeadline = clock.now() + SYSTEM_DIALOG_TIMEOUT_MS;
+      } else {
+        setPhase('awaitingPrompt');
+      }
+    });
+  }, [appState, clock, dialogs]);
 
   const appLock = useMemo((): AppLock => {
     async function authenticateUser(promptTitle: string): Promise<boolean> {
@@ -69,14 +86,14 @@ export function useAppLockState(): AppLockState {
       isEnabled,
       async setEnabled(shouldEnable) {
         const promptTitle = shouldEnable ? 'Turn on app lock' : 'Turn off app lock';
-        if (await authenticateUser(promptTitle)) await setValue({ isEnabled: shouldEnable });
+        if (await authenticateUser(promptTitle)) await writeIsAppLockEnabled(store, shouldEnable);
       },
       async unlock() {
         setPhase('prompted');
         await authenticateUser('Unlock Evenday');
       },
     };
-  }, [deviceAuthenticator, isEnabled, setValue]);
+  }, [deviceAuthenticator, isEnabled, store]);
 
   function getVisibility(): AppLockState['visibility'] {
     if (!isLoaded) return 'covered';
@@ -89,5 +106,6 @@ export function useAppLockState(): AppLockState {
     appLock,
     visibility: getVisibility(),
     isPromptDue: isActive && phase === 'awaitingPrompt',
+    trackedPlatform: dialogs.platform,
   };
 }

@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Logo } from '../components/Logo';
 import { AppLockContext, ContentHiddenContext } from '../contexts/AppLockContext';
-import { usePlatform } from '../contexts/PlatformContext';
+import { PlatformProvider, usePlatform } from '../contexts/PlatformContext';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import { useAppLockState } from '../hooks/useAppLockState';
 import { useAuth } from '../hooks/useAuth';
@@ -35,7 +35,7 @@ function LockNavigator({ isPromptDue }: { isPromptDue: boolean }) {
 
 function SignedInGate({ children }: PropsWithChildren) {
   const styles = useStyles();
-  const { appLock, visibility, isPromptDue } = useAppLockState();
+  const { appLock, visibility, isPromptDue, trackedPlatform } = useAppLockState();
   const isHidden = visibility !== 'visible';
   return (
     <AppLockContext value={appLock}>
@@ -46,7 +46,9 @@ function SignedInGate({ children }: PropsWithChildren) {
           aria-hidden={isHidden}
           style={[styles.root, isHidden && styles.hidden]}
         >
-          <ContentHiddenContext value={isHidden}>{children}</ContentHiddenContext>
+          <PlatformProvider platform={trackedPlatform}>
+            <ContentHiddenContext value={isHidden}>{children}</ContentHiddenContext>
+          </PlatformProvider>
         </View>
         {visibility === 'covered' && (
           <View style={styles.cover}>{appLock.isEnabled && <Logo size={88} />}</View>
