@@ -40,6 +40,10 @@ test('without friends', async ({ page, context, createAccount, openApp, captureS
   await openMeRow(page, 'Friends');
   await getHeading(page, 'A little company').waitFor();
   await captureState('empty');
+  await getButton(page, 'Blocked people').click();
+  await getHeading(page, 'Nobody is blocked').waitFor();
+  await captureState('blocked-people-empty');
+  await getButton(page, 'Back').click();
   await getField(page, 'Search by name').fill('No such name');
   await getHeading(page, 'Nobody by that name').waitFor();
   await captureState('search-empty');

@@ -1,5 +1,6 @@
 import { getButton, getHeading } from '../support/checkInFlow';
 import { test } from '../support/fixtures';
+import { signInFromWelcome } from '../support/signIn';
 
 test('welcome and sign-up', async ({ page, openApp, captureState }) => {
   await openApp();
@@ -13,10 +14,7 @@ test('welcome and sign-up', async ({ page, openApp, captureState }) => {
 
 test('sign-in', async ({ page, context, openApp, captureState }) => {
   await openApp();
-  await getButton(page, 'Sign in').click();
-  await page.getByLabel('E-mail').fill('demo@example.com');
-  await page.getByLabel('Password').fill('not the password');
-  await getButton(page, 'Sign in').click();
+  await signInFromWelcome(page, { email: 'demo@example.com', password: 'not the password' });
   await page.getByRole('alert').waitFor();
   await captureState('sign-in-refused');
   await context.setOffline(true);

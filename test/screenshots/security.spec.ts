@@ -90,3 +90,53 @@ test('account', async ({ page, backend, createAccount, openApp, captureState }) 
   await getField(page, 'Type DELETE to confirm').fill('DELETE');
   await captureState('delete-account');
 });
+
+test('expired challenge', async ({ page, createAccount, openApp, captureState }) => {
+  const account = await createAccount();
+  const { secret } = await enableTwoFactor(account);
+  await openApp();
+  await signInFromWelcome(page, account);
+  await getField(page, '6-digit code').waitFor();
+  await account.request('DELETE', '/auth/sessions');
+  await getField(page, '6-digit code').fill(generateCode(secret, 1));
+  await page.getByText('That took a little too long').waitFor();
+  await captureState('challenge-expired');
+});
+
+test('expired session', async ({ page, createAccount, openApp, captureState }) => {
+  const account = await createAccount();
+  await openApp({ account });
+  await openMeRow(page, 'Signed-in devices');
+  await page.getByText('You’re signed in only here').waitFor();
+  await captureState('devices-single');
+  await account.request('POST', '/auth/signout');
+  await getHeading(page, 'Welcome back').waitFor();
+  await captureState('session-expired');
+});
+
+test('loading and failing', async ({ page, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount() });
+
+  async function captureRequestStates(name: string, url: string, openScreen: () => Promise<void>) {
+    let releaseResponse = () => {};
+    const release = new Promise<void>(resolve => (releaseResponse = resolve));
+    await page.route(url, async route => {
+      await release;
+      await route.fulfill({ status: 503, json: { code: 'unavailable', message: 'Unavailable' } });
+    });
+    await openScreen();
+    await captureState(`${name}-loading`);
+    releaseResponse();
+    await getButton(page, 'Try again').waitFor();
+    await captureState(`${name}-error`);
+  }
+
+  await captureRequestStates('devices', '**/auth/sessions', () =>
+    openMeRow(page, 'Signed-in devices'),
+  );
+  await getButton(page, 'Back').click();
+  await openMeRow(page, 'Two-factor sign-in');
+  await captureRequestStates('two-factor-setup', '**/auth/2fa/setup', () =>
+    getButton(page, 'Set up').click(),
+  );
+});

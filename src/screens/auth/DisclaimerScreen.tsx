@@ -10,6 +10,7 @@ import { TabHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { describeError } from '../../hooks/useApi';
 import { useAuth } from '../../hooks/useAuth';
+import { showErrorToast } from '../showErrorToast';
 
 export function DisclaimerScreen() {
   const { acceptDisclaimer, signOut } = useAuth();
@@ -21,7 +22,11 @@ export function DisclaimerScreen() {
         <>
           {acceptance.isError && <InlineError message={describeError(acceptance.error)} />}
           <Button label="I understand" isBusy={acceptance.isPending} onPress={acceptance.mutate} />
-          <Button label="Not now, sign out" variant="plain" onPress={signOut} />
+          <Button
+            label="Not now, sign out"
+            variant="plain"
+            onPress={() => signOut().catch(showErrorToast)}
+          />
         </>
       }
     >

@@ -9,16 +9,12 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
-import { describeError } from '../../hooks/useApi';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { Refusal } from '../../hooks/useSyncStatus';
 import { spacing } from '../../theme';
+import { showErrorToast } from '../showErrorToast';
 import { getSyncStateCopy } from './syncStateCopy';
-
-function showFailure(error: unknown): void {
-  showToast(describeError(error), 'error');
-}
 
 function RefusalCard({ refusal }: { refusal: Refusal }) {
   const { retryRefusal, discardRefusal } = useSyncStatus();
@@ -40,7 +36,7 @@ function RefusalCard({ refusal }: { refusal: Refusal }) {
           label="Try again"
           variant="tonal"
           isCompact
-          onPress={() => retryRefusal(refusal).catch(showFailure)}
+          onPress={() => retryRefusal(refusal).catch(showErrorToast)}
           style={styles.button}
         />
         <Button
@@ -55,7 +51,7 @@ function RefusalCard({ refusal }: { refusal: Refusal }) {
         title="Discard this change?"
         message="It exists only on this phone and can’t be brought back."
         confirmLabel="Discard change"
-        onConfirm={() => discardRefusal(refusal).catch(showFailure)}
+        onConfirm={() => discardRefusal(refusal).catch(showErrorToast)}
         onCancel={() => setIsConfirming(false)}
       />
     </Card>
