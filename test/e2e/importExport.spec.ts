@@ -1,16 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import type { ApiAccount } from '../../dev/demo/apiAccount';
 import { getTrailingRange, listDates } from '../../src/domain/localDate';
 import { buildDailyCheckIns } from '../fixtures/dailyCheckIns';
 import { readImportFixture } from '../fixtures/importFiles';
 import { chooseImportFile, openMeRow, shareFile } from '../support/dataTransfer';
 import { expect, test } from '../support/fixtures';
 import { buildCheckIn, buildHabit, buildNote } from '../support/records';
-
-async function fetchRecords(account: ApiAccount, path: string) {
-  return (await account.request<{ records: object[] }>('GET', path)).records;
-}
+import { expectServerRecords } from '../support/serverRecords';
 
 async function importText(page: Page, text: string): Promise<void> {
   await chooseImportFile(page, 'export', text);
@@ -36,10 +32,12 @@ test('a Daylio file is previewed, mapped and imported with the chosen activities
   await importButton.click();
 
   await expect(page.getByText('3 notes added')).toBeVisible();
-  await expect
-    .poll(() => fetchRecords(account, '/checkins'))
-    .toMatchObject([2, 4, 5].map(mood => ({ kind: 'imported', mood })));
-  await expect.poll(() => fetchRecords(account, '/habits')).toMatchObject([{ name: 'cycling' }]);
+  await expectServerRecords(
+    account,
+    '/checkins',
+    [2, 4, 5].map(mood => ({ kind: 'imported', mood })),
+  );
+  await expectServerRecords(account, '/habits', [{ name: 'cycling' }]);
 });
 
 test('an export that is imported twice into a new account adds each record once', async ({
@@ -65,9 +63,9 @@ test('an export that is imported twice into a new account adds each record once'
   await importText(newPage, file.content.toString());
   await expect(newPage.getByText('Nothing new to add')).toBeVisible();
 
-  expect(await fetchRecords(newAccount, '/checkins')).toMatchObject(checkIns);
-  expect(await fetchRecords(newAccount, '/notes')).toMatchObject(notes);
-  expect(await fetchRecords(newAccount, '/habits')).toMatchObject(habits);
+  await expectServerRecords(newAccount, '/checkins', checkIns);
+  await expectServerRecords(newAccount, '/notes', notes);
+  await expectServerRecords(newAccount, '/habits', habits);
 });
 
 test('nine imported days and today’s check-in make a streak of 10 and a usual range', async ({

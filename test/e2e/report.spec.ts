@@ -51,7 +51,7 @@ test('acceptance check 10: a 30-day report has charts and averages but no notes,
   expect(text).toContain('Mood Average 3.5 of 5 over 2 days');
   expect(text).toContain('Sleep length Average 7.0 h over 2 days');
   expect(text).toMatch(/Great · 5 1 day Good · 4 0 days Okay · 3 0 days Low · 2 1 day/);
-  expect(text).toContain('Evening walk Building 1 day');
+  expect(text).toContain('Evening walk aiming for more 1 day');
   expect(text).not.toContain('PRIVATE');
 });
 

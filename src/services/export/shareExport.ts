@@ -16,7 +16,7 @@ export class ExportError extends Error {
   override name = 'ExportError';
 }
 
-export interface ExportContext {
+interface ExportContext {
   platform: Pick<Platform, 'exportFiles' | 'recordingFiles' | 'share'>;
   api: ApiClient;
   store: UserStore;

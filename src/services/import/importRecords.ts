@@ -103,7 +103,7 @@ function createNotes(localDate: LocalDate, entries: MoodEntry[]): ImportRecords[
 }
 
 /** Returns the habit for `activity`: an existing one of the same name, or a new `observe` habit. */
-export function resolveActivityHabit(
+function resolveActivityHabit(
   activity: Activity,
   existingHabits: readonly HabitContent[],
 ): HabitContent {

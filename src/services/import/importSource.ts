@@ -47,7 +47,7 @@ export interface MoodLogSource {
   /** Oldest first where timestamps are equal or missing. */
   entries: MoodEntry[];
   knownMoodLevels: ReadonlyMap<string, Level>;
-  /** Names of the file's columns or fields that hold data and are not imported. */
+  /** What the file holds that is not imported, in words for the user. */
   ignoredFields: string[];
 }
 

@@ -52,6 +52,14 @@ test('reports that emotions are not imported', async () => {
   expect(preview.ignoredFields).toEqual(['emotions']);
 });
 
+test('reports a tag that the file does not name', async () => {
+  const { preview } = await convertJson({
+    items: [{ date: '2025-08-09', rating: 'good', tags: [{ id: 'deleted' }] }],
+  });
+
+  expect(preview.ignoredFields).toEqual(['tags without a name']);
+});
+
 test('refuses an unknown rating and names it', async () => {
   await expect(convertJson({ items: [{ date: '2025-08-09', rating: 'great' }] })).rejects.toThrow(
     /Entry 1 has a “rating” .* “great”/,

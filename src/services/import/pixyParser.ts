@@ -67,10 +67,10 @@ export async function parsePixyJson(json: unknown, today: LocalDate): Promise<Mo
     };
   });
 
-  return {
-    format: 'pixy',
-    entries,
-    knownMoodLevels: RATING_LEVELS,
-    ignoredFields: items.some(item => item.emotions?.length) ? ['emotions'] : [],
-  };
+  const ignoredFields: string[] = [];
+  if (items.some(item => item.emotions?.length)) ignoredFields.push('emotions');
+  if (entries.some(entry => entry.activities.includes('')))
+    ignoredFields.push('tags without a name');
+
+  return { format: 'pixy', entries, knownMoodLevels: RATING_LEVELS, ignoredFields };
 }

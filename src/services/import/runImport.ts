@@ -13,13 +13,13 @@ import {
   type RecordingPlatform,
 } from './restoreRecordings';
 
-export interface ImportContext {
+interface ImportContext {
   platform: RecordingPlatform;
   store: UserStore;
   sync: Pick<SyncEngine, 'syncNow'>;
 }
 
-export type ImportStep = 'syncing' | 'converting' | 'downloading' | 'saving';
+type ImportStep = 'syncing' | 'converting' | 'downloading' | 'saving';
 
 export interface ImportProgress {
   step: ImportStep;

@@ -4,10 +4,10 @@ import { formatCount } from '../../domain/text';
 import { html, type Markup } from './html';
 import type { ReportInput } from './reportInput';
 
-const HABIT_TYPE_LABELS: Record<HabitType, string> = {
-  build: 'Building',
-  reduce: 'Reducing',
-  observe: 'Observing',
+const HABIT_AIMS: Record<HabitType, string> = {
+  build: 'aiming for more',
+  reduce: 'aiming for less',
+  observe: 'only observing',
 };
 
 /** Renders the habits that were ticked in the range, or were tracked then and still are. */
@@ -30,14 +30,13 @@ export function renderHabits({ journal, range }: ReportInput): Markup | null {
 
   return html`<section class="block">
     <h2>Habits</h2>
-    <p class="caption">The number of days on which each was ticked as having happened.</p>
+    <p class="caption">The number of days on which each one happened.</p>
     <ul class="habits">
       ${rows.map(
         ({ habit, tickCount }) =>
           html`<li class="spread">
             <span
-              ><bdi>${habit.name}</bdi>
-              <span class="caption">${HABIT_TYPE_LABELS[habit.type]}</span></span
+              ><bdi>${habit.name}</bdi> <span class="caption">${HABIT_AIMS[habit.type]}</span></span
             >
             <b>${formatCount(tickCount, 'day')}</b>
           </li>`,

@@ -10,7 +10,7 @@ import type { ReportInput } from './reportInput';
 /** Above this many days a daily line is unreadable, and charts show a moving average. */
 const MAX_DAILY_LINE_DAY_COUNT = 92;
 
-export type MeasureField = NumericField | 'positiveMoment';
+type MeasureField = NumericField | 'positiveMoment';
 
 /** One row of the summary and one chart. For `positiveMoment`, a value is 1 for yes and 0 for no. */
 export interface Measure {
