@@ -46,6 +46,11 @@ export function getPartitionKeyRange(
   return { from: prefix + getMonth(range.from), to: `${prefix}${getMonth(range.to)}~` };
 }
 
+/** Returns the start of `partitionKey` up to its month, or to the word in the month's place. */
+export function getGroupKey(partitionKey: string): string {
+  return partitionKey.split('/', 3).join('/');
+}
+
 /** Returns null for the partitions of habits and of deleted notes. */
 export function getPartitionMonth(partitionKey: string): string | null {
   return MONTH_PATTERN.exec(partitionKey)?.[1] ?? null;

@@ -5,13 +5,13 @@ import { mapInChunks } from '../chunking';
 import { Emitter } from '../emitter';
 import { createQuarantineEntry, type Database, type Entries } from './database';
 import { parseJson } from './parseJson';
-import { getPartitionKey, getPartitionPrefix, getPartitionSuffix } from './partitions';
+import { getGroupKey, getPartitionKey, getPartitionPrefix, getPartitionSuffix } from './partitions';
 import { RecordBatch } from './recordBatch';
 import { createRecoveryEntry } from './recovery';
 import { RECORD_SCHEMAS, type StoredRecord } from './storedRecord';
 import { StoreError } from './storeError';
 
-/** The key `pending/<partition key>` exists while that partition holds a pending write. */
+/** The key `pending/<group key>` exists while a partition of that group holds a pending write. */
 const PENDING_PREFIX = 'pending/';
 
 const arraySchema = z.array(z.unknown());
@@ -58,9 +58,7 @@ export class RecordTable<Name extends CollectionName = CollectionName> {
 
   /** Skips unreadable partitions, so that they block no other write. */
   async readPending(): Promise<StoredRecord<Name>[]> {
-    const keys = this.database
-      .listKeys(PENDING_PREFIX + getPartitionPrefix(this.collection))
-      .map(key => key.slice(PENDING_PREFIX.length));
+    const keys = this.listMarkedPartitionKeys();
     await this.load(keys);
     return keys.flatMap(key => this.partitions.get(key)?.filter(record => record.pending) ?? []);
   }
@@ -79,10 +77,9 @@ export class RecordTable<Name extends CollectionName = CollectionName> {
     batch: RecordBatch<Name>,
   ): Promise<{ entries: Entries; updateCache(): void }> {
     const partitions = batch.getChangedPartitions();
-    const entries: Entries = {};
+    const entries = await this.createMarkerEntries(partitions);
     await mapInChunks([...partitions], ([key, records]) => {
       entries[key] = records.length > 0 ? JSON.stringify(records) : null;
-      entries[PENDING_PREFIX + key] = records.some(record => record.pending) ? 'true' : null;
     });
     return {
       entries,
@@ -90,7 +87,7 @@ export class RecordTable<Name extends CollectionName = CollectionName> {
     };
   }
 
-  /** Counts the loaded partitions that hold a pending write and failed validation. */
+  /** Counts the loaded partitions that may hold a pending write and failed validation. */
   countUnreadablePending(): number {
     return [...this.unreadableTexts.keys()].filter(key => this.hasPendingMarker(key)).length;
   }
@@ -106,14 +103,15 @@ export class RecordTable<Name extends CollectionName = CollectionName> {
   async quarantineUnreadable(extraEntries: Entries): Promise<void> {
     const unreadableTexts = [...this.unreadableTexts];
     const entries = { ...extraEntries };
+    const partitions = new Map<string, StoredRecord<Name>[]>();
     for (const [key, text] of unreadableTexts) {
       Object.assign(entries, createQuarantineEntry(key, text));
       const { records } = this.parsePartition(text);
       entries[key] = JSON.stringify(records);
-      entries[PENDING_PREFIX + key] = records.some(record => record.pending) ? 'true' : null;
+      partitions.set(key, records);
       if (this.hasPendingMarker(key)) Object.assign(entries, createRecoveryEntry(key, text));
     }
-    await this.database.write(entries);
+    await this.database.write({ ...entries, ...(await this.createMarkerEntries(partitions)) });
     for (const [key] of unreadableTexts) this.unreadableTexts.delete(key);
   }
 
@@ -133,7 +131,34 @@ export class RecordTable<Name extends CollectionName = CollectionName> {
   }
 
   private hasPendingMarker(key: string): boolean {
-    return this.database.hasKey(PENDING_PREFIX + key);
+    return this.database.hasKey(PENDING_PREFIX + getGroupKey(key));
+  }
+
+  /** Returns the marker entries of the groups that `changedPartitions` belong to. */
+  private async createMarkerEntries(
+    changedPartitions: Map<string, StoredRecord<Name>[]>,
+  ): Promise<Entries> {
+    const groupKeys = new Set([...changedPartitions.keys()].map(getGroupKey));
+    const unchangedKeys = this.listMarkedPartitionKeys().filter(
+      key => groupKeys.has(getGroupKey(key)) && !changedPartitions.has(key),
+    );
+    await this.load(unchangedKeys);
+
+    const entries: Entries = {};
+    for (const groupKey of groupKeys) entries[PENDING_PREFIX + groupKey] = null;
+    for (const key of [...changedPartitions.keys(), ...unchangedKeys]) {
+      const records = changedPartitions.get(key) ?? this.partitions.get(key);
+      // An unreadable partition keeps the marker, so that its words are recovered.
+      const mayBePending = !records || records.some(record => record.pending);
+      if (mayBePending) entries[PENDING_PREFIX + getGroupKey(key)] = 'true';
+    }
+    return entries;
+  }
+
+  private listMarkedPartitionKeys(): string[] {
+    return this.database
+      .listKeys(PENDING_PREFIX + getPartitionPrefix(this.collection))
+      .flatMap(markerKey => this.database.listKeys(markerKey.slice(PENDING_PREFIX.length)));
   }
 
   private isLoaded(key: string): boolean {

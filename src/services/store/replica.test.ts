@@ -1,5 +1,5 @@
 import { openTestStore } from '../../../test/fakes/userStore';
-import { buildCheckIn } from '../../../test/support/records';
+import { buildCheckIn, buildHabit, buildNote } from '../../../test/support/records';
 import type { Level } from '../../domain/records';
 
 const DATE = '2026-03-10';
@@ -59,4 +59,44 @@ it('does not move the cursor when a page cannot be stored', async () => {
 
   await expect(applying).rejects.toThrow();
   expect(await store.replica.readCursor('checkIns')).toEqual(from);
+});
+
+describe('two unsent notes of one month', () => {
+  async function acknowledgeAfterRestart(noteCount: number) {
+    const { store, reopen } = await openTestStore();
+    await store.writer.save({ notes: [buildNote(DATE), buildNote(DATE)] });
+    const sentRecords = (await store.replica.readPushable('notes')).slice(0, noteCount);
+    const serverRecords = sentRecords.map(record => ({ ...record, revision: 1, pending: null }));
+    await (await reopen()).replica.acknowledge('notes', sentRecords, serverRecords);
+    return reopen();
+  }
+
+  it('keep the second pending when the first is acknowledged', async () => {
+    const store = await acknowledgeAfterRestart(1);
+    expect(await store.replica.readPushable('notes')).toHaveLength(1);
+  });
+
+  it('leave no pending marker when both are acknowledged', async () => {
+    const store = await acknowledgeAfterRestart(2);
+    expect(store.database.listKeys('pending/')).toEqual([]);
+  });
+});
+
+it('discards the logs of a discarded new habit, and no others of the same day', async () => {
+  const { store } = await openTestStore();
+  const [discarded, kept] = [buildHabit(), buildHabit()];
+  const habitLogs = [discarded, kept].map(({ id }) => ({
+    habitId: id,
+    localDate: DATE,
+    done: true,
+  }));
+  await store.writer.save({ habits: [discarded, kept], habitLogs });
+  const habits = await store.replica.readPending('habits');
+  const { writeId } = habits.find(habit => habit.key === discarded.id)!.pending;
+
+  await store.replica.discard('habits', discarded.id, writeId);
+
+  expect(await store.replica.readPending('habitLogs')).toMatchObject([
+    { content: { habitId: kept.id } },
+  ]);
 });
