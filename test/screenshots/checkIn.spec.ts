@@ -52,6 +52,7 @@ test('full storage', async ({ page, createAccount, openApp, captureState }) => {
   await setStorageFull(page, true);
   await answerQuestions(page);
   await getButton(page, 'Save').click();
+  await page.getByRole('status').waitFor({ state: 'hidden' });
   await captureState('save-failed');
   await getButton(page, 'Close check-in').click();
   await captureState('leave');

@@ -4,18 +4,19 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
-import { radii, spacing } from '../../theme';
+import { radii, sizes, spacing } from '../../theme';
 
 interface Props {
   label: string;
   isSelected: boolean;
+  isCompact?: boolean;
   leading?: ReactNode;
   /** Shown in place of the check mark while the row is not selected. */
   trailing?: ReactNode;
   onPress: () => void;
 }
 
-export function AnswerRow({ label, isSelected, leading, trailing, onPress }: Props) {
+export function AnswerRow({ label, isSelected, isCompact, leading, trailing, onPress }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
@@ -23,7 +24,7 @@ export function AnswerRow({ label, isSelected, leading, trailing, onPress }: Pro
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.row, isSelected && styles.selected]}
+      style={[styles.row, isCompact && styles.compact, isSelected && styles.selected]}
     >
       {leading}
       <Text variant="subheading" style={styles.label}>
@@ -47,6 +48,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.card,
     backgroundColor: colors.card,
   },
+  compact: { minHeight: sizes.touchTarget, paddingVertical: 2 },
   selected: { borderColor: colors.accent, backgroundColor: colors.panel },
   label: { flex: 1 },
 }));

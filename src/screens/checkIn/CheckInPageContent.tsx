@@ -62,6 +62,7 @@ function PageAnswers(props: Props) {
         <ScaleAnswers
           field={page}
           value={draft[page]}
+          isEditing={draft.openedVersion !== null}
           onSelect={level => onAnswer({ [page]: level })}
         />
       );

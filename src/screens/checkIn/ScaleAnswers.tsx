@@ -6,6 +6,7 @@ import { getFieldArea, LEVEL_LABELS } from '../../domain/areas';
 import type { ScaleField } from '../../domain/areas';
 import { LEVELS } from '../../domain/records';
 import type { Level } from '../../domain/records';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { radii, spacing } from '../../theme';
 import { AnswerRow } from './AnswerRow';
 
@@ -29,10 +30,13 @@ function LevelDots({ field, level }: { field: ScaleField; level: Level }) {
 interface Props {
   field: ScaleField;
   value: Level | null;
+  /** An edit has buttons below the answers, which leaves a short screen less room. */
+  isEditing: boolean;
   onSelect: (level: Level) => void;
 }
 
-export function ScaleAnswers({ field, value, onSelect }: Props) {
+export function ScaleAnswers({ field, value, isEditing, onSelect }: Props) {
+  const { isShort } = useScreenSize();
   const isMood = field === 'mood';
   return (
     <View role="radiogroup" aria-label="Answers" style={styles.list}>
@@ -41,6 +45,7 @@ export function ScaleAnswers({ field, value, onSelect }: Props) {
           key={level}
           label={LEVEL_LABELS[field][level]}
           isSelected={level === value}
+          isCompact={isEditing && isShort}
           leading={isMood && <MoodFace level={level} size={36} />}
           trailing={!isMood && <LevelDots field={field} level={level} />}
           onPress={() => onSelect(level)}

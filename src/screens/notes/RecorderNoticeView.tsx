@@ -12,7 +12,7 @@ const MESSAGES: Record<RecorderNotice, string> = {
   startFailed: 'Recording didn’t start. Another app may be using the microphone.',
   stopFailed: 'Nothing was recorded. Please try again.',
   interrupted: 'Recording was interrupted. Everything up to then is kept.',
-  lost: 'Evenday closed before your recording could be kept. Sorry. Anything you wrote is still here.',
+  lost: 'Sorry, Evenday closed before your recording could be kept. Anything you wrote is still here.',
   limitReached: `Recording stopped at the ${LIMITS.recordingSeconds / 60}-minute limit. It’s all kept.`,
 };
 
