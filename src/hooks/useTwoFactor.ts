@@ -34,7 +34,7 @@ export function useTwoFactorSetup(): UseQueryResult<TwoFactorSetup> {
 
 interface TwoFactorActions {
   /** Returns the recovery codes. */
-  enable(code: string): Promise<string[]>;
+  enable(factors: BothFactors): Promise<string[]>;
   replaceCodes(factors: BothFactors): Promise<string[]>;
   disable(factors: BothFactors): Promise<void>;
 }
@@ -57,7 +57,7 @@ export function useTwoFactorActions(): TwoFactorActions {
   }
 
   return {
-    enable: code => enableTwoFactor(api, code).then(storeCodeCount),
+    enable: factors => enableTwoFactor(api, factors).then(storeCodeCount),
     replaceCodes: factors => replaceRecoveryCodes(api, factors).then(storeCodeCount),
     async disable(factors) {
       await disableTwoFactor(api, factors);

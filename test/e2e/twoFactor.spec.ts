@@ -17,6 +17,7 @@ test('check 12: with two-factor on, sign-in needs a code and rejects a wrong one
   await getButton(page, 'Set up').click();
   await expect(page.getByRole('img', { name: 'QR code of your key' })).toBeVisible();
   const secret = await readSetupKey(page);
+  await getField(page, 'Password').fill(account.password);
   await getField(page, '6-digit code').fill(generateCode(secret));
   await expect(page.getByRole('listitem')).toHaveCount(10);
   await getButton(page, 'I’ve saved them').click();

@@ -29,12 +29,14 @@ test('password reset', async ({ page, openApp, captureState }) => {
 });
 
 test('two-factor settings', async ({ page, createAccount, openApp, captureState }) => {
-  await openApp({ account: await createAccount() });
+  const account = await createAccount();
+  await openApp({ account });
   await openMeRow(page, 'Two-factor sign-in');
   await captureState('two-factor-off');
   await getButton(page, 'Set up').click();
   const secret = await readSetupKey(page);
-  await captureState('two-factor-setup');
+  await captureState('two-factor-setup', { includesFullHeight: true });
+  await getField(page, 'Password').fill(account.password);
   await getField(page, '6-digit code').fill(generateCode(secret));
   await getButton(page, 'I’ve saved them').waitFor();
   await captureState('recovery-codes');

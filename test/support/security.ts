@@ -18,7 +18,7 @@ export async function enableTwoFactor(account: ApiAccount) {
   const { recoveryCodes } = await account.request<{ recoveryCodes: [string, ...string[]] }>(
     'POST',
     '/auth/2fa/enable',
-    { code: generateCode(secret) },
+    { password: account.password, code: generateCode(secret) },
   );
   return { secret, recoveryCodes };
 }

@@ -88,9 +88,7 @@ describe('sessions', () => {
     const { recoveryCodes } = await request<{ recoveryCodes: string[] }>(
       'POST',
       '/auth/2fa/enable',
-      {
-        code: new TOTP({ secret }).generate(),
-      },
+      { password: TEST_PASSWORD, code: new TOTP({ secret }).generate() },
     );
     const phone = await harness.startDevice();
     const { challengeToken } = await phone.manager.signIn({ email, password: TEST_PASSWORD });

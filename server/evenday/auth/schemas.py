@@ -79,10 +79,6 @@ class TwoFactorSetup(ApiModel):
     otpauth_uri: str
 
 
-class EnableTwoFactorRequest(ApiModel):
-    code: Credential
-
-
 class VerifyTwoFactorRequest(ApiModel):
     """`code` is a 6-digit authenticator code or a recovery code."""
 

@@ -75,11 +75,17 @@ async def start_setup(database: AsyncSession, user: User) -> TwoFactorSetup:
     return TwoFactorSetup(secret=secret, otpauth_uri=totp.build_otpauth_uri(secret, user.email))
 
 
-async def enable_two_factor(database: AsyncSession, user: User, code: str) -> list[str]:
-    """Return the recovery codes."""
-    await lock_user(database, user.id)
+async def enable_two_factor(
+    database: AsyncSession, user: User, request: BothFactorsRequest
+) -> list[str]:
+    """Return the recovery codes.
+
+    Without the password, anyone holding the phone could lock its owner out for good, since a
+    password reset keeps two-factor on.
+    """
+    await confirm_password(database, user, request.password, "password")
     require_disabled(user)
-    await consume_code(database, user, code)
+    await consume_code(database, user, request.code)
     user.two_factor_enabled = True
     codes = await recovery_codes.replace_recovery_codes(database, user.id)
     await publish_change(database, user.id, "account")

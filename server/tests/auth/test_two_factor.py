@@ -53,7 +53,7 @@ async def sign_in_with_code(client, account, code):
 async def enrollment(client, account):
     totp = pyotp.TOTP((await post(client, account, "setup")).json()["secret"])
     code = totp.now()
-    response = await post(client, account, "enable", code=code)
+    response = await post(client, account, "enable", password=PASSWORD, code=code)
     return Enrollment(totp, code, response.json()["recoveryCodes"])
 
 
@@ -75,8 +75,21 @@ async def test_two_factor_stays_off_until_a_valid_code(client, account):
     totp = pyotp.TOTP((await post(client, account, "setup")).json()["secret"])
 
     response = await post(
-        client, account, "enable", code=totp.at(datetime.now(UTC), counter_offset=5)
+        client,
+        account,
+        "enable",
+        password=PASSWORD,
+        code=totp.at(datetime.now(UTC), counter_offset=5),
     )
+
+    assert get_error(response) == (401, "invalid_credentials")
+    assert "token" in (await sign_in(client, account.email)).json()
+
+
+async def test_turning_on_requires_the_password(client, account):
+    totp = pyotp.TOTP((await post(client, account, "setup")).json()["secret"])
+
+    response = await post(client, account, "enable", password="wrong password", code=totp.now())
 
     assert get_error(response) == (401, "invalid_credentials")
     assert "token" in (await sign_in(client, account.email)).json()

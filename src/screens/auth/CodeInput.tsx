@@ -36,6 +36,9 @@ export function CodeInput({ code, error, autoFocus, onChange, onComplete }: Prop
 
   return (
     <View style={styles.field}>
+      <Text variant="captionStrong" color="textSecondary" style={styles.label}>
+        Code from your authenticator app
+      </Text>
       <CodeField
         aria-label="6-digit code"
         accessibilityHint={error}
@@ -68,6 +71,7 @@ export function CodeInput({ code, error, autoFocus, onChange, onComplete }: Prop
 
 const useStyles = createThemedStyles(({ colors }) => ({
   field: { gap: spacing.tight },
+  label: { paddingHorizontal: 4 },
   cells: { gap: 6 },
   input: { color: 'transparent' },
   cell: {

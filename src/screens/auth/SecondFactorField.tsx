@@ -2,7 +2,6 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { CodeInput } from './CodeInput';
 
@@ -37,12 +36,7 @@ export function SecondFactorField({ children, ...inputProps }: Props) {
           onSubmitEditing={onComplete}
         />
       ) : (
-        <>
-          <Text variant="captionStrong" color="textSecondary">
-            Code from your authenticator app
-          </Text>
-          <CodeInput {...inputProps} />
-        </>
+        <CodeInput {...inputProps} />
       )}
       {children}
       <Button

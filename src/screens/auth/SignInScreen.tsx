@@ -8,7 +8,7 @@ import { useAuth } from '../../hooks/useAuth';
 import { useServerForm } from '../../hooks/useServerForm';
 import type { ScreenProps } from '../routes';
 import { AuthLayout } from './AuthLayout';
-import { EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS } from './inputProps';
+import { CURRENT_PASSWORD_INPUT_PROPS, EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS } from './inputProps';
 
 const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 
@@ -52,8 +52,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
         control={form.control}
         name="password"
         label="Password"
-        isPassword
-        autoComplete="current-password"
+        {...CURRENT_PASSWORD_INPUT_PROPS}
         returnKeyType="go"
         onSubmitEditing={form.submit}
       />

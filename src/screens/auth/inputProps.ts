@@ -11,6 +11,11 @@ export const EMAIL_INPUT_PROPS = {
   autoCorrect: false,
 } satisfies TextInputProps;
 
+export const CURRENT_PASSWORD_INPUT_PROPS = {
+  isPassword: true,
+  autoComplete: 'current-password',
+} satisfies Partial<TextFieldProps>;
+
 export const NEW_PASSWORD_INPUT_PROPS = {
   isPassword: true,
   hint: `At least ${LIMITS.passwordMinLength} characters.`,

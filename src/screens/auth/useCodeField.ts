@@ -2,9 +2,12 @@ import { useWatch } from 'react-hook-form';
 import type { Path, PathValue, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
+import { currentPasswordSchema } from '../../domain/accountFields';
 import { CODE_LENGTH } from './CodeInput';
 
 export const codeSchema = z.string().trim().min(CODE_LENGTH, 'Enter the whole code.');
+
+export const bothFactorsSchema = z.object({ password: currentPasswordSchema, code: codeSchema });
 
 interface CodeFieldProps {
   code: string;

@@ -6,7 +6,7 @@ import { StackHeader } from '../../components/ScreenHeader';
 import { useAppLock } from '../../contexts/AppLockContext';
 import { useIsAuthenticatorAvailable } from '../../hooks/useAppLockState';
 import { showErrorToast } from '../showErrorToast';
-import { IntroPanel } from './IntroPanel';
+import { IntroPanel } from '../IntroPanel';
 
 export function AppLockScreen() {
   const { isEnabled, setEnabled } = useAppLock();

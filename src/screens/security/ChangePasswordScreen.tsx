@@ -10,7 +10,11 @@ import { showToast } from '../../components/Toast';
 import { currentPasswordSchema, newPasswordSchema } from '../../domain/accountFields';
 import { useChangePassword } from '../../hooks/usePasswordActions';
 import { useServerForm } from '../../hooks/useServerForm';
-import { NEW_PASSWORD_INPUT_PROPS, NEXT_FIELD_PROPS } from '../auth/inputProps';
+import {
+  CURRENT_PASSWORD_INPUT_PROPS,
+  NEW_PASSWORD_INPUT_PROPS,
+  NEXT_FIELD_PROPS,
+} from '../auth/inputProps';
 import type { ScreenProps } from '../routes';
 
 const changePasswordSchema = z.object({
@@ -44,8 +48,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
           control={form.control}
           name="currentPassword"
           label="Current password"
-          isPassword
-          autoComplete="current-password"
+          {...CURRENT_PASSWORD_INPUT_PROPS}
           {...NEXT_FIELD_PROPS}
           onSubmitEditing={() => form.setFocus('newPassword')}
         />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/Dialog';
+import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { InlineError, InlineMessage } from '../../components/InlineMessage';
 import { ListGroup, ListRow } from '../../components/List';
@@ -84,17 +85,22 @@ export function DevicesScreen() {
           <ListGroup>
             <DeviceRow device={currentDevice} />
           </ListGroup>
-          <SectionHeader title="Other devices" />
-          <ListGroup>
-            {otherDevices.length === 0 && (
-              <ListRow icon="shield-check-outline" label="You’re signed in only here" />
-            )}
-            {otherDevices.map(device => (
-              <DeviceRow key={device.id} device={device} onSignOut={() => setTarget(device)} />
-            ))}
-          </ListGroup>
-          {otherDevices.length > 0 && (
-            <InlineMessage message="Don’t recognise one? Sign it out, then change your password." />
+          {otherDevices.length === 0 ? (
+            <EmptyState
+              icon="shield-check-outline"
+              title="You’re signed in only here"
+              message="If you sign in on another phone, it shows up in this list."
+            />
+          ) : (
+            <>
+              <SectionHeader title="Other devices" />
+              <ListGroup>
+                {otherDevices.map(device => (
+                  <DeviceRow key={device.id} device={device} onSignOut={() => setTarget(device)} />
+                ))}
+              </ListGroup>
+              <InlineMessage message="Don’t recognise one? Sign it out, then change your password." />
+            </>
           )}
         </>
       )}

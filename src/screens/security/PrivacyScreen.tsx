@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
-import { IntroPanel } from './IntroPanel';
+import { IntroPanel } from '../IntroPanel';
 
 // docs/privacy.md names the code behind each statement. Change both together.
 const SECTIONS: { icon: IconName; title: string; text: string }[] = [

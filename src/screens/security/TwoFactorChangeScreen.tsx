@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormField } from '../../components/FormField';
@@ -8,14 +6,12 @@ import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
-import { currentPasswordSchema } from '../../domain/accountFields';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useTwoFactorActions } from '../../hooks/useTwoFactor';
+import { CURRENT_PASSWORD_INPUT_PROPS } from '../auth/inputProps';
 import { SecondFactorField } from '../auth/SecondFactorField';
-import { codeSchema, useCodeField } from '../auth/useCodeField';
+import { bothFactorsSchema, useCodeField } from '../auth/useCodeField';
 import type { ScreenProps } from '../routes';
-
-const bothFactorsSchema = z.object({ password: currentPasswordSchema, code: codeSchema });
 
 const COPY = {
   replaceCodes: {
@@ -59,8 +55,7 @@ export function TwoFactorChangeScreen({ navigation, route }: ScreenProps<'TwoFac
           control={form.control}
           name="password"
           label="Password"
-          isPassword
-          autoComplete="current-password"
+          {...CURRENT_PASSWORD_INPUT_PROPS}
           returnKeyType="done"
         />
         <SecondFactorField {...codeField}>

@@ -5,7 +5,7 @@ import { StackHeader } from '../../components/ScreenHeader';
 import { useUser } from '../../hooks/useAuth';
 import { useTwoFactorStatus } from '../../hooks/useTwoFactor';
 import type { ScreenProps } from '../routes';
-import { IntroPanel } from './IntroPanel';
+import { IntroPanel } from '../IntroPanel';
 
 export function TwoFactorScreen({ navigation }: ScreenProps<'TwoFactor'>) {
   const { twoFactorEnabled } = useUser();

@@ -1,9 +1,9 @@
 import { Linking, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { z } from 'zod';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FormField } from '../../components/FormField';
 import { IconButton } from '../../components/IconButton';
 import { InlineError } from '../../components/InlineMessage';
 import { Screen } from '../../components/Screen';
@@ -19,11 +19,10 @@ import type { TwoFactorSetup } from '../../hooks/useTwoFactor';
 import { radii, spacing } from '../../theme';
 import { lightColors } from '../../theme/colors';
 import { CodeInput } from '../auth/CodeInput';
-import { codeSchema, useCodeField } from '../auth/useCodeField';
+import { CURRENT_PASSWORD_INPUT_PROPS } from '../auth/inputProps';
+import { bothFactorsSchema, useCodeField } from '../auth/useCodeField';
 import type { ScreenProps } from '../routes';
 import { ServerQueryState } from '../ServerQueryState';
-
-const setupSchema = z.object({ code: codeSchema });
 
 function KeyCard({ secret, otpauthUri }: TwoFactorSetup) {
   const { clipboard } = usePlatform();
@@ -72,10 +71,10 @@ export function TwoFactorSetupScreen({ navigation }: ScreenProps<'TwoFactorSetup
   const setup = useTwoFactorSetup();
   const { enable } = useTwoFactorActions();
   const form = useServerForm({
-    schema: setupSchema,
-    defaultValues: { code: '' },
-    async onSubmit({ code }) {
-      navigation.replace('RecoveryCodes', { recoveryCodes: await enable(code) });
+    schema: bothFactorsSchema,
+    defaultValues: { password: '', code: '' },
+    async onSubmit(factors) {
+      navigation.replace('RecoveryCodes', { recoveryCodes: await enable(factors) });
     },
   });
   const codeField = useCodeField(form);
@@ -85,15 +84,22 @@ export function TwoFactorSetupScreen({ navigation }: ScreenProps<'TwoFactorSetup
         <>
           <SectionHeader title="1. Add Evenday to your authenticator" />
           <KeyCard {...setup.data} />
-          <SectionHeader title="2. Enter the code it shows" />
+          <SectionHeader title="2. Confirm it’s you" />
           <Card>
+            <FormField
+              control={form.control}
+              name="password"
+              label="Password"
+              {...CURRENT_PASSWORD_INPUT_PROPS}
+              returnKeyType="done"
+            />
             <CodeInput {...codeField} onComplete={form.submit} />
             {form.formError && <InlineError message={form.formError} />}
             <Button label="Turn on" isBusy={form.isSubmitting} onPress={form.submit} />
           </Card>
         </>
       ) : (
-        <ServerQueryState query={setup} cardHeights={[380, 156]} />
+        <ServerQueryState query={setup} cardHeights={[380, 280]} />
       )}
     </Screen>
   );

@@ -45,8 +45,8 @@ export function startTwoFactorSetup(api: ApiClient): Promise<TwoFactorSetup> {
 }
 
 /** Returns the recovery codes. */
-export async function enableTwoFactor(api: ApiClient, code: string): Promise<string[]> {
-  return (await api.post('/auth/2fa/enable', { body: { code } })).recoveryCodes;
+export async function enableTwoFactor(api: ApiClient, body: BothFactors): Promise<string[]> {
+  return (await api.post('/auth/2fa/enable', { body })).recoveryCodes;
 }
 
 export async function replaceRecoveryCodes(api: ApiClient, body: BothFactors): Promise<string[]> {

@@ -7,7 +7,6 @@ from evenday.auth.recovery_codes import count_recovery_codes
 from evenday.auth.routes.sessions import build_signed_in_response
 from evenday.auth.schemas import (
     BothFactorsRequest,
-    EnableTwoFactorRequest,
     RecoveryCodeList,
     SignedInResponse,
     TwoFactorSetup,
@@ -49,9 +48,9 @@ async def start_two_factor_setup(user: CurrentUser, database: DatabaseSession) -
 
 @router.post("/enable", dependencies=[Depends(limit_code_entry)])
 async def enable_two_factor(
-    request: EnableTwoFactorRequest, user: CurrentUser, database: DatabaseSession
+    request: BothFactorsRequest, user: CurrentUser, database: DatabaseSession
 ) -> RecoveryCodeList:
-    codes = await two_factor.enable_two_factor(database, user, request.code)
+    codes = await two_factor.enable_two_factor(database, user, request)
     return RecoveryCodeList(recovery_codes=codes)
 
 
