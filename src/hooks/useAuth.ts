@@ -7,11 +7,10 @@ import type { UnsyncedCounts, UserSession } from '../services/session/userSessio
 
 export type { ProfileUpdate, UnsyncedCounts, User };
 
-export interface Auth extends Pick<SessionManager, 'signUp' | 'signIn' | 'verifyTwoFactor'> {
+interface Auth extends Pick<SessionManager, 'signUp' | 'signIn' | 'verifyTwoFactor'> {
   status: AuthState['status'];
   user: User | null;
-  /** The server ended the session. Signing in as `expiredEmail` finds all local data again. */
-  isSessionExpired: boolean;
+  /** Set when the server ended the session. Signing in as this user finds all local data again. */
   expiredEmail: string | null;
   updateProfile(update: ProfileUpdate): Promise<void>;
   acceptDisclaimer(): Promise<void>;
@@ -31,12 +30,10 @@ export function useAuth(): Auth {
       if (state.status !== 'signedIn') throw new Error('This action requires a signed-in user');
       return state.session;
     }
-    const expiredEmail = state.status === 'signedOut' ? state.expiredEmail : null;
     return {
       status: state.status,
       user: state.status === 'signedIn' ? state.user : null,
-      isSessionExpired: expiredEmail !== null,
-      expiredEmail,
+      expiredEmail: state.status === 'signedOut' ? state.expiredEmail : null,
       signUp: details => manager.signUp(details),
       signIn: credentials => manager.signIn(credentials),
       verifyTwoFactor: request => manager.verifyTwoFactor(request),

@@ -49,7 +49,7 @@ export function RootNavigator() {
   const { splashScreen } = usePlatform();
   const { isMotionReduced } = useTheme();
   const navigationTheme = useNavigationTheme();
-  const { status, user, isSessionExpired } = useAuth();
+  const { status, user, expiredEmail } = useAuth();
   const { link, dismissLink } = useDeepLink();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
@@ -68,7 +68,7 @@ export function RootNavigator() {
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
-      initialState={isSessionExpired ? SIGN_IN_AGAIN_STATE : undefined}
+      initialState={expiredEmail ? SIGN_IN_AGAIN_STATE : undefined}
       documentTitle={{ enabled: false }}
       onReady={() => {
         setIsReady(true);

@@ -6,21 +6,28 @@ import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { spacing } from '../../theme';
 
 interface Props extends PropsWithChildren {
   title: string;
   subtitle: string;
+  /** Leaves out the logo, as a short screen and large text do for every form. */
+  isLongForm?: boolean;
   /** A link to another way in, shown below the form. */
   alternative?: ReactNode;
 }
 
 /** The logo, a title and a form on a card. */
-export function AuthLayout({ title, subtitle, alternative, children }: Props) {
+export function AuthLayout({ title, subtitle, isLongForm, alternative, children }: Props) {
+  const { isLargeText } = useTheme();
+  const { isShort } = useScreenSize();
+  const hasLogo = !isLongForm && !isShort && !isLargeText;
   return (
     <Screen header={<StackHeader />}>
       <View style={styles.intro}>
-        <Logo size={56} />
+        {hasLogo && <Logo size={56} />}
         <View>
           <Text variant="title" role="heading">
             {title}

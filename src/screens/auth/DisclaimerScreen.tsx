@@ -10,26 +10,14 @@ import { TabHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { describeError } from '../../hooks/useApi';
 import { useAuth } from '../../hooks/useAuth';
+import { spacing } from '../../theme';
 import { showErrorToast } from '../showErrorToast';
 
 export function DisclaimerScreen() {
   const { acceptDisclaimer, signOut } = useAuth();
   const acceptance = useMutation({ mutationFn: acceptDisclaimer });
   return (
-    <Screen
-      header={<TabHeader title="Before you start" />}
-      footer={
-        <>
-          {acceptance.isError && <InlineError message={describeError(acceptance.error)} />}
-          <Button label="I understand" isBusy={acceptance.isPending} onPress={acceptance.mutate} />
-          <Button
-            label="Not now, sign out"
-            variant="plain"
-            onPress={() => signOut().catch(showErrorToast)}
-          />
-        </>
-      }
-    >
+    <Screen header={<TabHeader title="Before you start" />}>
       <View style={styles.intro}>
         <Text variant="reading" color="textSecondary">
           Evenday is for self-reflection and general wellbeing.
@@ -64,10 +52,21 @@ export function DisclaimerScreen() {
           message="If you or someone else is in immediate danger, call emergency services now. Support is one tap away on every screen."
         />
       </Card>
+      {/* Not a footer: on a small screen, that could be accepted without seeing the notice. */}
+      <View style={styles.actions}>
+        {acceptance.isError && <InlineError message={describeError(acceptance.error)} />}
+        <Button label="I understand" isBusy={acceptance.isPending} onPress={acceptance.mutate} />
+        <Button
+          label="Not now, sign out"
+          variant="plain"
+          onPress={() => signOut().catch(showErrorToast)}
+        />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   intro: { paddingBottom: 4 },
+  actions: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.tight },
 });

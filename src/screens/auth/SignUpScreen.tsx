@@ -32,6 +32,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
     <AuthLayout
       title="Start your journal"
       subtitle="Your answers and notes stay private."
+      isLongForm
       alternative={
         <View>
           <Button

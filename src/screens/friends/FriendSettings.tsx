@@ -28,7 +28,9 @@ export function FriendSettings() {
         <ListRow
           icon="pound"
           label={taggedName}
-          description="Searching for this finds exactly you."
+          description={
+            isFindable ? 'Searching for this finds exactly you.' : 'You’re hidden from search.'
+          }
           trailing={
             <IconButton
               icon="content-copy"

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/Dialog';
-import { EmptyState } from '../../components/EmptyState';
+import { ListGroup, ListRow } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
@@ -13,6 +13,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { Refusal } from '../../hooks/useSyncStatus';
 import { spacing } from '../../theme';
+import { IntroPanel } from '../IntroPanel';
 import { showErrorToast } from '../showErrorToast';
 import { getSyncStateCopy } from './syncStateCopy';
 
@@ -72,10 +73,22 @@ export function BackupScreen() {
       header={<StackHeader title="Backup" />}
       footer={<Button label="Sync now" isBusy={state === 'syncing'} onPress={syncAndReport} />}
     >
-      <EmptyState icon={icon} title={title} message={explanation} />
+      <IntroPanel icon={icon} title={title} message={explanation} />
       {refusals.map(refusal => (
         <RefusalCard key={refusal.id} refusal={refusal} />
       ))}
+      <ListGroup>
+        <ListRow
+          icon="sync"
+          label="It happens by itself"
+          description="What you save is backed up as soon as you’re online."
+        />
+        <ListRow
+          icon="pencil-outline"
+          label="Drafts stay on this phone"
+          description="They join your backup when you save them."
+        />
+      </ListGroup>
     </Screen>
   );
 }

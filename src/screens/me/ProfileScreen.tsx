@@ -48,7 +48,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           control={form.control}
           name="displayName"
           label="Name"
-          hint="Friends see this name. A nickname is fine."
+          hint="Friends see it. A nickname is fine."
           autoComplete="nickname"
           autoCapitalize="words"
           returnKeyType="done"

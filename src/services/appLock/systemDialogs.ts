@@ -1,6 +1,6 @@
 import type { Permission, Platform } from '../../platform';
 
-export interface SystemDialogTracker {
+interface SystemDialogTracker {
   /** The same platform, with its share sheet, file picker and permission prompts counted. */
   platform: Platform;
   isDialogOpen(): boolean;
