@@ -25,6 +25,28 @@ textarea {
   outline: none;
 }
 
+/* Gives react-native-web's switch (track, thumb, input) the proportions of the iOS control. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > :first-child {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > :nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin: 2px !important;
+    box-shadow: none !important;
+  }
+
+  &:has(:checked) > :nth-child(2) {
+    margin-left: -29px !important;
+  }
+}
+
 /* White in difference mode contrasts with both appearances of the app. */
 .status-bar,
 .home-indicator {

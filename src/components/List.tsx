@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { createThemedStyles, useTheme } from '../contexts/ThemeContext';
-import { applyOpacity, spacing } from '../theme';
+import { spacing } from '../theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
@@ -149,8 +149,8 @@ export function SwitchRow({
         value={isOn}
         onValueChange={onChange}
         disabled={isDisabled}
-        color={colors.accent}
-        trackColor={{ true: applyOpacity(colors.accent, 0.45), false: colors.inputBorder }}
+        thumbColor={colors.switchThumb}
+        trackColor={{ true: colors.accent, false: colors.inputBorder }}
         hitSlop={12}
       />
     </View>

@@ -73,6 +73,7 @@ export function formatAnswer(field: NumericField, value: number): string {
   return field === 'sleepHours' ? formatSleepHours(value) : LEVEL_LABELS[field][value as Level];
 }
 
-export function formatPositiveMoment(positiveMoment: boolean): string {
-  return positiveMoment ? 'Yes' : 'Not today';
+export function formatPositiveMoment(positiveMoment: boolean, { isToday = false } = {}): string {
+  if (positiveMoment) return 'Yes';
+  return isToday ? 'Not today' : 'No';
 }

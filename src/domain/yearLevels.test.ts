@@ -15,7 +15,7 @@ test('positive moments are summarised by their two answers', () => {
   const answers = [true, true, false, null].map(positiveMoment => ({ positiveMoment }));
   const levels = getLevelsByDate(buildDailyCheckIns('2026-03-04', answers), 'positiveMoments');
   expect(describeLevels([...levels.values()], 'positiveMoments')).toBe(
-    'Not today on 1 day, Yes on 2 days',
+    'No on 1 day, Yes on 2 days',
   );
 });
 

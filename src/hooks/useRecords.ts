@@ -24,13 +24,6 @@ export function useNotes(range?: DateRange): UseQueryResult<Note[]> {
   );
 }
 
-/** The data is null if `id` is undefined, unknown or deleted. */
-export function useNote(id: string | undefined): UseQueryResult<Note | null> {
-  return useLocalQuery(['note', id], ['notes'], async store =>
-    id === undefined ? null : store.reader.readNote(id),
-  );
-}
-
 /** Ascending by creation time, archived habits included. */
 export function useHabits(): UseQueryResult<Habit[]> {
   return useLocalQuery(['habits'], ['habits'], store => store.reader.readHabits(), shareRecords);

@@ -17,6 +17,7 @@ export const lightColors = {
   notice: '#FFF4DC',
   noticeText: '#8A5300',
   error: '#C81E1E',
+  switchThumb: '#FFFFFF',
   backdrop: '#0F0F1680',
 };
 
@@ -39,6 +40,7 @@ export const darkColors: Colors = {
   notice: '#3A2E12',
   noticeText: '#FBBF24',
   error: '#F87171',
+  switchThumb: '#F2F2F6',
   backdrop: '#000000A6',
 };
 

@@ -21,7 +21,8 @@ const LEADING_SIZE = 44;
 
 function getHeadline({ field, value }: Trend): string {
   if (value === null) return 'No answer yet today';
-  if (field === 'positiveMoment' && value === 0) return formatPositiveMoment(false);
+  if (field === 'positiveMoment' && value === 0)
+    return formatPositiveMoment(false, { isToday: true });
   return `${formatTrendValue(field, value)} today`;
 }
 

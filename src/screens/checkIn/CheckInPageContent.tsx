@@ -43,7 +43,7 @@ function PageAnswers(props: Props) {
         />
       );
     case 'positiveMoment':
-      return <PositiveMomentAnswer draft={draft} onChange={onChange} />;
+      return <PositiveMomentAnswer draft={draft} localDate={props.localDate} onChange={onChange} />;
     case 'stressors':
       return <StressorAnswers draft={draft} localDate={props.localDate} onChange={onChange} />;
     case 'habits':

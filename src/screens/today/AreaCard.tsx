@@ -35,7 +35,8 @@ function listReadings(area: AreaId, checkIns: CheckIn[], today: LocalDate): Read
     const signal = computePositiveMomentSignal(checkIns, today);
     return [
       {
-        answer: signal.value === null ? null : formatPositiveMoment(signal.value),
+        answer:
+          signal.value === null ? null : formatPositiveMoment(signal.value, { isToday: true }),
         description: describePositiveMomentSignal(signal),
         dayCount: signal.dayCount,
       },
