@@ -36,7 +36,7 @@ export function HabitsScreen() {
       header={<TabHeader title="Habits" actions={addButton} />}
       onRefresh={syncNow}
       data={activeHabits}
-      initialNumToRender={6}
+      initialNumToRender={4}
       windowSize={5}
       keyExtractor={habit => habit.id}
       renderItem={({ item: habit }) => (

@@ -25,6 +25,7 @@ export function ReadingScreen() {
       header={<TabHeader title="Reading" />}
       onRefresh={content.refresh}
       data={topic ? filterByTopic(articles, topic) : articles}
+      initialNumToRender={5}
       keyExtractor={article => article.id}
       renderItem={({ item, index }) =>
         index === 0 ? <FeaturedArticleCard article={item} /> : <ArticleCard article={item} />
