@@ -7,12 +7,19 @@ import { LocalTimeProvider } from './contexts/LocalTimeContext';
 import { PlatformProvider } from './contexts/PlatformContext';
 import { PreferencesProvider } from './contexts/PreferencesContext';
 import { ThemeProvider, useTheme } from './contexts/ThemeContext';
+import { useContentPrefetch } from './hooks/useContent';
 import { AppLockGate } from './navigation/AppLockGate';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Platform } from './platform';
 
 function ThemedStatusBar() {
   return <StatusBar barStyle={useTheme().isDark ? 'light-content' : 'dark-content'} />;
+}
+
+/** A component of its own, so that a content refresh does not re-render the navigator. */
+function ContentPrefetch() {
+  useContentPrefetch();
+  return null;
 }
 
 interface Props {
@@ -33,6 +40,7 @@ export function App({ platform, textScale }: Props) {
                 <AppLockGate>
                   <RootNavigator />
                 </AppLockGate>
+                <ContentPrefetch />
               </AuthProvider>
             </DeepLinkProvider>
           </LocalTimeProvider>

@@ -18,7 +18,7 @@ import type { JournalReader } from '../services/store/journalReader';
 import { readRecentNotes, type RecentNotes } from '../services/store/recentNotes';
 import { useToday } from './useToday';
 
-/** Keeps a prefetch out of the frames that draw the requested month. */
+/** Keeps a prefetch out of the frames that draw the current screen. */
 const PREFETCH_DELAY_MILLISECONDS = 150;
 
 /** A query keeps its previous data until the next is read, so the data names its month or year. */
@@ -58,17 +58,22 @@ function createMonthOptions(reader: JournalReader, month: Month) {
   });
 }
 
-/** Also prefetches the month before, so that paging back needs no read. */
-export function useMonthHistory(month: Month): UseQueryResult<MonthHistory> {
+/** Loads `month` in the background, so that showing it later needs no storage read. */
+export function useMonthPrefetch(month: Month): void {
   const { reader } = useUserSession().store;
   const queryClient = useQueryClient();
   useEffect(() => {
     const timeoutId = setTimeout(
-      () => void queryClient.prefetchQuery(createMonthOptions(reader, shiftMonth(month, -1))),
+      () => void queryClient.prefetchQuery(createMonthOptions(reader, month)),
       PREFETCH_DELAY_MILLISECONDS,
     );
     return () => clearTimeout(timeoutId);
   }, [queryClient, reader, month]);
+}
+
+export function useMonthHistory(month: Month): UseQueryResult<MonthHistory> {
+  const { reader } = useUserSession().store;
+  useMonthPrefetch(shiftMonth(month, -1));
   return useFocusedQuery(createMonthOptions(reader, month));
 }
 

@@ -11,7 +11,6 @@ import { usePlatform } from '../contexts/PlatformContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { closeSupportSheet } from '../hooks/closeSupportSheet';
 import { useAuth } from '../hooks/useAuth';
-import { useContentPrefetch } from '../hooks/useContent';
 import { DisclaimerScreen } from '../screens/auth/DisclaimerScreen';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
@@ -53,7 +52,6 @@ export function RootNavigator() {
   const { link, dismissLink } = useDeepLink();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
-  useContentPrefetch();
 
   useEffect(() => {
     if (!isReady || !link) return;
