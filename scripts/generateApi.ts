@@ -12,14 +12,14 @@ const TYPES_PATH = 'src/services/api/schema.generated.ts';
 const TYPES_HEADER = `// Generated from ${DOCUMENT_PATH} by \`npm run generate:api\`. Do not edit.\n\n`;
 
 async function generateFiles(): Promise<Map<string, string>> {
-  const document = execFileSync(
+  const openApiDocument = execFileSync(
     'poetry',
     ['-C', 'server', 'run', 'python', '-m', 'evenday.openapi'],
     { encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] },
   );
-  const types = astToString(await openapiTS(document, { defaultNonNullable: false }));
+  const types = astToString(await openapiTS(openApiDocument, { defaultNonNullable: false }));
   return new Map([
-    [DOCUMENT_PATH, document],
+    [DOCUMENT_PATH, openApiDocument],
     [TYPES_PATH, TYPES_HEADER + types],
   ]);
 }

@@ -42,7 +42,7 @@ export function observeAppStatus(): ObservableValue<AppStatus> {
   return appStatus;
 }
 
-export const TOKEN_STORAGE_KEY = 'evenday.token';
+const TOKEN_STORAGE_KEY = 'evenday.token';
 
 /** Unlike the phone's, this storage is not encrypted. */
 export const tokenStorage: TokenStorage = {
@@ -53,7 +53,6 @@ export const tokenStorage: TokenStorage = {
 
 export const clipboard: Clipboard = {
   setText: text => void navigator.clipboard.writeText(text),
-  getText: () => navigator.clipboard.readText(),
 };
 
 export function createKeepAwake(): KeepAwake & { isActive(): boolean } {

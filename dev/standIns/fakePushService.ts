@@ -8,8 +8,6 @@ export interface FakePushService extends PushService {
   permission: FakePermission;
   /** Returns the reminders whose timestamp is still ahead of the clock. */
   getScheduledReminders(): ScheduledReminder[];
-  /** Returns the reminders whose timestamp has passed and that are in the notification list. */
-  getDeliveredReminders(): ScheduledReminder[];
   tapReminder(localDate: LocalDate): void;
 }
 
@@ -43,7 +41,6 @@ export function createFakePushService(clock: Clock): FakePushService {
     },
     subscribeToTaps: taps.subscribe,
     getScheduledReminders: () => reminders.filter(reminder => !isDelivered(reminder)),
-    getDeliveredReminders: () => reminders.filter(isDelivered),
     tapReminder(localDate) {
       dismissReminder(localDate);
       taps.emit({ localDate });

@@ -13,10 +13,7 @@ const requestSchema = z.object({ html: z.string(), paperSize: z.enum(['A4', 'Let
 const POINTS_PER_INCH = 72;
 
 /** Prints with scripts disabled and every request aborted, so `html` reaches nothing. */
-export async function printPdf({
-  html,
-  paperSize,
-}: z.infer<typeof requestSchema>): Promise<Buffer> {
+async function printPdf({ html, paperSize }: z.infer<typeof requestSchema>): Promise<Buffer> {
   const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage({ javaScriptEnabled: false, offline: true });

@@ -22,7 +22,7 @@ export function toDayNumber(date: LocalDate): number {
   return toUtcDate(date).getTime() / MILLISECONDS_PER_DAY;
 }
 
-export function fromDayNumber(dayNumber: number): LocalDate {
+function fromDayNumber(dayNumber: number): LocalDate {
   return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }
 

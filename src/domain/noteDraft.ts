@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getTypedBody } from './journalDays';
 import { LIMITS } from './limits';
 import type { LocalDate } from './localDate';
 import type { Note, NoteContent } from './records';
@@ -33,13 +34,13 @@ export function createEmptyNoteDraft(id: string, localDate: LocalDate, title = '
 
 /** The stand-in body of a note with only a recording becomes an empty text again. */
 export function createNoteDraft(note: Note): NoteDraft {
-  const { id, localDate, body, audioKey, audioSeconds } = note;
+  const { id, localDate, audioKey, audioSeconds } = note;
   return {
     id,
     localDate,
     openedVersion: note.updatedAt,
     title: note.title ?? '',
-    body: audioKey !== null && body === VOICE_NOTE_BODY ? '' : body,
+    body: getTypedBody(note) ?? '',
     audioKey,
     audioSeconds,
   };

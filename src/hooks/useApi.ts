@@ -1,7 +1,7 @@
 import { useAuthContext, useUserSession } from '../contexts/AuthContext';
 import type { ApiClient } from '../services/api/client';
 
-export { ApiError, type FieldError } from '../services/api/apiError';
+export { ApiError } from '../services/api/apiError';
 export { describeError } from '../services/describeError';
 
 /** The signed-in user's client. */

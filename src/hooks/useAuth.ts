@@ -5,7 +5,7 @@ import type { ProfileUpdate, User } from '../services/api/account';
 import type { AuthState, SessionManager } from '../services/session/sessionManager';
 import type { UnsyncedCounts, UserSession } from '../services/session/userSession';
 
-export type { ProfileUpdate, UnsyncedCounts, User };
+export type { UnsyncedCounts };
 
 interface Auth extends Pick<SessionManager, 'signUp' | 'signIn' | 'verifyTwoFactor'> {
   status: AuthState['status'];

@@ -4,15 +4,8 @@ import { useUserSession } from '../contexts/AuthContext';
 import type { JournalReader } from '../services/store/journalReader';
 import type { JournalWriter } from '../services/store/journalWriter';
 
-export type {
-  ImportedRecords,
-  JournalChanges,
-  RecordCounts,
-  SaveOptions,
-} from '../services/store/journalWriter';
-
-export type JournalActions = Pick<JournalWriter, 'save' | 'remove' | 'importMissing'> &
-  Pick<JournalReader, 'readAll' | 'readCheckIns'>;
+export type JournalActions = Pick<JournalWriter, 'save' | 'remove'> &
+  Pick<JournalReader, 'readCheckIns'>;
 
 /** Each write is atomic and local. Show a rejection with `describeError`. */
 export function useJournal(): JournalActions {
@@ -21,8 +14,6 @@ export function useJournal(): JournalActions {
     () => ({
       save: writer.save.bind(writer),
       remove: writer.remove.bind(writer),
-      importMissing: writer.importMissing.bind(writer),
-      readAll: reader.readAll.bind(reader),
       readCheckIns: reader.readCheckIns.bind(reader),
     }),
     [reader, writer],

@@ -30,7 +30,6 @@ export function useReportPdf(options: ReportOptions): ReportPdf {
   const createdOn = useToday();
 
   const { mutateAsync, data, error } = useMutation({
-    networkMode: 'always',
     mutationFn: async (reportOptions: ReportOptions) => {
       const { range, includesNotes } = reportOptions;
       const journal = {

@@ -5,7 +5,6 @@ import type { SyncEngine } from '../services/sync/syncEngine';
 import type { SyncStatus } from '../services/sync/syncStatus';
 
 export type { Refusal } from '../services/sync/backlog';
-export type { FirstSyncProgress } from '../services/sync/recordSync';
 export type { SyncState } from '../services/sync/syncStatus';
 
 export type SyncControls = SyncStatus &

@@ -11,38 +11,15 @@ import { usePlatform } from '../contexts/PlatformContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { closeSupportSheet } from '../hooks/closeSupportSheet';
 import { useAuth } from '../hooks/useAuth';
-import { DisclaimerScreen } from '../screens/auth/DisclaimerScreen';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
-import { CheckInScreen } from '../screens/checkIn/CheckInScreen';
 import { PrivacyScreen } from '../screens/security/PrivacyScreen';
 import { SupportScreen } from '../screens/support/SupportScreen';
 import { SHEET_OPTIONS, useNavigationTheme } from './navigatorOptions';
 import { RootStack } from './RootStack';
-import { accountRoutes, signedOutRoutes } from './routeGroups/account';
-import { dataRoutes } from './routeGroups/data';
-import { historyRoutes } from './routeGroups/history';
-import { journalRoutes } from './routeGroups/journal';
-import { patternsRoutes } from './routeGroups/patterns';
-import { readingRoutes } from './routeGroups/reading';
-import { SignedInHome } from './SignedInHome';
+import { disclaimerRoute, signedInRoutes, signedOutRoutes } from './routeGroups';
 
 const SIGN_IN_AGAIN_STATE = { index: 1, routes: [{ name: 'Welcome' }, { name: 'SignIn' }] };
-
-const disclaimerRoute = <RootStack.Screen name="Disclaimer" component={DisclaimerScreen} />;
-
-const signedInRoutes = (
-  <>
-    <RootStack.Screen name="Tabs" component={SignedInHome} />
-    <RootStack.Screen name="CheckIn" component={CheckInScreen} />
-    {journalRoutes}
-    {historyRoutes}
-    {patternsRoutes}
-    {readingRoutes}
-    {accountRoutes}
-    {dataRoutes}
-  </>
-);
 
 export function RootNavigator() {
   const { splashScreen } = usePlatform();

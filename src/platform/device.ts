@@ -42,7 +42,6 @@ export interface SplashScreen {
 
 export interface Clipboard {
   setText(text: string): void;
-  getText(): Promise<string>;
 }
 
 export interface KeepAwake {

@@ -41,7 +41,6 @@ function createFakeKeepAwake() {
 
 function createDefaults() {
   const clock = createFakeClock();
-  const clipboardText = createObservableValue('');
   const fileSystem: FakeFileSystem = new Map();
   const exportFiles = createFakeExportFiles(fileSystem);
   const sharedFiles: (ExportFile & { content: Blob | undefined })[] = [];
@@ -62,7 +61,7 @@ function createDefaults() {
     openStorage: createFakeStorageOpener(),
     haptics: { tap() {} },
     splashScreen: { hide() {} },
-    clipboard: { setText: clipboardText.set, getText: async () => clipboardText.get() },
+    clipboard: { setText() {} },
     keepAwake: createFakeKeepAwake(),
     microphonePermission: createFakePermission(),
     audioRecorder: createFakeAudioRecorder(fileSystem),

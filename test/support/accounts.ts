@@ -16,7 +16,7 @@ export interface AccountOptions extends Partial<SignUpDetails> {
   journal?: JournalSeed;
 }
 
-export function createUniqueEmail(): string {
+function createUniqueEmail(): string {
   return `user-${randomUUID().slice(0, 8)}@example.com`;
 }
 

@@ -64,7 +64,6 @@ export const splashScreen: SplashScreen = { hide: () => void BootSplash.hide({ f
 
 export const clipboard: Clipboard = {
   setText: text => NativeClipboard.setString(text),
-  getText: () => NativeClipboard.getString(),
 };
 
 export const keepAwake: KeepAwake = {

@@ -19,13 +19,13 @@ it('returns null when the user cancels', async () => {
 });
 
 it('removes its copy after reading', async () => {
-  const document = await documentPicker.pickDocument();
-  expect(await document.readText()).toBe('text');
+  const pickedDocument = await documentPicker.pickDocument();
+  expect(await pickedDocument.readText()).toBe('text');
   expect(RNFS.unlink).toHaveBeenCalledWith('/cache/copy');
 });
 
 it('rejects when iOS cannot decode the file', async () => {
   jest.mocked(BlobUtil.fs.readFile).mockResolvedValueOnce(null);
-  const document = await documentPicker.pickDocument();
-  await expect(document.readText()).rejects.toThrow('not valid UTF-8');
+  const pickedDocument = await documentPicker.pickDocument();
+  await expect(pickedDocument.readText()).rejects.toThrow('not valid UTF-8');
 });

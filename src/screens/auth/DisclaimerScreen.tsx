@@ -7,11 +7,11 @@ import { InlineError, InlineMessage } from '../../components/InlineMessage';
 import { ListGroup, ListRow } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
+import { showErrorToast } from '../../components/showErrorToast';
 import { Text } from '../../components/Text';
 import { describeError } from '../../hooks/useApi';
 import { useAuth } from '../../hooks/useAuth';
 import { spacing } from '../../theme';
-import { showErrorToast } from '../showErrorToast';
 
 export function DisclaimerScreen() {
   const { acceptDisclaimer, signOut } = useAuth();

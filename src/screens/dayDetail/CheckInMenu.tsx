@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { ActionMenu } from '../../components/ActionMenu';
 import type { MenuAction } from '../../components/ActionMenu';
 import { ConfirmDialog } from '../../components/Dialog';
+import { showErrorToast } from '../../components/showErrorToast';
 import { showToast } from '../../components/Toast';
 import { getCheckInDraftKey } from '../../domain/checkInDraft';
 import type { CheckIn } from '../../domain/records';
 import { useDraftStore } from '../../hooks/useDrafts';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useJournal } from '../../hooks/useJournal';
-import { showErrorToast } from '../showErrorToast';
 
 export function CheckInMenu({ checkIn: { localDate, kind } }: { checkIn: CheckIn }) {
   const navigation = useNavigation();

@@ -4,6 +4,7 @@ import { Card } from '../../components/Card';
 import { AreaTile } from '../../components/IconTile';
 import { InlineMessage } from '../../components/InlineMessage';
 import { ListGroup, ListRow } from '../../components/List';
+import { ScorePanel } from '../../components/ScorePanel';
 import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { AREA_IDS, AREAS, formatAnswer, formatPositiveMoment } from '../../domain/areas';
@@ -11,7 +12,6 @@ import type { AreaId } from '../../domain/areas';
 import { computeCombinedScore } from '../../domain/combinedScore';
 import type { CheckIn, CheckInKind } from '../../domain/records';
 import { radii, spacing } from '../../theme';
-import { ScorePanel } from '../today/ScorePanel';
 
 const KIND_LABELS: Record<CheckInKind, string> = {
   quick: 'Quick check-in',

@@ -1,4 +1,5 @@
 import { Button } from '../../components/Button';
+import { FirstSyncCard } from '../../components/FirstSyncCard';
 import { JournalQuery } from '../../components/JournalQuery';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
@@ -9,7 +10,6 @@ import { useScreenSize } from '../../hooks/useScreenSize';
 import { useSyncNow } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../routes';
-import { FirstSyncCard } from '../today/FirstSyncCard';
 import { CheckInMenu } from './CheckInMenu';
 import { CheckInSummary } from './CheckInSummary';
 import { DayHabits } from './DayHabits';

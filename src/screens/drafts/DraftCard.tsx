@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/Dialog';
 import { ListRow } from '../../components/List';
@@ -38,21 +38,12 @@ export function DraftCard({ draftKey, label, localDate, excerpt, onContinue }: P
           {excerpt}
         </Text>
       ) : null}
-      <View style={styles.buttons}>
-        <Button
-          label="Continue"
-          variant="tonal"
-          isCompact
-          onPress={onContinue}
-          style={styles.button}
-        />
-        <Button
-          label="Discard"
-          variant="plain"
-          onPress={() => setIsConfirming(true)}
-          style={styles.button}
-        />
-      </View>
+      <ButtonRow
+        actions={[
+          { label: 'Continue', variant: 'tonal', onPress: onContinue },
+          { label: 'Discard', variant: 'plain', onPress: () => setIsConfirming(true) },
+        ]}
+      />
       <ConfirmDialog
         isVisible={isConfirming}
         title="Discard this draft?"
@@ -68,6 +59,4 @@ export function DraftCard({ draftKey, label, localDate, excerpt, onContinue }: P
 const styles = StyleSheet.create({
   card: { paddingTop: 4, paddingBottom: spacing.gap, gap: 0 },
   excerpt: { marginBottom: spacing.gap },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
-  button: { flexGrow: 1 },
 });

@@ -2,8 +2,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { InlineMessage } from '../../components/InlineMessage';
 import { ListScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
+import { ServerQueryState } from '../../components/ServerQueryState';
 import { useBlockedUsers } from '../../hooks/useFriends';
-import { ServerQueryState } from '../ServerQueryState';
 import { ActionCard } from './PersonCard';
 
 const EXPLANATION = 'People you block can’t find you or send you a request.';
@@ -28,7 +28,7 @@ export function BlockedPeopleScreen() {
             message={EXPLANATION}
           />
         ) : (
-          <ServerQueryState query={blockedUsers} cardHeights={[74, 74]} />
+          <ServerQueryState query={blockedUsers} skeletonHeights={[74, 74]} />
         )
       }
     />

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { ListGroup, ListRow, SwitchRow } from '../../components/List';
 import { SectionHeader } from '../../components/SectionHeader';
+import { showErrorToast } from '../../components/showErrorToast';
 import { showToast } from '../../components/Toast';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { useAuth, useUser } from '../../hooks/useAuth';
 import { spacing } from '../../theme';
-import { showErrorToast } from '../showErrorToast';
 
 export function FriendSettings() {
   const navigation = useNavigation();

@@ -7,12 +7,12 @@ import { InlineMessage } from '../../components/InlineMessage';
 import { ListScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
+import { ServerQueryState } from '../../components/ServerQueryState';
 import { TextField } from '../../components/TextField';
 import { useFriends, useUserSearch } from '../../hooks/useFriends';
 import type { Friend, PublicProfile } from '../../hooks/useFriends';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { spacing } from '../../theme';
-import { ServerQueryState } from '../ServerQueryState';
 import { FriendSettings } from './FriendSettings';
 import { PersonCard } from './PersonCard';
 
@@ -50,7 +50,7 @@ export function FriendsScreen() {
   function renderEmptyState() {
     const shownQuery = isSearching ? search : friends;
     if (!shownQuery.data || shownQuery.isPlaceholderData) {
-      return <ServerQueryState query={shownQuery} cardHeights={[74, 74, 74]} />;
+      return <ServerQueryState query={shownQuery} skeletonHeights={[74, 74, 74]} />;
     }
     return isSearching ? (
       <EmptyState

@@ -2,11 +2,11 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import type { ButtonProps } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { SwitchRow } from '../../components/List';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import type { Friend, FriendAction, PublicProfile } from '../../hooks/useFriends';
-import { spacing } from '../../theme';
 import { PersonMenu } from './PersonMenu';
 import { PersonRow } from './PersonRow';
 import { useFriendAction } from './useFriendAction';
@@ -39,26 +39,23 @@ function FriendCard({ friend }: { friend: Friend }) {
 function IncomingRequestCard({ friend }: { friend: Friend }) {
   const styles = useStyles();
   const { pendingAction, runAction } = useFriendAction(friend.id);
-  const renderButton = (label: string, action: FriendAction, variant: ButtonProps['variant']) => (
-    <Button
-      label={label}
-      accessibilityLabel={`${label} ${friend.displayName}`}
-      variant={variant}
-      isCompact
-      isBusy={pendingAction === action}
-      onPress={() => runAction(action)}
-      style={styles.answer}
-    />
-  );
+  const buildAnswerProps = (label: string, action: FriendAction): ButtonProps => ({
+    label,
+    accessibilityLabel: `${label} ${friend.displayName}`,
+    isBusy: pendingAction === action,
+    onPress: () => runAction(action),
+  });
   return (
     <Card variant="panel" style={styles.card}>
       <PersonRow person={friend} status="Would like to be friends">
         <PersonMenu friend={friend} />
       </PersonRow>
-      <View style={styles.answers}>
-        {renderButton('Accept', 'acceptRequest', 'primary')}
-        {renderButton('Decline', 'declineRequest', 'secondary')}
-      </View>
+      <ButtonRow
+        actions={[
+          { ...buildAnswerProps('Accept', 'acceptRequest'), variant: 'primary' },
+          { ...buildAnswerProps('Decline', 'declineRequest'), variant: 'secondary' },
+        ]}
+      />
     </Card>
   );
 }
@@ -124,6 +121,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: { paddingVertical: 14 },
   friendCard: { paddingBottom: 2 },
   sharing: { borderTopWidth: 1, borderTopColor: colors.border },
-  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
-  answer: { flexGrow: 1 },
 }));

@@ -1,6 +1,6 @@
+import { showErrorToast } from '../../components/showErrorToast';
 import { useFriendMutation } from '../../hooks/useFriends';
 import type { FriendAction } from '../../hooks/useFriends';
-import { showErrorToast } from '../showErrorToast';
 
 interface FriendActionState {
   pendingAction: FriendAction | null;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { HabitTile } from '../../components/HabitTile';
@@ -38,23 +38,22 @@ function ArchivedHabitCard({ habit, onDelete }: { habit: ArchivedHabit; onDelete
         description={`${HABIT_TYPE_LABELS[habit.type]} · Archived ${formatDate(archivedDate, 'medium')}`}
         leading={<HabitTile type={habit.type} size={40} />}
       />
-      <View style={styles.buttons}>
-        <Button
-          label="Restore"
-          accessibilityLabel={`Restore ${habit.name}`}
-          variant="tonal"
-          isCompact
-          onPress={() => void restoreHabit(habit)}
-          style={styles.button}
-        />
-        <Button
-          label="Delete"
-          accessibilityLabel={`Delete ${habit.name}`}
-          variant="plainDanger"
-          onPress={onDelete}
-          style={styles.button}
-        />
-      </View>
+      <ButtonRow
+        actions={[
+          {
+            label: 'Restore',
+            accessibilityLabel: `Restore ${habit.name}`,
+            variant: 'tonal',
+            onPress: () => void restoreHabit(habit),
+          },
+          {
+            label: 'Delete',
+            accessibilityLabel: `Delete ${habit.name}`,
+            variant: 'plainDanger',
+            onPress: onDelete,
+          },
+        ]}
+      />
     </Card>
   );
 }
@@ -91,6 +90,4 @@ export function ArchivedHabitsScreen({ navigation }: ScreenProps<'ArchivedHabits
 
 const styles = StyleSheet.create({
   card: { paddingTop: 6, paddingBottom: spacing.gap, gap: 2 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
-  button: { flexGrow: 1 },
 });

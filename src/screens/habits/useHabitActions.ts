@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
+import { showErrorToast } from '../../components/showErrorToast';
 import { showToast } from '../../components/Toast';
 import { usePlatform } from '../../contexts/PlatformContext';
 import type { HabitContent } from '../../domain/records';
 import { useJournal } from '../../hooks/useJournal';
-import { showErrorToast } from '../showErrorToast';
 
 type HabitAction = (habit: HabitContent) => Promise<boolean>;
 

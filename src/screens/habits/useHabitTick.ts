@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 
+import { showErrorToast } from '../../components/showErrorToast';
 import { usePlatform } from '../../contexts/PlatformContext';
 import type { HabitLogContent } from '../../domain/records';
 import { useJournal } from '../../hooks/useJournal';
-import { showErrorToast } from '../showErrorToast';
 
 /** Returns a function that saves a habit log with a haptic, and shows a toast if that fails. */
 export function useHabitTick(): (log: HabitLogContent) => void {

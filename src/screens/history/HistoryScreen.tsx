@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FirstSyncCard } from '../../components/FirstSyncCard';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
@@ -12,7 +13,6 @@ import type { Month } from '../../domain/calendar';
 import { useSyncNow } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme';
-import { FirstSyncCard } from '../today/FirstSyncCard';
 import { MonthView } from './MonthView';
 import { NoteList } from './NoteList';
 import { YearView } from './YearView';

@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
+import { FirstSyncCard } from '../../components/FirstSyncCard';
 import { JournalQuery } from '../../components/JournalQuery';
 import { ListScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
@@ -12,7 +13,6 @@ import { formatCount } from '../../domain/text';
 import { useLiveAnnouncement } from '../../hooks/useAnnouncement';
 import { useSearchIndex } from '../../hooks/useHistory';
 import { spacing } from '../../theme';
-import { FirstSyncCard } from '../today/FirstSyncCard';
 import { SearchResult } from './SearchResult';
 
 export function SearchScreen() {

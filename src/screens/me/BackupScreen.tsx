@@ -1,20 +1,20 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { ConfirmDialog } from '../../components/Dialog';
+import { IntroPanel } from '../../components/IntroPanel';
 import { ListGroup, ListRow } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
+import { showErrorToast } from '../../components/showErrorToast';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { Refusal } from '../../hooks/useSyncStatus';
-import { spacing } from '../../theme';
-import { IntroPanel } from '../IntroPanel';
-import { showErrorToast } from '../showErrorToast';
 import { getSyncStateCopy } from './syncStateCopy';
 
 function RefusalCard({ refusal }: { refusal: Refusal }) {
@@ -32,21 +32,16 @@ function RefusalCard({ refusal }: { refusal: Refusal }) {
           {message}
         </Text>
       </View>
-      <View style={styles.buttons}>
-        <Button
-          label="Try again"
-          variant="tonal"
-          isCompact
-          onPress={() => retryRefusal(refusal).catch(showErrorToast)}
-          style={styles.button}
-        />
-        <Button
-          label="Discard"
-          variant="plainDanger"
-          onPress={() => setIsConfirming(true)}
-          style={styles.button}
-        />
-      </View>
+      <ButtonRow
+        actions={[
+          {
+            label: 'Try again',
+            variant: 'tonal',
+            onPress: () => retryRefusal(refusal).catch(showErrorToast),
+          },
+          { label: 'Discard', variant: 'plainDanger', onPress: () => setIsConfirming(true) },
+        ]}
+      />
       <ConfirmDialog
         isVisible={isConfirming}
         title="Discard this change?"
@@ -92,8 +87,3 @@ export function BackupScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
-  button: { flexGrow: 1 },
-});

@@ -3,10 +3,10 @@ import { useState } from 'react';
 
 import { ConfirmDialog } from '../../components/Dialog';
 import { ListRow } from '../../components/List';
+import { showErrorToast } from '../../components/showErrorToast';
 import { formatCount } from '../../domain/text';
 import { useAuth } from '../../hooks/useAuth';
 import type { UnsyncedCounts } from '../../hooks/useAuth';
-import { showErrorToast } from '../showErrorToast';
 
 /** Returns a phrase such as "2 changes, 1 draft", or an empty string when all counts are zero. */
 function describeUnsynced({ recordCount, recordingCount, draftCount }: UnsyncedCounts): string {

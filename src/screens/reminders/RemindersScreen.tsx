@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { DateTimeField } from '../../components/DateTimeField';
 import { InlineMessage } from '../../components/InlineMessage';
 import { ListGroup, ListRow, SwitchRow } from '../../components/List';
 import { Screen } from '../../components/Screen';
@@ -10,8 +11,6 @@ import { StackHeader } from '../../components/ScreenHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
-import { usePlatform } from '../../contexts/PlatformContext';
-import { useTheme } from '../../contexts/ThemeContext';
 import type { Weekday } from '../../domain/localDate';
 import { describeWeekdays } from '../../domain/reminders';
 import type { ReminderSettings } from '../../domain/reminders';
@@ -47,8 +46,6 @@ function PermissionNotice({ onOpenSettings }: { onOpenSettings: () => void }) {
 }
 
 function ReminderForm() {
-  const { DateTimePicker } = usePlatform();
-  const { colors, isDark } = useTheme();
   const { settings, updateSettings } = useReminderSettings();
   const { isGranted, requestPermission, openSettings } = useReminderPermission();
   const [wasRequested, setWasRequested] = useState(false);
@@ -87,17 +84,11 @@ function ReminderForm() {
             icon="clock-outline"
             label="Time"
             trailing={
-              <DateTimePicker
+              <DateTimeField
                 mode="time"
                 accessibilityLabel="Reminder time"
                 value={serializeWallTime(settings.time)}
                 formattedValue={formattedTime}
-                appearance={{
-                  isDark,
-                  textColor: colors.text,
-                  backgroundColor: colors.inset,
-                  accentColor: colors.accent,
-                }}
                 onChange={value => saveChanges({ time: parseWallTime(value) })}
               />
             }

@@ -1,7 +1,6 @@
+import { DateTimeField } from '../../components/DateTimeField';
 import { ListGroup, ListRow } from '../../components/List';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { usePlatform } from '../../contexts/PlatformContext';
-import { useTheme } from '../../contexts/ThemeContext';
 import { addDays, getTrailingRange, isInRange } from '../../domain/localDate';
 import type { DateRange, LocalDate } from '../../domain/localDate';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -31,8 +30,6 @@ interface DateRowProps {
 }
 
 function DateRow({ label, date, onChange }: DateRowProps) {
-  const { DateTimePicker } = usePlatform();
-  const { colors, isDark } = useTheme();
   const today = useToday();
   const firstRecordDate = useFirstRecordDate().data ?? today;
   const defaultMinimum = addDays(today, -SELECTABLE_DAY_COUNT);
@@ -41,19 +38,13 @@ function DateRow({ label, date, onChange }: DateRowProps) {
     to: today,
   };
   const picker = (
-    <DateTimePicker
+    <DateTimeField
       mode="date"
       value={date}
       formattedValue={useFormatter().formatDate(date, 'medium')}
       minimumDate={bounds.from}
       maximumDate={bounds.to}
       accessibilityLabel={label}
-      appearance={{
-        isDark,
-        textColor: colors.text,
-        backgroundColor: colors.inset,
-        accentColor: colors.accent,
-      }}
       onChange={value => isInRange(value, bounds) && onChange(value)}
     />
   );

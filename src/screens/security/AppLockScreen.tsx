@@ -1,12 +1,12 @@
 import { Card } from '../../components/Card';
 import { InlineMessage } from '../../components/InlineMessage';
+import { IntroPanel } from '../../components/IntroPanel';
 import { ListGroup, ListRow, SwitchRow } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
+import { showErrorToast } from '../../components/showErrorToast';
 import { useAppLock } from '../../contexts/AppLockContext';
 import { useIsAuthenticatorAvailable } from '../../hooks/useAppLockState';
-import { showErrorToast } from '../showErrorToast';
-import { IntroPanel } from '../IntroPanel';
 
 export function AppLockScreen() {
   const { isEnabled, setEnabled } = useAppLock();

@@ -9,6 +9,8 @@ import { ListGroup, ListRow } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
+import { ServerQueryState } from '../../components/ServerQueryState';
+import { showErrorToast } from '../../components/showErrorToast';
 import { showToast } from '../../components/Toast';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { getLocalTime } from '../../domain/localDate';
@@ -17,8 +19,6 @@ import { useDevices, useDeviceSignOut } from '../../hooks/useDevices';
 import type { Device, SignOutTarget } from '../../hooks/useDevices';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useToday';
-import { ServerQueryState } from '../ServerQueryState';
-import { showErrorToast } from '../showErrorToast';
 
 function getDeviceName(device: Device): string {
   return device.deviceName ?? 'Unknown device';
@@ -77,7 +77,7 @@ export function DevicesScreen() {
         )
       }
     >
-      {!currentDevice && <ServerQueryState query={devices} cardHeights={[84, 164]} />}
+      {!currentDevice && <ServerQueryState query={devices} skeletonHeights={[84, 164]} />}
       {devices.isRefetchError && <InlineError message={describeError(devices.error)} />}
       {currentDevice && (
         <>

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
+import { IntroPanel } from '../../components/IntroPanel';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme';
-import { IntroPanel } from '../IntroPanel';
 
 // docs/privacy.md names the code behind each statement. Change both together.
 const SECTIONS: { icon: IconName; title: string; text: string }[] = [

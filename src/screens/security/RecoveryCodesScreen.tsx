@@ -1,9 +1,11 @@
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
+import { showErrorToast } from '../../components/showErrorToast';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { usePlatform } from '../../contexts/PlatformContext';
@@ -11,7 +13,6 @@ import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useUser } from '../../hooks/useAuth';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
-import { showErrorToast } from '../showErrorToast';
 
 const FILE_DESCRIPTION = { name: 'evenday-recovery-codes.txt', mimeType: 'text/plain' };
 
@@ -21,6 +22,11 @@ export function RecoveryCodesScreen({ navigation, route }: ScreenProps<'Recovery
   const styles = useStyles();
   const { recoveryCodes } = route.params;
   const text = `Evenday recovery codes for ${email}\n\n${recoveryCodes.join('\n')}\n`;
+
+  function copyCodes(): void {
+    clipboard.setText(text);
+    showToast('Codes copied');
+  }
 
   async function shareCodes(): Promise<void> {
     const file = await exportFiles.writeText(FILE_DESCRIPTION, text);
@@ -54,27 +60,17 @@ export function RecoveryCodesScreen({ navigation, route }: ScreenProps<'Recovery
             </View>
           ))}
         </View>
-        <View style={styles.actions}>
-          <Button
-            label="Copy"
-            icon="content-copy"
-            variant="tonal"
-            isCompact
-            style={styles.action}
-            onPress={() => {
-              clipboard.setText(text);
-              showToast('Codes copied');
-            }}
-          />
-          <Button
-            label="Share"
-            icon="tray-arrow-up"
-            variant="tonal"
-            isCompact
-            style={styles.action}
-            onPress={() => shareCodes().catch(showErrorToast)}
-          />
-        </View>
+        <ButtonRow
+          actions={[
+            { label: 'Copy', icon: 'content-copy', variant: 'tonal', onPress: copyCodes },
+            {
+              label: 'Share',
+              icon: 'tray-arrow-up',
+              variant: 'tonal',
+              onPress: () => shareCodes().catch(showErrorToast),
+            },
+          ]}
+        />
       </Card>
     </Screen>
   );
@@ -94,6 +90,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   number: { minWidth: 20 },
   code: { flex: 1, letterSpacing: 0.6 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
-  action: { flexGrow: 1 },
 }));

@@ -1,11 +1,11 @@
 import { Button } from '../../components/Button';
+import { IntroPanel } from '../../components/IntroPanel';
 import { ListGroup, ListRow } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { useUser } from '../../hooks/useAuth';
 import { useTwoFactorStatus } from '../../hooks/useTwoFactor';
 import type { ScreenProps } from '../routes';
-import { IntroPanel } from '../IntroPanel';
 
 export function TwoFactorScreen({ navigation }: ScreenProps<'TwoFactor'>) {
   const { twoFactorEnabled } = useUser();

@@ -9,6 +9,7 @@ import { InlineError } from '../../components/InlineMessage';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
+import { ServerQueryState } from '../../components/ServerQueryState';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { usePlatform } from '../../contexts/PlatformContext';
@@ -22,7 +23,6 @@ import { CodeInput } from '../auth/CodeInput';
 import { CURRENT_PASSWORD_INPUT_PROPS } from '../auth/inputProps';
 import { bothFactorsSchema, useCodeField } from '../auth/useCodeField';
 import type { ScreenProps } from '../routes';
-import { ServerQueryState } from '../ServerQueryState';
 
 function KeyCard({ secret, otpauthUri }: TwoFactorSetup) {
   const { clipboard } = usePlatform();
@@ -99,7 +99,7 @@ export function TwoFactorSetupScreen({ navigation }: ScreenProps<'TwoFactorSetup
           </Card>
         </>
       ) : (
-        <ServerQueryState query={setup} cardHeights={[380, 280]} />
+        <ServerQueryState query={setup} skeletonHeights={[380, 280]} />
       )}
     </Screen>
   );

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../../components/Button';
+import { ScorePanel } from '../../components/ScorePanel';
 import { computeCombinedScore } from '../../domain/combinedScore';
 import { getTrailingRange, isInRange } from '../../domain/localDate';
 import type { CheckIn } from '../../domain/records';
-import { ScorePanel } from './ScorePanel';
 
 interface Props {
   checkIn: CheckIn;

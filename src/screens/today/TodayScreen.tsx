@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { FirstSyncCard } from '../../components/FirstSyncCard';
 import { IconButton } from '../../components/IconButton';
 import { JournalQuery } from '../../components/JournalQuery';
 import { Screen } from '../../components/Screen';
@@ -15,7 +16,6 @@ import { InsightsEntry } from '../insights/InsightsEntry';
 import { YourWeekEntry } from '../yourWeek/YourWeekEntry';
 import { AreaCards } from './AreaCards';
 import { CheckInPrompt } from './CheckInPrompt';
-import { FirstSyncCard } from './FirstSyncCard';
 import { ScoreCard } from './ScoreCard';
 import { YesterdayCard } from './YesterdayCard';
 

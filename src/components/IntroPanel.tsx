@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../components/Card';
-import { Halo } from '../components/Halo';
-import { Icon } from '../components/Icon';
-import type { IconName } from '../components/Icon';
-import { Text } from '../components/Text';
 import { useTheme } from '../contexts/ThemeContext';
+import { Card } from './Card';
+import { Halo } from './Halo';
+import { Icon } from './Icon';
+import type { IconName } from './Icon';
+import { Text } from './Text';
 
 interface Props {
   icon: IconName;

@@ -1,11 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { Badge } from '../../components/Badge';
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
-import { createThemedStyles } from '../../contexts/ThemeContext';
+import { createThemedStyles } from '../contexts/ThemeContext';
+import { Badge } from './Badge';
+import { Card } from './Card';
 import { ScoreRing } from './ScoreRing';
+import { Text } from './Text';
 
 interface Props extends PropsWithChildren {
   score: number | null;

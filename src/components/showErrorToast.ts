@@ -1,5 +1,5 @@
-import { showToast } from '../components/Toast';
 import { describeError } from '../hooks/useApi';
+import { showToast } from './Toast';
 
 export function showErrorToast(error: unknown): void {
   showToast(describeError(error), 'error');

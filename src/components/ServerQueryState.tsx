@@ -1,19 +1,19 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { ErrorState } from '../components/ErrorState';
-import { Skeleton } from '../components/Skeleton';
 import { describeError } from '../hooks/useApi';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { ErrorState } from './ErrorState';
+import { Skeleton } from './Skeleton';
 
 interface Props {
   query: UseQueryResult;
-  cardHeights: readonly number[];
+  skeletonHeights: readonly number[];
 }
 
 /** The loading, offline or error state of a server query that has no data yet. */
-export function ServerQueryState({ query, cardHeights }: Props) {
+export function ServerQueryState({ query, skeletonHeights }: Props) {
   const isOnline = useIsOnline();
-  if (!query.isError) return <Skeleton cardHeights={cardHeights} />;
+  if (!query.isError) return <Skeleton cardHeights={skeletonHeights} />;
   const retryQuery = () => void query.refetch();
   if (isOnline) return <ErrorState message={describeError(query.error)} onRetry={retryQuery} />;
   return (

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { Text } from '../../components/Text';
-import { useTheme } from '../../contexts/ThemeContext';
-import { ANIMATION_MILLISECONDS, applyOpacity } from '../../theme';
+import { useTheme } from '../contexts/ThemeContext';
+import { ANIMATION_MILLISECONDS, applyOpacity } from '../theme';
+import { Text } from './Text';
 
 const SIZE = 80;
 const STROKE_WIDTH = 8;

@@ -1,7 +1,7 @@
-import { Card } from '../../components/Card';
-import { ProgressBar } from '../../components/Progress';
-import { Text } from '../../components/Text';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useSyncStatus } from '../hooks/useSyncStatus';
+import { Card } from './Card';
+import { ProgressBar } from './Progress';
+import { Text } from './Text';
 
 const LABEL = 'Bringing your journal to this phone';
 
