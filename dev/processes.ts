@@ -3,9 +3,9 @@ import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const RETAINED_LINE_COUNT = 40;
-const STOP_TIMEOUT_MILLISECONDS = 5_000;
-const START_TIMEOUT_MILLISECONDS = 120_000;
-const POLL_INTERVAL_MILLISECONDS = 50;
+const STOP_TIMEOUT_MS = 5_000;
+const START_TIMEOUT_MS = 120_000;
+const POLL_INTERVAL_MS = 50;
 
 export type OutputListener = (processName: string, line: string) => void;
 
@@ -54,7 +54,7 @@ export function startProcess(options: ProcessOptions): ManagedProcess {
 
   async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
     child.kill(signal);
-    const timer = setTimeout(killChild, STOP_TIMEOUT_MILLISECONDS);
+    const timer = setTimeout(killChild, STOP_TIMEOUT_MS);
     await exit;
     clearTimeout(timer);
   }
@@ -70,13 +70,13 @@ export async function runProcess(options: ProcessOptions): Promise<void> {
 
 /** Resolves once `url` answers with a 2xx status. Throws if `server` exits first. */
 export async function waitForServer(server: ManagedProcess, url: string): Promise<void> {
-  const deadline = Date.now() + START_TIMEOUT_MILLISECONDS;
+  const deadline = Date.now() + START_TIMEOUT_MS;
   while (Date.now() < deadline) {
     const response = await fetch(url, { headers: { connection: 'close' } }).catch(() => null);
     await response?.arrayBuffer();
     if (response?.ok) return;
-    const exit = await Promise.race([server.exit, sleep(POLL_INTERVAL_MILLISECONDS)]);
+    const exit = await Promise.race([server.exit, sleep(POLL_INTERVAL_MS)]);
     if (exit) throw new Error(`${server.name} exited with code ${exit.exitCode}:\n${exit.output}`);
   }
-  throw new Error(`${server.name} did not answer at ${url} in ${START_TIMEOUT_MILLISECONDS} ms.`);
+  throw new Error(`${server.name} did not answer at ${url} in ${START_TIMEOUT_MS} ms.`);
 }

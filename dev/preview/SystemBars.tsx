@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
-const CLOCK_INTERVAL_MILLISECONDS = 10_000;
+const CLOCK_INTERVAL_MS = 10_000;
 
 function formatCurrentTime(): string {
   return new Date().toLocaleTimeString('en-GB', { hour: 'numeric', minute: '2-digit' });
@@ -12,7 +12,7 @@ export function SystemBars({ insets }: { insets: EdgeInsets }) {
   const [time, setTime] = useState(formatCurrentTime);
 
   useEffect(() => {
-    const timer = setInterval(() => setTime(formatCurrentTime()), CLOCK_INTERVAL_MILLISECONDS);
+    const timer = setInterval(() => setTime(formatCurrentTime()), CLOCK_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
 

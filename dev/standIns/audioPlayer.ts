@@ -1,5 +1,5 @@
 import type { AudioPlayer } from '../../src/platform';
-import { PROGRESS_INTERVAL_MILLISECONDS } from '../../src/platform/audio';
+import { PROGRESS_INTERVAL_MS } from '../../src/platform/audio';
 
 export function createAudioPlayer(): AudioPlayer {
   let playback: { audio: HTMLAudioElement; end(): void } | null = null;
@@ -16,7 +16,7 @@ export function createAudioPlayer(): AudioPlayer {
       const audio = new Audio(uri);
       const timer = setInterval(() => {
         if (!audio.paused) listener.onProgress(audio.currentTime);
-      }, PROGRESS_INTERVAL_MILLISECONDS);
+      }, PROGRESS_INTERVAL_MS);
       audio.addEventListener('ended', endPlayback);
       playback = {
         audio,

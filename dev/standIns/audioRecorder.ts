@@ -1,5 +1,5 @@
 import type { AppState, AudioRecorder, Recording, RecordingListener } from '../../src/platform';
-import { PROGRESS_INTERVAL_MILLISECONDS, toRecordingLevel } from '../../src/platform/audio';
+import { PROGRESS_INTERVAL_MS, toRecordingLevel } from '../../src/platform/audio';
 
 const MIME_TYPE = 'audio/mp4';
 
@@ -39,7 +39,7 @@ async function startSession(appState: AppState, listener: RecordingListener) {
     updateElapsedTime();
     if (recorder.state !== 'recording') return;
     listener.onProgress({ elapsedSeconds, level: meter.readLevel() });
-  }, PROGRESS_INTERVAL_MILLISECONDS);
+  }, PROGRESS_INTERVAL_MS);
 
   const unsubscribe = appState.subscribe(status => {
     if (status !== 'background') return;

@@ -31,13 +31,12 @@ export const exportFiles: ExportFiles = {
 };
 
 /** Chromium drops downloads beyond ten a second. */
-const DOWNLOAD_INTERVAL_MILLISECONDS = 150;
+const DOWNLOAD_INTERVAL_MS = 150;
 
 /** Downloads each file in place of opening a share sheet. */
 export const share: ShareFiles = async files => {
   for (const [index, file] of files.entries()) {
-    if (index > 0)
-      await new Promise(resolve => setTimeout(resolve, DOWNLOAD_INTERVAL_MILLISECONDS));
+    if (index > 0) await new Promise(resolve => setTimeout(resolve, DOWNLOAD_INTERVAL_MS));
     Object.assign(document.createElement('a'), { href: file.uri, download: file.name }).click();
   }
   return true;

@@ -3,7 +3,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { useTheme } from '../contexts/ThemeContext';
-import { ANIMATION_MILLISECONDS, applyOpacity } from '../theme';
+import { ANIMATION_MS, applyOpacity } from '../theme';
 import { Text } from './Text';
 
 const SIZE = 80;
@@ -22,7 +22,7 @@ function useAnimatedScore(score: number): number {
     const listenerId = animatedValue.addListener(({ value }) => setCurrentScore(value));
     Animated.timing(animatedValue, {
       toValue: score,
-      duration: ANIMATION_MILLISECONDS,
+      duration: ANIMATION_MS,
       useNativeDriver: false,
     }).start();
     return () => animatedValue.removeListener(listenerId);

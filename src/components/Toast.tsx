@@ -11,13 +11,13 @@ import { Text } from './Text';
 
 type ToastType = 'success' | 'error';
 
-const VISIBLE_MILLISECONDS: Record<ToastType, number> = { success: 2500, error: 6000 };
+const VISIBLE_MS: Record<ToastType, number> = { success: 2500, error: 6000 };
 
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 124;
 
 export function showToast(message: string, type: ToastType = 'success'): void {
-  ToastMessage.show({ type, text1: message, visibilityTime: VISIBLE_MILLISECONDS[type] });
+  ToastMessage.show({ type, text1: message, visibilityTime: VISIBLE_MS[type] });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -5,7 +5,7 @@ import type { AdCreative, AdSlot } from '../platform/adSlot';
 import { createBackendAdSlot } from '../services/ads/backendAdSlot';
 import { usePublicApi } from './useApi';
 
-const CREATIVE_LIFETIME_MILLISECONDS = 60 * 60 * 1000;
+const CREATIVE_LIFETIME_MS = 60 * 60 * 1000;
 
 export function useBackendAdSlot(): AdSlot {
   const publicApi = usePublicApi();
@@ -18,7 +18,7 @@ export function useAdCreative(adSlot: AdSlot, isVisible: boolean): AdCreative | 
     queryKey: ['adCreative'],
     queryFn: () => adSlot.loadCreative(),
     enabled: isVisible,
-    staleTime: CREATIVE_LIFETIME_MILLISECONDS,
+    staleTime: CREATIVE_LIFETIME_MS,
     retry: false,
   });
   return isVisible ? creative : null;

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Animated, Easing, Platform } from 'react-native';
 
 import { useTheme } from '../contexts/ThemeContext';
-import { ANIMATION_MILLISECONDS } from '../theme';
+import { ANIMATION_MS } from '../theme';
 
 /**
  * Returns a value that moves from `initialValue` to each new `target`, or jumps there under Reduce
@@ -18,7 +18,7 @@ export function useAnimatedTarget(target: number, initialValue = target): Animat
     }
     const animation = Animated.timing(value, {
       toValue: target,
-      duration: ANIMATION_MILLISECONDS,
+      duration: ANIMATION_MS,
       easing: Easing.out(Easing.cubic),
       useNativeDriver: Platform.select({ native: true, default: false }),
     });

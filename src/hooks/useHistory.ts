@@ -19,7 +19,7 @@ import { readRecentNotes, type RecentNotes } from '../services/store/recentNotes
 import { useToday } from './useToday';
 
 /** Keeps a prefetch out of the frames that draw the current screen. */
-const PREFETCH_DELAY_MILLISECONDS = 150;
+const PREFETCH_DELAY_MS = 150;
 
 /** A query keeps its previous data until the next is read, so the data names its month or year. */
 function createQueryOptions<Data>(
@@ -65,7 +65,7 @@ export function useMonthPrefetch(month: Month): void {
   useEffect(() => {
     const timeoutId = setTimeout(
       () => void queryClient.prefetchQuery(createMonthOptions(reader, month)),
-      PREFETCH_DELAY_MILLISECONDS,
+      PREFETCH_DELAY_MS,
     );
     return () => clearTimeout(timeoutId);
   }, [queryClient, reader, month]);

@@ -13,7 +13,7 @@ import type { JournalReader } from '../services/store/journalReader';
 import { useToday } from './useToday';
 
 /** Lets a screen paint first, and collapses a burst of changes into one computation. */
-const DEBOUNCE_MILLISECONDS = 400;
+const DEBOUNCE_MS = 400;
 
 export interface InsightResult {
   insights: Insight[];
@@ -44,7 +44,7 @@ export function useInsights(): UseQueryResult<InsightResult> {
     meta: { sources: ['checkIns', 'habits', 'habitLogs'] },
     staleTime: Infinity,
     async queryFn({ signal }) {
-      await new Promise<void>(resolve => setTimeout(resolve, DEBOUNCE_MILLISECONDS));
+      await new Promise<void>(resolve => setTimeout(resolve, DEBOUNCE_MS));
       if (signal.aborted) throw new Error('The insights query was cancelled');
       const source = await readSource(reader, today);
       const insights = computeInsights(source, today, timeZone);

@@ -63,7 +63,7 @@ export interface RecordingFiles {
   clear(userId: string): Promise<void>;
 }
 
-export const PROGRESS_INTERVAL_MILLISECONDS = 100;
+export const PROGRESS_INTERVAL_MS = 100;
 
 const SILENCE_DECIBELS = -60;
 

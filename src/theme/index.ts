@@ -8,7 +8,7 @@ export { areaIcons } from './areaIcons';
 export { applyOpacity, artworkColors, levelColors } from './colors';
 export type { AreaColors, ColorName } from './colors';
 export { habitTypeStyles } from './habitTypeStyles';
-export { ANIMATION_MILLISECONDS, radii, sizes, spacing } from './metrics';
+export { ANIMATION_MS, radii, sizes, spacing } from './metrics';
 export { fonts } from './typography';
 export type { TextVariant } from './typography';
 

@@ -4,4 +4,4 @@ export const radii = { card: 22, panel: 26, row: 18, input: 16, sheet: 28, pill:
 
 export const sizes = { touchTarget: 44, button: 52 };
 
-export const ANIMATION_MILLISECONDS = 200;
+export const ANIMATION_MS = 200;

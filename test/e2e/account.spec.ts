@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, getHeading } from '../support/checkInFlow';
-import { openMeRow } from '../support/dataTransfer';
 import { expect, test } from '../support/fixtures';
+import { getButton, getField, getHeading } from '../support/locators';
+import { openMeRow } from '../support/navigation';
 import { buildCheckIn, buildHabit, buildNote } from '../support/records';
-import { getField } from '../support/security';
 import { signInFromWelcome } from '../support/signIn';
 
 /** Returns every value that the preview has stored in IndexedDB, as JSON. */
@@ -12,7 +11,7 @@ async function readDeviceStorage(page: Page): Promise<string> {
   return JSON.stringify(await page.context().storageState({ indexedDB: true }));
 }
 
-test('check 11: a deleted account cannot sign in and its rows are gone', async ({
+test('acceptance check 11: a deleted account cannot sign in and its rows are gone', async ({
   page,
   today,
   createAccount,

@@ -1,13 +1,8 @@
-import { getButton, getHeading } from '../support/checkInFlow';
-import { openMeRow } from '../support/dataTransfer';
+import { resumeApp, setAppStatus } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import {
-  enableAppLock,
-  getField,
-  leaveAndReturn,
-  removePasscode,
-  setAppStatus,
-} from '../support/security';
+import { getButton, getField, getHeading } from '../support/locators';
+import { openMeRow } from '../support/navigation';
+import { enableAppLock, removePasscode } from '../support/security';
 
 test.beforeEach(async ({ page, createAccount, openApp }) => {
   await openApp({ account: await createAccount() });
@@ -36,7 +31,7 @@ test('a return from the background hides the open sheet, and keeps it and typed 
   await getButton(page, /^Demo/).click();
   await getField(page, 'Name').fill('Unsaved name');
   await getButton(page, /^Country or region/).click();
-  await leaveAndReturn(page);
+  await resumeApp(page);
   await getButton(page, 'Cancel').click();
 
   await expect(page.getByRole('heading')).toHaveText(['Evenday is locked']);
@@ -57,7 +52,7 @@ test('an inactive app is covered, and returns without a prompt', async ({ page }
 
 test('a phone whose passcode was removed explains it and opens', async ({ page }) => {
   await removePasscode(page);
-  await leaveAndReturn(page);
+  await resumeApp(page);
   await expect(getHeading(page, 'App lock is paused')).toBeVisible();
   await getButton(page, 'Open my journal').click();
   await expect(getHeading(page, 'Me')).toBeVisible();

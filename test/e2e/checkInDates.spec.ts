@@ -4,21 +4,16 @@ import {
   answerQuestions,
   completeQuickCheckIn,
   getAnswer,
-  getButton,
   saveCheckIn,
 } from '../support/checkInFlow';
-import { setTimeZone } from '../support/device';
+import { resumeApp, setTimeZone } from '../support/device';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { expectServerRecords } from '../support/serverRecords';
-
-async function resumeApp(page: Page) {
-  await page.evaluate(() => window.previewControls.setAppStatus('background'));
-  await page.evaluate(() => window.previewControls.setAppStatus('active'));
-}
 
 test.use({ timezoneId: 'America/Los_Angeles' });
 
-test('check 3: check-ins at 23:50 and 00:10 have consecutive dates', async ({
+test('acceptance check 3: check-ins at 23:50 and 00:10 have consecutive dates', async ({
   page,
   createAccount,
   openApp,

@@ -3,12 +3,12 @@ import {
   completeQuickCheckIn,
   getAnswer,
   getAreaCard,
-  getButton,
-  getHeading,
   saveCheckIn,
 } from '../support/checkInFlow';
 import { expect, test } from '../support/fixtures';
 import { openDay, requestCheckInDeletion } from '../support/history';
+import { getButton, getHeading } from '../support/locators';
+import { openTab } from '../support/navigation';
 import { buildCheckIn, buildHabit } from '../support/records';
 import { expectServerRecords } from '../support/serverRecords';
 import { restartWithReadFault, setStorageFull } from '../support/storageFaults';
@@ -75,12 +75,12 @@ test('a draft that ticks a deleted habit is saved without the tick', async ({
   await getButton(page, 'Next').click();
   await page.getByRole('checkbox', { name: 'Evening walk' }).click();
   await getButton(page, 'Close check-in').click();
-  await page.getByRole('tab', { name: 'Habits' }).click();
+  await openTab(page, 'Habits');
   await getButton(page, /^Edit Evening walk/).click();
   await getButton(page, 'Delete').click();
   await getButton(page, 'Delete habit').click();
 
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await openTab(page, 'Today');
   await getButton(page, 'Continue').click();
   await getButton(page, 'Next').click();
   await saveCheckIn(page);
@@ -110,7 +110,7 @@ test('an imported check-in is edited without filling its gaps', async ({
 
 test('unreadable habits do not prevent a check-in', async ({ page, createAccount, openApp }) => {
   await openApp({ account: await createAccount({ journal: { habits: [buildHabit()] } }) });
-  await page.getByRole('tab', { name: 'Habits' }).click();
+  await openTab(page, 'Habits');
   await getButton(page, /^Edit Evening walk/).waitFor();
   await restartWithReadFault(page, { kind: 'rejected', collection: 'habits' });
 

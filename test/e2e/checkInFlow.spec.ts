@@ -4,11 +4,10 @@ import {
   completeQuickCheckIn,
   getAnswer,
   getAreaCard,
-  getButton,
-  getHeading,
   saveCheckIn,
 } from '../support/checkInFlow';
 import { expect, test } from '../support/fixtures';
+import { getButton, getHeading } from '../support/locators';
 import { buildCheckIn, buildHabit } from '../support/records';
 import { expectServerRecords } from '../support/serverRecords';
 

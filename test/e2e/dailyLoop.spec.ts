@@ -4,14 +4,13 @@ import {
   completeQuickCheckIn,
   getAnswer,
   getAreaCard,
-  getButton,
-  getHeading,
   listAnswerControls,
 } from '../support/checkInFlow';
 import { expect, test } from '../support/fixtures';
+import { getButton, getHeading } from '../support/locators';
 import { buildCheckIn } from '../support/records';
 
-test('check 1: a new account sees both check-in buttons, ranges being built and no insights', async ({
+test('acceptance check 1: a new account sees both check-in buttons, ranges being built and no insights', async ({
   page,
   openApp,
 }) => {
@@ -31,7 +30,7 @@ test('check 1: a new account sees both check-in buttons, ranges being built and 
   await expect(page.getByText('tended to')).toHaveCount(0);
 });
 
-test('check 2: a quick check-in has 8 questions, and Today shows its values and a non-clinical score', async ({
+test('acceptance check 2: a quick check-in has 8 questions, and Today shows its values and a non-clinical score', async ({
   page,
   createAccount,
   openApp,
@@ -61,7 +60,7 @@ test('check 2: a quick check-in has 8 questions, and Today shows its values and 
   }
 });
 
-test('check 4: the seventh check-in shows the usual range and moderate history', async ({
+test('acceptance check 4: the seventh check-in shows the usual range and moderate history', async ({
   page,
   today,
   createAccount,
@@ -77,7 +76,7 @@ test('check 4: the seventh check-in shows the usual range and moderate history',
   await expect(getAreaCard(page, 'Mood')).toContainText(/Higher than your usual.*Moderate history/);
 });
 
-test('check 5: Support opens over a check-in and returns to the same question with its answers', async ({
+test('acceptance check 5: Support opens over a check-in and returns to the same question with its answers', async ({
   page,
   createAccount,
   openApp,

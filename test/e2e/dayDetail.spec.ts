@@ -1,12 +1,7 @@
-import { answerQuestions, getAnswer, getButton, saveCheckIn } from '../support/checkInFlow';
+import { answerQuestions, getAnswer, saveCheckIn } from '../support/checkInFlow';
 import { expect, test } from '../support/fixtures';
-import {
-  getCalendarDay,
-  getVisibleText,
-  openDay,
-  openHistory,
-  requestCheckInDeletion,
-} from '../support/history';
+import { getCalendarDay, openDay, openHistory, requestCheckInDeletion } from '../support/history';
+import { getButton, getVisibleText } from '../support/locators';
 import { getNoteInput, saveNote } from '../support/noteEditor';
 import { buildCheckIn, buildHabit, buildNote } from '../support/records';
 import { expectServerRecords } from '../support/serverRecords';

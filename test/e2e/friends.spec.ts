@@ -3,11 +3,10 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { buildDailyCheckIns } from '../fixtures/dailyCheckIns';
-import { getButton, getHeading } from '../support/checkInFlow';
-import { openMeRow } from '../support/dataTransfer';
 import { expect, test } from '../support/fixtures';
 import { makeFriends, sendFriendRequest } from '../support/friends';
-import { getField } from '../support/security';
+import { getButton, getField, getHeading } from '../support/locators';
+import { openMeRow, openTab } from '../support/navigation';
 
 /** All tests share one database, so a name that is searched for needs a unique part. */
 function createSuffix(): string {
@@ -21,7 +20,7 @@ async function confirmMenuAction(page: Page, displayName: string, action: string
   await getButton(page, action).click();
 }
 
-test('check 9: a friend found with different accents sees only the streak', async ({
+test('acceptance check 9: a friend found with different accents sees only the streak', async ({
   page,
   today,
   createAccount,
@@ -32,7 +31,7 @@ test('check 9: a friend found with different accents sees only the streak', asyn
   const checkIns = buildDailyCheckIns(today, [{}, {}, { note: 'Private words', kind: 'full' }]);
   const userA = await createAccount({ displayName: `Zoë ${suffix}`, journal: { checkIns } });
   const pageA = await openSecondDevice({ account: userA });
-  await pageA.getByRole('tab', { name: 'Me' }).click();
+  await openTab(pageA, 'Me');
   await openApp({ account: await createAccount({ displayName: 'User B' }) });
   await openMeRow(page, 'Friends');
   await getField(page, 'Search by name').fill(`zóe ${suffix}`);

@@ -1,16 +1,17 @@
 import type { Page } from '@playwright/test';
 
 import { addDays } from '../../src/domain/localDate';
-import { getButton, getHeading } from '../support/checkInFlow';
+import { setAppStatus } from '../support/device';
 import { expect, test } from '../support/fixtures';
+import { getButton, getHeading } from '../support/locators';
+import { openTab } from '../support/navigation';
 import { buildCheckIn, buildHabit } from '../support/records';
 import { expectServerRecords } from '../support/serverRecords';
 
-const openHabits = (page: Page) => page.getByRole('tab', { name: 'Habits' }).click();
 const getTodayTick = (page: Page) => page.getByRole('checkbox', { name: 'Evening walk, today' });
 const getNameInput = (page: Page) => page.getByRole('textbox', { name: 'Name' });
 
-test('check 8: a new habit is ticked today, and archiving hides it', async ({
+test('acceptance check 8: a new habit is ticked today, and archiving hides it', async ({
   page,
   today,
   createAccount,
@@ -18,7 +19,7 @@ test('check 8: a new habit is ticked today, and archiving hides it', async ({
 }) => {
   const account = await createAccount();
   await openApp({ account });
-  await openHabits(page);
+  await openTab(page, 'Habits');
   await getButton(page, 'Add a habit').click();
   await getNameInput(page).fill('Evening walk');
   await page.getByRole('radio', { name: 'Build' }).click();
@@ -46,7 +47,7 @@ test('a day six days ago is ticked and unticked', async ({
 }) => {
   const account = await createAccount({ journal: { habits: [buildHabit()] } });
   await openApp({ account });
-  await openHabits(page);
+  await openTab(page, 'Habits');
   const firstDay = page.getByRole('checkbox', { name: /^Evening walk, \w+day,/ }).first();
   await firstDay.click();
   await expect(page.getByText('Build · 1 of the last 7 days')).toBeVisible();
@@ -69,16 +70,16 @@ test.describe('overnight', () => {
     const journal = { habits: [buildHabit()], checkIns: [buildCheckIn('2026-03-10')] };
     const account = await createAccount({ journal });
     await openApp({ account, time: '2026-03-10T22:00:00Z' });
-    await openHabits(page);
+    await openTab(page, 'Habits');
     await expect(getTodayTick(page)).toBeVisible();
-    await page.evaluate(() => window.previewControls.setAppStatus('background'));
+    await setAppStatus(page, 'background');
     await page.clock.setSystemTime('2026-03-11T07:00:00Z');
-    await page.evaluate(() => window.previewControls.setAppStatus('active'));
+    await setAppStatus(page, 'active');
 
     await getTodayTick(page).click();
 
     await expectServerRecords(account, '/habitlogs', [{ localDate: '2026-03-11', done: true }]);
-    await page.getByRole('tab', { name: 'Today' }).click();
+    await openTab(page, 'Today');
     await expect(getButton(page, 'Quick check-in')).toBeVisible();
     await expect(getButton(page, 'Full reflection')).toBeVisible();
   });
@@ -87,7 +88,7 @@ test.describe('overnight', () => {
 test('a suggestion is added with one tap', async ({ page, createAccount, openApp }) => {
   const account = await createAccount();
   await openApp({ account });
-  await openHabits(page);
+  await openTab(page, 'Habits');
 
   await getButton(page, 'Add Late scrolling').click();
 
@@ -100,7 +101,7 @@ test('an edit asks before it is abandoned, and is saved', async ({
   openApp,
 }) => {
   await openApp({ account: await createAccount({ journal: { habits: [buildHabit()] } }) });
-  await openHabits(page);
+  await openTab(page, 'Habits');
   await getButton(page, /^Edit Evening walk/).click();
   await getNameInput(page).fill('Long walk');
   await page.getByRole('radio', { name: 'Observe' }).click();
@@ -115,7 +116,7 @@ test('a restored habit returns with its ticks', async ({ page, today, createAcco
   const habit = buildHabit({ archivedAt: new Date().toISOString() });
   const habitLogs = [{ habitId: habit.id, localDate: today, done: true }];
   await openApp({ account: await createAccount({ journal: { habits: [habit], habitLogs } }) });
-  await openHabits(page);
+  await openTab(page, 'Habits');
   await getButton(page, 'Archived habits (1)').click();
   await getButton(page, 'Restore Evening walk').click();
   await getButton(page, 'Back to habits').click();
@@ -133,7 +134,7 @@ test('deleting a habit asks first and deletes its logs', async ({
   const habitLogs = [{ habitId: habit.id, localDate: today, done: true }];
   const account = await createAccount({ journal: { habits: [habit], habitLogs } });
   await openApp({ account });
-  await openHabits(page);
+  await openTab(page, 'Habits');
   await getButton(page, /^Edit Evening walk/).click();
   await getButton(page, 'Delete').click();
   await getButton(page, 'Delete habit').click();
@@ -145,7 +146,7 @@ test('deleting a habit asks first and deletes its logs', async ({
 test('a 201st habit is refused with the limit', async ({ page, createAccount, openApp }) => {
   const habits = Array.from({ length: 200 }, () => buildHabit());
   await openApp({ account: await createAccount({ journal: { habits } }) });
-  await openHabits(page);
+  await openTab(page, 'Habits');
   await expect(getTodayTick(page).first()).toBeVisible();
 
   await getButton(page, 'Add a habit').click();

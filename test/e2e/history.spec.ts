@@ -1,11 +1,14 @@
 import type { Page } from '@playwright/test';
 
 import { addDays } from '../../src/domain/localDate';
-import { getAnswer, getButton, getHeading } from '../support/checkInFlow';
+import { getAnswer } from '../support/checkInFlow';
 import { expect, test } from '../support/fixtures';
-import { getCalendarDay, openHistory, waitForBackup } from '../support/history';
+import { getCalendarDay, openHistory } from '../support/history';
+import { getButton, getHeading } from '../support/locators';
+import { openTab } from '../support/navigation';
 import { getNoteInput } from '../support/noteEditor';
 import { buildCheckIn, buildNote } from '../support/records';
+import { waitForBackup } from '../support/syncState';
 
 const TIME = '2026-03-10T15:00:00Z';
 
@@ -29,7 +32,7 @@ test('1 March 2026 moves with the week start, and opens its own day', async ({
     ['Monday', 7],
     ['Sunday', 1],
   ] as const) {
-    await page.getByRole('tab', { name: 'Me' }).click();
+    await openTab(page, 'Me');
     await getButton(page, /^Appearance/).click();
     await getAnswer(page, weekStart).click();
     await getButton(page, 'Back').click();

@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import { getTrailingRange, listDates } from '../../src/domain/localDate';
 import { buildDailyCheckIns } from '../fixtures/dailyCheckIns';
 import { readImportFixture } from '../fixtures/importFiles';
-import { chooseImportFile, openMeRow, shareFile } from '../support/dataTransfer';
+import { chooseImportFile, shareFile } from '../support/dataTransfer';
 import { expect, test } from '../support/fixtures';
+import { openMeRow, openTab } from '../support/navigation';
 import { buildCheckIn, buildHabit, buildNote } from '../support/records';
 import { expectServerRecords } from '../support/serverRecords';
 
@@ -90,7 +91,7 @@ test('nine imported days and today’s check-in make a streak of 10 and a usual 
   await openMeRow(page, 'Import');
   await importText(page, ['full_date,mood', ...rows].join('\n'));
   await page.getByRole('button', { name: 'Open History' }).click();
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await openTab(page, 'Today');
 
   await expect(page.getByRole('button', { name: /^Mood.*Within your usual/ })).toBeVisible();
   await expect

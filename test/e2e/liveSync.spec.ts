@@ -1,17 +1,13 @@
 import { generateJournal } from '../../dev/demo/generateJournal';
-import { completeQuickCheckIn, getButton } from '../support/checkInFlow';
+import { completeQuickCheckIn } from '../support/checkInFlow';
 import { expect, test } from '../support/fixtures';
-import {
-  getCalendarDay,
-  openDay,
-  openHistory,
-  requestCheckInDeletion,
-  waitForBackup,
-  waitForSyncState,
-} from '../support/history';
+import { getCalendarDay, openDay, openHistory, requestCheckInDeletion } from '../support/history';
+import { getButton } from '../support/locators';
+import { openTab } from '../support/navigation';
 import { getNoteInput, openSavedNote, saveNote } from '../support/noteEditor';
 import { buildNote } from '../support/records';
 import { expectServerRecords } from '../support/serverRecords';
+import { waitForBackup, waitForSyncState } from '../support/syncState';
 
 test('a save and a deletion appear live on a second device', async ({
   page,
@@ -45,7 +41,7 @@ test('an offline check-in yields to a later one from another device', async ({
   await openApp({ account });
   await waitForBackup(page);
   await context.setOffline(true);
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await openTab(page, 'Today');
   await completeQuickCheckIn(page, 'Low');
   await waitForSyncState(page, '1 change waiting to back up');
   const secondPage = await openSecondDevice({ account });

@@ -1,5 +1,5 @@
-import { getButton } from '../support/checkInFlow';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import {
   getNoteInput,
   getTitleInput,

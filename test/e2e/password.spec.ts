@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, getHeading } from '../support/checkInFlow';
-import { openMeRow } from '../support/dataTransfer';
 import { expect, test } from '../support/fixtures';
-import { getField } from '../support/security';
+import { getButton, getField, getHeading } from '../support/locators';
+import { openMeRow } from '../support/navigation';
 import { signInFromWelcome, submitSignIn, tapSignOut } from '../support/signIn';
 
 const NEW_PASSWORD = 'a brand new passphrase';

@@ -1,9 +1,11 @@
-import { blockApi, FEATURED_ARTICLE_TITLE, getArticleCard, openReading } from '../support/content';
+import { FEATURED_ARTICLE_TITLE, getArticleCard } from '../support/content';
 import { expect, test } from '../support/fixtures';
+import { openTab } from '../support/navigation';
+import { blockApi } from '../support/networkFaults';
 
 test('the area filter narrows the list', async ({ page, createAccount, openApp }) => {
   await openApp({ account: await createAccount() });
-  await openReading(page);
+  await openTab(page, 'Reading');
   await expect(getArticleCard(page, FEATURED_ARTICLE_TITLE)).toBeVisible();
 
   await page.getByRole('radio', { name: 'Calm' }).click();
@@ -21,12 +23,12 @@ test('an article that was never opened is readable after an offline relaunch', a
   openApp,
 }) => {
   await openApp({ account: await createAccount() });
-  await openReading(page);
+  await openTab(page, 'Reading');
   await expect(getArticleCard(page, FEATURED_ARTICLE_TITLE)).toBeVisible();
 
   await blockApi(page, backend.apiUrl);
   await openApp();
-  await openReading(page);
+  await openTab(page, 'Reading');
   await expect(page.getByText('Showing the articles saved on this phone.')).toBeVisible();
   await getArticleCard(page, FEATURED_ARTICLE_TITLE).click();
 
@@ -42,7 +44,7 @@ test('with nothing cached, a failed load can be retried', async ({
 }) => {
   await page.route(`${backend.apiUrl}/articles`, route => route.abort());
   await openApp({ account: await createAccount() });
-  await openReading(page);
+  await openTab(page, 'Reading');
   await expect(page.getByRole('heading', { name: 'No articles saved yet' })).toBeVisible();
 
   await page.unroute(`${backend.apiUrl}/articles`);
@@ -63,7 +65,7 @@ test("an editor's correction and withdrawal replace the cached article", async (
   const account = await createAccount();
   const listHabitArticles = async () => {
     await openApp({ account });
-    await openReading(page);
+    await openTab(page, 'Reading');
     await page.getByRole('radio', { name: 'Habits' }).click();
   };
   await listHabitArticles();
@@ -80,7 +82,7 @@ test("an editor's correction and withdrawal replace the cached article", async (
 
 test('a related article opens at its top', async ({ page, createAccount, openApp }) => {
   await openApp({ account: await createAccount() });
-  await openReading(page);
+  await openTab(page, 'Reading');
   await getArticleCard(page, FEATURED_ARTICLE_TITLE).click();
 
   await getArticleCard(page, 'How much sleep is enough?').click();

@@ -2,20 +2,20 @@ import {
   answerQuestions,
   completeQuickCheckIn,
   getAnswer,
-  getButton,
-  getHeading,
   saveCheckIn,
 } from '../support/checkInFlow';
-import { setTimeZone } from '../support/device';
+import { resumeApp, setTimeZone } from '../support/device';
 import { expect, test as base } from '../support/fixtures';
-import { getReminderSwitch, openReminders, setNotificationPermission } from '../support/reminders';
+import { getButton, getHeading } from '../support/locators';
+import { openMeRow, openTab } from '../support/navigation';
+import { getReminderSwitch, setNotificationPermission } from '../support/reminders';
 
 const test = base.extend({
   openRemindersAt: ({ page, createAccount, openApp }, use) =>
     use(async time => {
       const account = await createAccount();
       await openApp({ account, time });
-      await openReminders(page);
+      await openMeRow(page, 'Reminders');
       return account;
     }),
 });
@@ -36,13 +36,6 @@ async function expectNextReminders(page, instants) {
     return reminders.slice(0, instants.length || 1).map(reminder => reminder.timestamp);
   };
   await expect.poll(readTimestamps).toEqual(instants.map(Date.parse));
-}
-
-async function resumeApp(page) {
-  await page.evaluate(() => {
-    window.previewControls.setAppStatus('background');
-    window.previewControls.setAppStatus('active');
-  });
 }
 
 async function tapReminder(page, localDate) {
@@ -73,7 +66,7 @@ test('an offline check-in at 17:00 skips the 18:00 reminder and keeps tomorrowâ€
   await enableReminder(page, '18:00');
   await expectNextReminders(page, ['2026-03-10T18:00+01:00']);
   await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await openTab(page, 'Today');
 
   await context.setOffline(true);
   await completeQuickCheckIn(page);

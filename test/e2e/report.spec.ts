@@ -1,22 +1,13 @@
 import { execFileSync } from 'node:child_process';
 
-import type { Page } from '@playwright/test';
-
 import { generateJournal } from '../../dev/demo/generateJournal';
 import { buildDailyCheckIns } from '../fixtures/dailyCheckIns';
-import { openMeRow, readPdfPages, shareFile } from '../support/dataTransfer';
+import { shareReport } from '../support/dataTransfer';
 import { expect, test } from '../support/fixtures';
+import { openMeRow } from '../support/navigation';
 import { buildCheckIn, buildHabit, buildNote } from '../support/records';
 
 const MEASURE_NAMES = 'Mood|Sleep length|Sleep quality|Energy balance|Calm|Focus|Connection';
-
-async function shareReport(page: Page) {
-  await page.getByRole('button', { name: 'Preview report' }).click();
-  await expect(page.getByText(/^\d+ pages? · /)).toBeVisible({ timeout: 60_000 });
-  const file = await shareFile(page, 'Share PDF');
-  const pages = readPdfPages(file.content);
-  return { ...file, pages, text: pages.join(' ') };
-}
 
 test('acceptance check 10: a 30-day report has charts and averages but no notes, and is shared', async ({
   page,

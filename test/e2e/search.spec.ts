@@ -1,8 +1,9 @@
-import { getButton, getHeading } from '../support/checkInFlow';
 import { expect, test } from '../support/fixtures';
-import { getSearchInput, getVisibleText, openHistory, waitForBackup } from '../support/history';
+import { getSearchInput, openHistory } from '../support/history';
+import { getButton, getHeading, getVisibleText } from '../support/locators';
 import { getNoteInput, saveNote } from '../support/noteEditor';
 import { buildCheckIn, buildNote } from '../support/records';
+import { waitForBackup } from '../support/syncState';
 
 test.beforeEach(async ({ page, context, createAccount, openApp }) => {
   const journal = {

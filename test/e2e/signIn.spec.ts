@@ -1,11 +1,7 @@
-import {
-  answerQuestions,
-  completeQuickCheckIn,
-  getAreaCard,
-  getButton,
-  getHeading,
-} from '../support/checkInFlow';
+import { answerQuestions, completeQuickCheckIn, getAreaCard } from '../support/checkInFlow';
 import { expect, test } from '../support/fixtures';
+import { getButton, getHeading } from '../support/locators';
+import { openTab } from '../support/navigation';
 import { signInFromWelcome, submitSignIn, tapSignOut } from '../support/signIn';
 
 test('a wrong password is shown inline', async ({ page, createAccount, openApp }) => {
@@ -95,7 +91,7 @@ test('a draft outlives a revoked session and a restart, for its own user only', 
 test('a changed name is saved to the profile', async ({ page, createAccount, openApp }) => {
   const account = await createAccount({ displayName: 'User A' });
   await openApp({ account });
-  await page.getByRole('tab', { name: 'Me' }).click();
+  await openTab(page, 'Me');
   await getButton(page, /^User A/).click();
   await page.getByLabel('Name', { exact: true }).fill('Renamed');
   await getButton(page, 'Save').click();
@@ -106,7 +102,7 @@ test('a changed name is saved to the profile', async ({ page, createAccount, ope
 
 test('the chosen appearance outlives a restart', async ({ page, createAccount, openApp }) => {
   await openApp({ account: await createAccount() });
-  await page.getByRole('tab', { name: 'Me' }).click();
+  await openTab(page, 'Me');
   await getButton(page, 'Appearance, System').click();
   await page.getByRole('radio', { name: 'Dark' }).click();
   await getButton(page, 'Back').click();

@@ -1,5 +1,6 @@
-import { blockApi, getSupportSheet, openSupport, selectSupportRegion } from '../support/content';
+import { getSupportSheet, openSupport, selectSupportRegion } from '../support/content';
 import { expect, test } from '../support/fixtures';
+import { blockApi } from '../support/networkFaults';
 
 test('Support works signed out on a first launch with no network', async ({
   page,

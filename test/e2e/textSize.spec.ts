@@ -1,8 +1,9 @@
 import type { Locator } from '@playwright/test';
 
 import { LEVEL_LABELS } from '../../src/domain/areas';
-import { getButton, listAnswerControls } from '../support/checkInFlow';
+import { listAnswerControls } from '../support/checkInFlow';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 
 test.use({ viewport: { width: 320, height: 568 } });
 

@@ -1,12 +1,13 @@
-import { getButton, getHeading } from '../support/checkInFlow';
-import { openMeRow, shareFile } from '../support/dataTransfer';
+import { shareFile } from '../support/dataTransfer';
 import { expect, test } from '../support/fixtures';
-import { enableTwoFactor, generateCode, getField, readSetupKey } from '../support/security';
+import { getButton, getField, getHeading } from '../support/locators';
+import { openMeRow } from '../support/navigation';
+import { enableTwoFactor, generateCode, readSetupKey } from '../support/security';
 import { signInFromWelcome, tapSignOut } from '../support/signIn';
 
 const RECOVERY_CODE_PATTERN = /\b(\w{4}-){3}\w{4}\b/g;
 
-test('check 12: with two-factor on, sign-in needs a code and rejects a wrong one', async ({
+test('acceptance check 12: with two-factor on, sign-in needs a code and rejects a wrong one', async ({
   page,
   createAccount,
   openApp,

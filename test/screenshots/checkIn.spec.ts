@@ -1,5 +1,7 @@
-import { answerQuestions, getAnswer, getButton, saveCheckIn } from '../support/checkInFlow';
+import { answerQuestions, getAnswer, saveCheckIn } from '../support/checkInFlow';
+import { resumeApp } from '../support/device';
 import { test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { buildCheckIn, buildHabit } from '../support/records';
 import { setStorageFull } from '../support/storageFaults';
 
@@ -64,8 +66,7 @@ test('after midnight', async ({ page, createAccount, openApp, captureState }) =>
   await answerQuestions(page);
   await page.clock.install();
   await page.clock.setSystemTime(Date.now() + 10 * 3_600_000);
-  await page.evaluate(() => window.previewControls.setAppStatus('background'));
-  await page.evaluate(() => window.previewControls.setAppStatus('active'));
+  await resumeApp(page);
   await getAnswer(page, 'Today').waitFor();
   await captureState('earlier-day', { includesSmallLargeText: true });
 });

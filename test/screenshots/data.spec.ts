@@ -1,11 +1,11 @@
-import type { Page } from '@playwright/test';
-
 import { generateJournal } from '../../dev/demo/generateJournal';
 import { PDF_PRINT_PATH } from '../../dev/standIns/pdfPrintPath';
 import { getTrailingRange, listDates, type LocalDate } from '../../src/domain/localDate';
 import { readImportFixture } from '../fixtures/importFiles';
-import { chooseImportFile, openMeRow, shareFile } from '../support/dataTransfer';
+import { chooseImportFile, shareFile } from '../support/dataTransfer';
 import { expect, test } from '../support/fixtures';
+import { openMeRow } from '../support/navigation';
+import { holdRequests } from '../support/networkFaults';
 
 const MOODS = ['good', 'meh', 'cosy', 'rad', 'good', 'completely wiped out after work', 'bad'];
 const ACTIVITIES = ['work', 'friends', 'family', 'reading', 'good sleep', 'cooking', 'movies & tv'];
@@ -15,14 +15,6 @@ function buildDaylioCsv(today: LocalDate): string {
     [date, MOODS[index % 7], ACTIVITIES[index % 7], 'Water: 6', index % 3 ? '' : 'A note'].join(),
   );
   return ['full_date,mood,activities,scales,note', ...rows].join('\n');
-}
-
-/** Holds requests to `urlPattern` until the returned function is called. */
-async function holdRequests(page: Page, urlPattern: string | RegExp): Promise<() => void> {
-  let release = () => {};
-  const released = new Promise<void>(resolve => (release = resolve));
-  await page.route(urlPattern, route => released.then(() => route.continue()));
-  return release;
 }
 
 test('report', async ({ page, today, createAccount, openApp, captureState, consoleLog }) => {

@@ -1,6 +1,6 @@
-import { getButton } from '../support/checkInFlow';
 import { test } from '../support/fixtures';
 import { openDay } from '../support/history';
+import { getButton } from '../support/locators';
 import { getNoteInput, getTitleInput, recordVoiceNote, saveNote } from '../support/noteEditor';
 import { buildCheckIn, buildHabit, buildNote } from '../support/records';
 

@@ -1,9 +1,8 @@
 import { buildDailyCheckIns } from '../fixtures/dailyCheckIns';
-import { getButton, getHeading } from '../support/checkInFlow';
-import { openMeRow } from '../support/dataTransfer';
 import { test } from '../support/fixtures';
 import { makeFriends, sendFriendRequest, shareStreak } from '../support/friends';
-import { getField } from '../support/security';
+import { getButton, getField, getHeading } from '../support/locators';
+import { openMeRow } from '../support/navigation';
 
 test('with friends', async ({ page, today, createAccount, openApp, captureState }) => {
   const account = await createAccount();

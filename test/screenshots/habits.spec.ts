@@ -1,13 +1,14 @@
 import { LIMITS } from '../../src/domain/limits';
 import { addDays } from '../../src/domain/localDate';
-import { getButton } from '../support/checkInFlow';
 import { test } from '../support/fixtures';
+import { getButton } from '../support/locators';
+import { openTab } from '../support/navigation';
 import { buildHabit } from '../support/records';
 import { restartWithReadFault } from '../support/storageFaults';
 
 test('no habits', async ({ page, createAccount, openApp, captureState }) => {
   await openApp({ account: await createAccount() });
-  await page.getByRole('tab', { name: 'Habits' }).click();
+  await openTab(page, 'Habits');
   await captureState('empty');
   await getButton(page, 'Add your own habit').click();
   await getButton(page, 'Save').click();
@@ -35,7 +36,7 @@ test('a week of habits', async ({ page, today, createAccount, openApp, captureSt
     daysAgo.map(dayCount => ({ habitId: id, localDate: addDays(today, -dayCount), done: true })),
   );
   await openApp({ account: await createAccount({ journal: { habits, habitLogs } }) });
-  await page.getByRole('tab', { name: 'Habits' }).click();
+  await openTab(page, 'Habits');
   await page.getByText('5 of the last 7 days').waitFor();
   await captureState('list');
   await getButton(page, /^Edit Late scrolling/).click();

@@ -1,9 +1,11 @@
 import { generateJournal } from '../../dev/demo/generateJournal';
-import { getAnswer, getButton, getHeading } from '../support/checkInFlow';
+import { getAnswer } from '../support/checkInFlow';
 import { test } from '../support/fixtures';
-import { getCalendarDay, getSearchInput, openHistory, waitForBackup } from '../support/history';
+import { getCalendarDay, getSearchInput, openHistory } from '../support/history';
+import { getButton, getHeading } from '../support/locators';
 import { buildNote } from '../support/records';
 import { restartWithReadFault } from '../support/storageFaults';
+import { waitForBackup } from '../support/syncState';
 
 const TIME = '2026-03-19T15:00:00Z';
 

@@ -1,9 +1,11 @@
-import { completeQuickCheckIn, getButton } from '../support/checkInFlow';
+import { completeQuickCheckIn } from '../support/checkInFlow';
 import { test } from '../support/fixtures';
+import { getButton } from '../support/locators';
+import { openTab } from '../support/navigation';
 
 test('settings', async ({ page, createAccount, openApp, captureState }) => {
   await openApp({ account: await createAccount({ displayName: 'Demo' }) });
-  await page.getByRole('tab', { name: 'Me' }).click();
+  await openTab(page, 'Me');
   await page.getByText('Everything is backed up').waitFor();
   await captureState('me', { includesFullHeight: true });
   await getButton(page, /^Demo/).click();
@@ -20,7 +22,7 @@ test('unsynced changes', async ({ page, context, createAccount, openApp, capture
   await openApp({ account: await createAccount() });
   await context.setOffline(true);
   await completeQuickCheckIn(page);
-  await page.getByRole('tab', { name: 'Me' }).click();
+  await openTab(page, 'Me');
   await getButton(page, 'Sign out').click();
   await getButton(page, 'Stay signed in').waitFor();
   await captureState('sign-out-unsynced');
@@ -33,7 +35,7 @@ test('refused record', async ({ page, createAccount, openApp, captureState }) =>
   );
   await openApp({ account: await createAccount() });
   await completeQuickCheckIn(page);
-  await page.getByRole('tab', { name: 'Me' }).click();
+  await openTab(page, 'Me');
   await getButton(page, 'Backup').click();
   await getButton(page, 'Discard').waitFor();
   await captureState('backup-refused');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { getButton } from '../support/checkInFlow';
 import { test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import {
   denyMicrophone,
   getNoteInput,

@@ -1,5 +1,5 @@
-import { getButton, getHeading } from '../support/checkInFlow';
 import { test } from '../support/fixtures';
+import { getButton, getHeading } from '../support/locators';
 import { signInFromWelcome } from '../support/signIn';
 
 test('welcome and sign-up', async ({ page, openApp, captureState }) => {

@@ -1,6 +1,7 @@
 import { generateJournal } from '../../dev/demo/generateJournal';
 import { buildDailyCheckIns } from '../fixtures/dailyCheckIns';
 import { test as base } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { buildHabit } from '../support/records';
 import { restartWithReadFault } from '../support/storageFaults';
 
@@ -15,57 +16,53 @@ const test = base.extend({
 
 test.use({ timezoneId: 'UTC' });
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
-
 test('area detail with history', async ({ page, openJournal, captureState }) => {
   await openJournal(generateJournal({ seed: 1, dayCount: 120, lastDate: TODAY }));
-  await pressButton(page, /^Mood.*Strong history/);
+  await getButton(page, /^Mood.*Strong history/).click();
   await page.getByRole('heading', { name: 'Related reading' }).waitFor();
   await captureState('area-mood');
   await page.getByRole('radio', { name: '90 days' }).click();
   await captureState('area-mood-90-days');
 
-  await pressButton(page, 'Back');
-  await pressButton(page, /^Sleep/);
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Sleep/).click();
   await page.getByRole('radio', { name: '7 days' }).click();
   await captureState('area-sleep-7-days', { includesFullHeight: true });
 
-  await pressButton(page, 'Back');
-  await pressButton(page, /^Positive moments/);
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Positive moments/).click();
   await captureState('area-positive-moments', { includesFullHeight: true });
 });
 
 test('a new account', async ({ page, openJournal, captureState }) => {
   await openJournal({});
-  await pressButton(page, /^Calm/);
+  await getButton(page, /^Calm/).click();
   await page.getByText('No answers in these 28 days').waitFor();
   await captureState('area-empty');
 });
 
 test('too few days for insights', async ({ page, openJournal, captureState }) => {
   await openJournal({ checkIns: buildDailyCheckIns(TODAY, Array(10).fill({})) });
-  await pressButton(page, /^Focus.*Moderate history/);
+  await getButton(page, /^Focus.*Moderate history/).click();
   await captureState('area-constant');
-  await pressButton(page, 'Back');
-  await pressButton(page, /^Insights/);
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Insights/).click();
   await page.getByText('9 of 14 back-to-back days so far').waitFor();
   await captureState('insights-progress');
 });
 
 test('enough days without a pattern', async ({ page, openJournal, captureState }) => {
   await openJournal({ checkIns: buildDailyCheckIns(TODAY, Array(20).fill({})) });
-  await pressButton(page, /^Insights No pattern/);
+  await getButton(page, /^Insights No pattern/).click();
   await captureState('insights-no-pattern');
 });
 
 test('insights and Your week', async ({ page, openJournal, captureState }) => {
   await openJournal(generateJournal({ seed: 1, dayCount: 90, lastDate: TODAY }));
-  await pressButton(page, /^Insights.*to look at/);
+  await getButton(page, /^Insights.*to look at/).click();
   await captureState('insights', { includesFullHeight: true });
-  await pressButton(page, 'Back');
-  await pressButton(page, /^Your week/);
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Your week/).click();
   await captureState('your-week', { includesFullHeight: true });
 });
 
@@ -89,10 +86,10 @@ test('long names and long moments', async ({ page, openJournal, captureState }) 
     .map(({ localDate }) => ({ habitId: habit.id, localDate, done: true }));
   await openJournal({ checkIns, habits: [habit], habitLogs });
 
-  await pressButton(page, /^Insights.*to look at/);
+  await getButton(page, /^Insights.*to look at/).click();
   await captureState('insights-long');
-  await pressButton(page, 'Back');
-  await pressButton(page, /^Your week/);
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Your week/).click();
   await captureState('your-week-long', {
     prepareVariant: () => page.getByText(habit.name).last().scrollIntoViewIfNeeded(),
   });
@@ -110,16 +107,16 @@ for (const { stateName, kind, role, name } of READ_STATES) {
     await page.getByRole('button', { name: /^Insights No pattern/ }).waitFor();
 
     await restartWithReadFault(page, { kind, collection: 'habits' });
-    await pressButton(page, /^Insights/);
+    await getButton(page, /^Insights/).click();
     await page.getByRole(role, { name }).waitFor();
     await captureState(`insights-${stateName}`);
 
-    await pressButton(page, 'Back');
+    await getButton(page, 'Back').click();
     // Today has loaded its own months by now; Area detail also needs earlier ones.
     await page.evaluate(kind => {
       window.readFault = { kind, collection: 'checkIns' };
     }, kind);
-    await pressButton(page, /^Mood.*history/);
+    await getButton(page, /^Mood.*history/).click();
     await page.getByRole(role, { name }).waitFor();
     await captureState(`area-${stateName}`);
   });

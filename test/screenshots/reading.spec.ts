@@ -1,10 +1,13 @@
 import { type Article, filterByTopic, TOPIC_IDS, TOPICS } from '../../src/domain/articles';
-import { blockApi, FEATURED_ARTICLE_TITLE, getArticleCard, openReading } from '../support/content';
+import { FEATURED_ARTICLE_TITLE, getArticleCard } from '../support/content';
+import { resumeApp } from '../support/device';
 import { test } from '../support/fixtures';
+import { openTab } from '../support/navigation';
+import { blockApi } from '../support/networkFaults';
 
 test('Reading with articles', async ({ page, backend, createAccount, openApp, captureState }) => {
   await openApp({ account: await createAccount() });
-  await openReading(page);
+  await openTab(page, 'Reading');
   await getArticleCard(page, FEATURED_ARTICLE_TITLE).waitFor();
   await captureState('list');
 
@@ -13,14 +16,14 @@ test('Reading with articles', async ({ page, backend, createAccount, openApp, ca
 
   await blockApi(page, backend.apiUrl);
   await openApp();
-  await openReading(page);
+  await openTab(page, 'Reading');
   await page.getByText('saved on this phone').waitFor();
   await captureState('offline');
 });
 
 test('Reading by topic', async ({ page, createAccount, openApp, captureState }) => {
   await openApp({ account: await createAccount() });
-  await openReading(page);
+  await openTab(page, 'Reading');
   for (const topic of TOPIC_IDS) {
     await page.getByRole('radio', { name: TOPICS[topic].shortName }).click();
     await captureState(`topic-${topic}`);
@@ -42,7 +45,7 @@ test('Reading without articles', async ({
   const articlesUrl = `${backend.apiUrl}/articles`;
   await page.route(articlesUrl, route => route.abort());
   await openApp({ account: await createAccount() });
-  await openReading(page);
+  await openTab(page, 'Reading');
   await page.getByText('No articles saved yet').waitFor();
   await captureState('error');
 
@@ -60,7 +63,7 @@ test('Reading after articles are withdrawn', async ({
   captureState,
 }) => {
   await openApp({ account: await createAccount() });
-  await openReading(page);
+  await openTab(page, 'Reading');
   await page.getByRole('radio', { name: 'Sleep' }).click();
   await getArticleCard(page, FEATURED_ARTICLE_TITLE).click();
 
@@ -68,10 +71,7 @@ test('Reading after articles are withdrawn', async ({
     const { articles }: { articles: Article[] } = await (await route.fetch()).json();
     await route.fulfill({ json: { articles: filterByTopic(articles, 'calm') } });
   });
-  await page.evaluate(() => {
-    window.previewControls.setAppStatus('background');
-    window.previewControls.setAppStatus('active');
-  });
+  await resumeApp(page);
   await page.getByText('This article isn’t here').waitFor();
   await captureState('article-withdrawn');
 
@@ -83,6 +83,6 @@ test('Reading while loading', async ({ page, backend, createAccount, openApp, ca
   // The handler never answers, so the request stays pending.
   await page.route(`${backend.apiUrl}/articles`, () => {});
   await openApp({ account: await createAccount() });
-  await openReading(page);
+  await openTab(page, 'Reading');
   await captureState('loading');
 });

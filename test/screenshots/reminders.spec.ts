@@ -1,9 +1,10 @@
 import { test } from '../support/fixtures';
-import { getReminderSwitch, openReminders, setNotificationPermission } from '../support/reminders';
+import { openMeRow } from '../support/navigation';
+import { getReminderSwitch, setNotificationPermission } from '../support/reminders';
 
 test('Reminders', async ({ page, createAccount, openApp, captureState }) => {
   await openApp({ account: await createAccount() });
-  await openReminders(page);
+  await openMeRow(page, 'Reminders');
   await captureState('off');
 
   await setNotificationPermission(page, 'denied');

@@ -1,13 +1,12 @@
 import { signIn } from '../../dev/demo/apiAccount';
-import { getButton, getHeading } from '../support/checkInFlow';
-import { openMeRow } from '../support/dataTransfer';
+import { resumeApp } from '../support/device';
 import { test } from '../support/fixtures';
+import { getButton, getField, getHeading } from '../support/locators';
+import { openMeRow } from '../support/navigation';
 import {
   enableAppLock,
   enableTwoFactor,
   generateCode,
-  getField,
-  leaveAndReturn,
   readSetupKey,
   removePasscode,
 } from '../support/security';
@@ -63,11 +62,11 @@ test('app lock', async ({ page, createAccount, openApp, captureState }) => {
   await openMeRow(page, 'App lock');
   await enableAppLock(page);
   await captureState('app-lock');
-  await leaveAndReturn(page);
+  await resumeApp(page);
   await getButton(page, 'Cancel').click();
   await captureState('locked');
   await removePasscode(page);
-  await leaveAndReturn(page);
+  await resumeApp(page);
   await getButton(page, 'Open my journal').waitFor();
   await captureState('locked-without-passcode');
   await getButton(page, 'Open my journal').click();

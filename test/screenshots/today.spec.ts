@@ -1,7 +1,8 @@
 import { generateJournal } from '../../dev/demo/generateJournal';
 import { addDays } from '../../src/domain/localDate';
-import { getAreaCard, getButton, getHeading } from '../support/checkInFlow';
+import { getAreaCard } from '../support/checkInFlow';
 import { test } from '../support/fixtures';
+import { getButton, getHeading } from '../support/locators';
 import { buildCheckIn } from '../support/records';
 import { clearReadFault, restartWithReadFault } from '../support/storageFaults';
 

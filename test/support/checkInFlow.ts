@@ -1,12 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './locators';
 
-export function getHeading(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('heading', { name, exact: true });
-}
+export { getButton };
 
 export function getAnswer(page: Page, name: string): Locator {
   return page.getByRole('radio', { name, exact: true });

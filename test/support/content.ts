@@ -20,12 +20,3 @@ export async function selectSupportRegion(page: Page, regionName: string): Promi
   await page.getByLabel('Search countries').fill(regionName);
   await page.getByRole('radio', { name: regionName, exact: true }).click();
 }
-
-export async function openReading(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Reading' }).click();
-}
-
-/** Unlike `context.setOffline`, this leaves the preview reachable, so the app can be relaunched. */
-export async function blockApi(page: Page, apiUrl: string): Promise<void> {
-  await page.route(`${apiUrl}/**`, route => route.abort());
-}

@@ -1,12 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-export async function openMeRow(page: Page, label: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Me' }).click();
-  await page.getByRole('button', { name: new RegExp(`^${label}`) }).click();
-}
+export { openMeRow } from './navigation';
 
 export async function chooseImportFile(page: Page, name: string, text: string): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
@@ -29,4 +26,12 @@ export function readPdfPages(pdf: Buffer): string[] {
     .split('\f')
     .slice(0, -1)
     .map(pageText => pageText.replace(/\s+/g, ' '));
+}
+
+export async function shareReport(page: Page) {
+  await page.getByRole('button', { name: 'Preview report' }).click();
+  await expect(page.getByText(/^\d+ pages? · /)).toBeVisible({ timeout: 60_000 });
+  const file = await shareFile(page, 'Share PDF');
+  const pages = readPdfPages(file.content);
+  return { ...file, pages, text: pages.join(' ') };
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { CDPSession, Page } from '@playwright/test';
 
 import type { ApiAccount } from '../../dev/demo/apiAccount';
+import type { AppStatus } from '../../src/platform';
 import type { User } from '../../src/services/api/account';
 
 export interface LaunchOptions {
@@ -42,4 +43,14 @@ export async function launchApp(page: Page, options: LaunchOptions = {}): Promis
   if (options.time) await page.clock.install({ time: options.time });
   await page.goto(options.path ?? '/');
   await page.locator('.status-bar').waitFor({ timeout: 60_000 });
+}
+
+export async function setAppStatus(page: Page, status: AppStatus): Promise<void> {
+  await page.evaluate(value => window.previewControls.setAppStatus(value), status);
+}
+
+/** Sends the app to the background and back to the foreground. */
+export async function resumeApp(page: Page): Promise<void> {
+  await setAppStatus(page, 'background');
+  await setAppStatus(page, 'active');
 }

@@ -12,7 +12,7 @@ import { launchApp, type LaunchOptions, setTimeZone } from './device';
 import { readMail } from './mailbox';
 import { type CaptureOptions, captureState } from './screenshots';
 
-const MAIL_TIMEOUT_MILLISECONDS = 45_000;
+const MAIL_TIMEOUT_MS = 45_000;
 
 interface Fixtures {
   backend: BackendLocations;
@@ -80,7 +80,7 @@ export const test = base.extend<Fixtures>({
     use(async (recipient, index = 0) => {
       const findMail = () => readMail(backend.mailDirectory, recipient)[index];
       await expect
-        .poll(findMail, { message: `mail to ${recipient}`, timeout: MAIL_TIMEOUT_MILLISECONDS })
+        .poll(findMail, { message: `mail to ${recipient}`, timeout: MAIL_TIMEOUT_MS })
         .toBeDefined();
       return findMail()!;
     }),

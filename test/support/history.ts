@@ -1,9 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { getButton } from './checkInFlow';
+import { getButton } from './locators';
+import { openTab } from './navigation';
 
 export async function openHistory(page: Page, view?: 'Month' | 'Year' | 'Notes'): Promise<void> {
-  await page.getByRole('tab', { name: 'History' }).click();
+  await openTab(page, 'History');
   if (view) await page.getByRole('radio', { name: view, exact: true }).click();
 }
 
@@ -26,19 +27,4 @@ export async function requestCheckInDeletion(page: Page): Promise<void> {
 
 export function getSearchInput(page: Page): Locator {
   return page.getByRole('textbox', { name: 'Search your journal' });
-}
-
-/** Returns the visible element whose whole text is `text`, ignoring the screens beneath. */
-export function getVisibleText(page: Page, text: string): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
-/** Starts on any tab and ends on Me, once it shows the sync state `title`. */
-export async function waitForSyncState(page: Page, title: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Me' }).click();
-  await getVisibleText(page, title).waitFor();
-}
-
-export function waitForBackup(page: Page): Promise<void> {
-  return waitForSyncState(page, 'Everything is backed up');
 }

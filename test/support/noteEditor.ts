@@ -1,13 +1,18 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { answerQuestions, getButton } from './checkInFlow';
+import { answerQuestions } from './checkInFlow';
+import { openHistory } from './history';
+import { getButton, getField } from './locators';
+
+/** Matches the fields of a server note that has a recording. */
+export const RECORDING_FIELDS = { audioKey: expect.any(String), audioSeconds: expect.any(Number) };
 
 export function getNoteInput(page: Page): Locator {
-  return page.getByRole('textbox', { name: 'Note', exact: true });
+  return getField(page, 'Note');
 }
 
 export function getTitleInput(page: Page): Locator {
-  return page.getByRole('textbox', { name: 'Title', exact: true });
+  return getField(page, 'Title');
 }
 
 /** Starts on Today. */
@@ -23,8 +28,7 @@ export async function saveNote(page: Page): Promise<void> {
 
 /** Starts on any tab, and opens the note that shows `text` from History's list of notes. */
 export async function openSavedNote(page: Page, text: string): Promise<void> {
-  await page.getByRole('tab', { name: 'History' }).click();
-  await page.getByRole('radio', { name: 'Notes' }).click();
+  await openHistory(page, 'Notes');
   await page.getByRole('button', { name: new RegExp(text) }).click();
   await expect(getNoteInput(page)).toBeVisible();
 }

@@ -1,15 +1,14 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { TOTP } from 'otpauth';
 
 import type { ApiAccount } from '../../dev/demo/apiAccount';
-import type { AppStatus } from '../../src/platform';
-import { getButton } from './checkInFlow';
+import { getButton } from './locators';
 
-const TOTP_STEP_MILLISECONDS = 30_000;
+const TOTP_STEP_MS = 30_000;
 
 /** The server accepts a step once, so a second code in a test needs `stepOffset` 1. */
 export function generateCode(secret: string, stepOffset = 0): string {
-  const timestamp = Date.now() + stepOffset * TOTP_STEP_MILLISECONDS;
+  const timestamp = Date.now() + stepOffset * TOTP_STEP_MS;
   return new TOTP({ secret }).generate({ timestamp });
 }
 
@@ -23,23 +22,10 @@ export async function enableTwoFactor(account: ApiAccount) {
   return { secret, recoveryCodes };
 }
 
-export function getField(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
 /** Starts on the two-factor setup screen. */
 export async function readSetupKey(page: Page): Promise<string> {
   const groupedKey = await page.getByText(/^([A-Z2-7]{4} ){7}[A-Z2-7]{4}$/).innerText();
   return groupedKey.replaceAll(' ', '');
-}
-
-export async function setAppStatus(page: Page, status: AppStatus): Promise<void> {
-  await page.evaluate(value => window.previewControls.setAppStatus(value), status);
-}
-
-export async function leaveAndReturn(page: Page): Promise<void> {
-  await setAppStatus(page, 'background');
-  await setAppStatus(page, 'active');
 }
 
 export async function removePasscode(page: Page): Promise<void> {

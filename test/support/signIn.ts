@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import type { Credentials } from '../../dev/demo/apiAccount';
-import { getButton } from './checkInFlow';
+import { getButton, getField } from './locators';
+import { openTab } from './navigation';
 
 /** Starts on the Sign in screen. */
 export async function submitSignIn(page: Page, { email, password }: Credentials): Promise<void> {
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
-  await page.getByRole('textbox', { name: 'Password', exact: true }).fill(password);
+  await getField(page, 'E-mail').fill(email);
+  await getField(page, 'Password').fill(password);
   await getButton(page, 'Sign in').click();
 }
 
@@ -18,6 +19,6 @@ export async function signInFromWelcome(page: Page, credentials: Credentials): P
 
 /** Starts on any tab. */
 export async function tapSignOut(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Me' }).click();
+  await openTab(page, 'Me');
   await getButton(page, 'Sign out').click();
 }

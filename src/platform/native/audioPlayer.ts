@@ -1,6 +1,6 @@
 import { createSound } from 'react-native-nitro-sound';
 
-import { type AudioPlayer, type PlaybackListener, PROGRESS_INTERVAL_MILLISECONDS } from '../audio';
+import { type AudioPlayer, type PlaybackListener, PROGRESS_INTERVAL_MS } from '../audio';
 import type { AppState } from '../device';
 import { SerialQueue } from '../serialQueue';
 
@@ -27,7 +27,7 @@ export function createAudioPlayer(appState: AppState): AudioPlayer {
     await endPlayback(currentPlayback);
     const sound = createSound();
     const playback = { sound, listener };
-    sound.setSubscriptionDuration(PROGRESS_INTERVAL_MILLISECONDS / 1000);
+    sound.setSubscriptionDuration(PROGRESS_INTERVAL_MS / 1000);
     sound.addPlayBackListener(({ currentPosition }) => listener.onProgress(currentPosition / 1000));
     sound.addPlaybackEndListener(() => void queue.run(() => endPlayback(playback)));
     await sound.startPlayer(uri);

@@ -1,5 +1,5 @@
 import { createFakePlatform } from '../../../test/fakes/platform';
-import { createAudioRecorder, PROGRESS_TIMEOUT_MILLISECONDS } from './audioRecorder';
+import { createAudioRecorder, PROGRESS_TIMEOUT_MS } from './audioRecorder';
 
 const mockSound = {
   setSubscriptionDuration: jest.fn(),
@@ -57,7 +57,7 @@ it('goes on recording while the app is only inactive', async () => {
 
 it('reports one interruption when a call stops progress and then hides the app', async () => {
   const { appState, listener } = await startRecording();
-  jest.advanceTimersByTime(PROGRESS_TIMEOUT_MILLISECONDS);
+  jest.advanceTimersByTime(PROGRESS_TIMEOUT_MS);
   expect(listener.onInterrupt).toHaveBeenCalledTimes(1);
 
   appState.setStatus('background');
@@ -67,7 +67,7 @@ it('reports one interruption when a call stops progress and then hides the app',
 it.each(['pause', 'stop'] as const)('reports no interruption after %s', async command => {
   const { recorder, listener } = await startRecording();
   await recorder[command]();
-  jest.advanceTimersByTime(PROGRESS_TIMEOUT_MILLISECONDS);
+  jest.advanceTimersByTime(PROGRESS_TIMEOUT_MS);
   expect(listener.onInterrupt).not.toHaveBeenCalled();
 });
 

@@ -2,7 +2,7 @@ import { type AudioSet, createSound } from 'react-native-nitro-sound';
 
 import {
   type AudioRecorder,
-  PROGRESS_INTERVAL_MILLISECONDS,
+  PROGRESS_INTERVAL_MS,
   type RecordingListener,
   toRecordingLevel,
 } from '../audio';
@@ -18,7 +18,7 @@ const AUDIO_SETTINGS: AudioSet = {
 };
 
 /** When a call takes the microphone on iOS, the only sign is that progress events stop. */
-export const PROGRESS_TIMEOUT_MILLISECONDS = 2000;
+export const PROGRESS_TIMEOUT_MS = 2000;
 
 async function startSession(appState: AppState, listener: RecordingListener) {
   const sound = createSound();
@@ -41,10 +41,10 @@ async function startSession(appState: AppState, listener: RecordingListener) {
   function resetProgressTimeout(): void {
     clearTimeout(progressTimeout);
     if (!isMonitoring || isPaused) return;
-    progressTimeout = setTimeout(reportInterruption, PROGRESS_TIMEOUT_MILLISECONDS);
+    progressTimeout = setTimeout(reportInterruption, PROGRESS_TIMEOUT_MS);
   }
 
-  sound.setSubscriptionDuration(PROGRESS_INTERVAL_MILLISECONDS / 1000);
+  sound.setSubscriptionDuration(PROGRESS_INTERVAL_MS / 1000);
   await sound.startRecorder(TEMPORARY_RECORDING_PATH, AUDIO_SETTINGS, true);
   resetProgressTimeout();
 

@@ -25,7 +25,7 @@ import { SerialQueue } from '../serialQueue';
 const CHANNEL = { id: 'reminders', name: 'Check-in reminders' };
 
 /** notifee rejects a timestamp that has passed by the time that it validates the trigger. */
-const MINIMUM_LEAD_MILLISECONDS = 1000;
+const MINIMUM_LEAD_MS = 1000;
 
 async function allowsReminders({ authorizationStatus }: NotificationSettings): Promise<boolean> {
   if (authorizationStatus < AuthorizationStatus.AUTHORIZED) return false;
@@ -68,7 +68,7 @@ async function replaceReminders(reminders: ScheduledReminder[], clock: Clock): P
     throw new RangeError(`reminders has more than ${MAX_SCHEDULED_REMINDERS} entries`);
   }
   const isUpcoming = ({ timestamp }: ScheduledReminder) =>
-    timestamp > clock.now() + MINIMUM_LEAD_MILLISECONDS;
+    timestamp > clock.now() + MINIMUM_LEAD_MS;
 
   // Triggers are replaced by id, so the schedule is never empty if the app is closed midway.
   const keptIds = new Set(reminders.filter(isUpcoming).map(reminder => reminder.id));

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 
-const DOUBLE_TAP_MILLISECONDS = 250;
+const DOUBLE_TAP_MS = 250;
 
 /** Ignores touches just after mounting, so that a double tap cannot answer an unread question. */
 export function DoubleTapGuard({
@@ -13,7 +13,7 @@ export function DoubleTapGuard({
 }: PropsWithChildren<{ fillsHeight?: boolean }>) {
   const [isBlocking, setIsBlocking] = useState(true);
   useEffect(() => {
-    const timeout = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_MILLISECONDS);
+    const timeout = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_MS);
     return () => clearTimeout(timeout);
   }, []);
   return (
