@@ -6,9 +6,11 @@ import {
   getAnswer,
   saveCheckIn,
 } from '../support/checkInFlow';
+import { shareReport } from '../support/dataTransfer';
 import { resumeApp, setTimeZone } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { getButton } from '../support/locators';
+import { openMeRow } from '../support/navigation';
 import { expectServerRecords } from '../support/serverRecords';
 
 test.use({ timezoneId: 'America/Los_Angeles' });
@@ -48,7 +50,7 @@ test('a check-in keeps its date when the device moves to another timezone', asyn
   await expectServerRecords(account, '/checkins', [{ localDate: '2026-03-10' }]);
 });
 
-test('an early check-in east of UTC takes the local date', async ({
+test('an early check-in east of UTC has the local date in the app, the API and the report', async ({
   page,
   createAccount,
   openApp,
@@ -58,7 +60,12 @@ test('an early check-in east of UTC takes the local date', async ({
   await openApp({ account, time: '2026-11-20T04:00:00+08:00' });
   await completeQuickCheckIn(page);
 
+  await expect(page.getByText('Friday, November 20')).toBeVisible();
+  await expect(getButton(page, "Edit today's check-in")).toBeVisible();
   await expectServerRecords(account, '/checkins', [{ localDate: '2026-11-20' }]);
+  await openMeRow(page, 'Export report');
+  await page.getByLabel('From', { exact: true }).fill('2026-11-20');
+  expect((await shareReport(page)).text).toMatch(/check-in: 1 of 1\b/);
 });
 
 test('resuming the next morning shows the new date and both buttons', async ({
