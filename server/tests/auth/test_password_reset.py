@@ -6,7 +6,7 @@ from sqlalchemy import select, update
 
 from evenday.auth.models import PasswordResetToken
 from evenday.auth.password_reset import create_reset_token
-from evenday.auth.rate_limits import RESET_MAIL_PER_ACCOUNT, SIGN_IN_PER_ACCOUNT
+from evenday.auth.rate_limits import RESET_MAIL_PER_ACCOUNT, RESET_PER_ADDRESS, SIGN_IN_PER_ACCOUNT
 from evenday.core.rate_limits import enforce_rate_limit
 from evenday.core.settings import get_settings
 from evenday.jobs.models import Job
@@ -44,6 +44,13 @@ async def test_reset_mail_is_throttled_for_known_and_unknown_emails(client, acco
             await request_reset(client, email)
 
         assert (await request_reset(client, email)).status_code == 429
+
+
+async def test_reset_is_throttled_per_client_address(client, reset_token):
+    for _ in range(RESET_PER_ADDRESS.max_count):
+        await request_reset(client, generate_email())
+
+    assert get_error(await reset_password(client, reset_token)) == (429, "rate_limited")
 
 
 async def test_reset_replaces_the_password(client, account, reset_token):

@@ -1,6 +1,8 @@
 import pytest
 
 from evenday.accounts.models import User
+from evenday.auth.rate_limits import SIGN_UP_PER_ACCOUNT, SIGN_UP_PER_ADDRESS
+from evenday.core.rate_limits import enforce_rate_limit
 from tests.fixtures.accounts import PASSWORD, build_headers
 from tests.support import list_invalid_fields
 
@@ -33,6 +35,18 @@ async def test_sign_up_can_opt_out_of_search(client):
     response = await sign_up(client, isFindable=False)
 
     assert response.json()["user"]["isFindable"] is False
+
+
+@pytest.mark.parametrize(
+    ("limit", "subject"),
+    [(SIGN_UP_PER_ACCOUNT, SIGN_UP_REQUEST["email"]), (SIGN_UP_PER_ADDRESS, "127.0.0.1")],
+    ids=["per account", "per client address"],
+)
+async def test_sign_up_is_throttled(client, limit, subject):
+    for _ in range(limit.max_count):
+        await enforce_rate_limit(limit, subject)
+
+    assert (await sign_up(client)).status_code == 429
 
 
 async def test_password_is_stored_as_a_bcrypt_hash(client, database):
