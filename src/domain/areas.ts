@@ -25,6 +25,11 @@ export const AREA_IDS = [
 
 export type AreaId = (typeof AREA_IDS)[number];
 
+export const MOOD_FIRST_AREA_IDS: readonly AreaId[] = [
+  'mood',
+  ...AREA_IDS.filter(area => area !== 'mood'),
+];
+
 export interface Area {
   name: string;
   shortName: string;

@@ -4,8 +4,9 @@ import { useEffect } from 'react';
 import { useUserSession } from '../contexts/AuthContext';
 import { useLocalTime } from '../contexts/LocalTimeContext';
 import { usePlatform } from '../contexts/PlatformContext';
-import { addDays, getLocalTime } from '../domain/localDate';
+import { addDays } from '../domain/localDate';
 import { computeReminderSchedule, findOfferedDate, REMINDER_TEXT } from '../domain/reminders';
+import { getCurrentDate } from '../platform/device';
 import { MAX_SCHEDULED_REMINDERS } from '../platform/pushService';
 import { closeSupportSheet } from './closeSupportSheet';
 import { useCheckIns } from './useRecords';
@@ -56,7 +57,7 @@ function useTapNavigation(): void {
     () =>
       pushService.subscribeToTaps(({ localDate }) => {
         // The tap can arrive before the foreground event updates `useToday`.
-        const today = getLocalTime(clock.now(), clock.getTimeZone()).date;
+        const today = getCurrentDate(clock);
         reader
           .readCheckIns({ from: localDate, to: localDate })
           .then(checkIns => {

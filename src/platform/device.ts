@@ -1,3 +1,4 @@
+import { getLocalTime, type LocalDate } from '../domain/localDate';
 import type { Unsubscribe } from './subscription';
 
 export interface Clock {
@@ -5,6 +6,11 @@ export interface Clock {
   now(): number;
   /** Returns the current IANA time zone, which can change while the app runs. */
   getTimeZone(): string;
+}
+
+/** Returns the device's calendar date at this instant. */
+export function getCurrentDate(clock: Clock): LocalDate {
+  return getLocalTime(clock.now(), clock.getTimeZone()).date;
 }
 
 export interface Locale {

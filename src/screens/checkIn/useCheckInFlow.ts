@@ -9,7 +9,6 @@ import {
   listCheckInPages,
 } from '../../domain/checkInDraft';
 import type { CheckInDraft } from '../../domain/checkInDraft';
-import { getLocalTime } from '../../domain/localDate';
 import type { LocalDate } from '../../domain/localDate';
 import { hasCheckInChanges } from '../../domain/openedCheckIn';
 import type { Habit } from '../../domain/records';
@@ -18,6 +17,7 @@ import { useJournal } from '../../hooks/useJournal';
 import type { LoadedCheckIn } from '../../hooks/useOpenedCheckIn';
 import { useStepBack } from '../../hooks/useStepBack';
 import { useVoiceRecorder } from '../../hooks/useVoiceRecorder';
+import { getCurrentDate } from '../../platform/device';
 import { useAutosavedDraft } from '../drafts/useAutosavedDraft';
 
 /** `onUnsafeLeave` replaces closing if the draft or the recording cannot be stored. */
@@ -69,7 +69,7 @@ export function useCheckInFlow(
   }
 
   async function writeCheckIn(): Promise<void> {
-    const localDate = chosenDate ?? getLocalTime(clock.now(), clock.getTimeZone()).date;
+    const localDate = chosenDate ?? getCurrentDate(clock);
     const [savedCheckIn] = await journal.readCheckIns({ from: localDate, to: localDate });
     const finalDraft = getDraft();
     const isUnchanged =

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Chip, ChipScroller } from '../../components/Chip';
 import { JournalQuery } from '../../components/JournalQuery';
 import { ModalSheet } from '../../components/Sheet';
-import { AREA_IDS, AREAS } from '../../domain/areas';
+import { AREAS, MOOD_FIRST_AREA_IDS } from '../../domain/areas';
 import type { AreaId } from '../../domain/areas';
 import { listMonths } from '../../domain/calendar';
 import type { Month } from '../../domain/calendar';
@@ -16,8 +16,6 @@ import { YearBreakdown } from './YearBreakdown';
 import { YearHeader } from './YearHeader';
 import { YearLegend } from './YearLegend';
 import { YearMonth } from './YearMonth';
-
-const AREA_ORDER: AreaId[] = ['mood', ...AREA_IDS.filter(area => area !== 'mood')];
 
 interface Props {
   year: number;
@@ -38,7 +36,7 @@ export function YearView({ year, area, onYearChange, onAreaChange, onMonthPress 
   return (
     <>
       <ChipScroller>
-        {AREA_ORDER.map(areaId => (
+        {MOOD_FIRST_AREA_IDS.map(areaId => (
           <Chip
             key={areaId}
             label={AREAS[areaId].shortName}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { SCALE_FIELDS } from '../../domain/areas';
+import { HABIT_TYPES } from '../../domain/habits';
 import { LIMITS } from '../../domain/limits';
 import { isLocalDate } from '../../domain/localDate';
 import { LEVELS } from '../../domain/records';
@@ -69,7 +70,7 @@ const noteSchema = z.object({
 const habitSchema = z.object({
   id: idSchema,
   name: createRequiredTextSchema(LIMITS.habitNameLength),
-  type: z.enum(['build', 'reduce', 'observe']),
+  type: z.enum(HABIT_TYPES),
   archivedAt: instantSchema.nullable(),
   createdAt: instantSchema,
 });

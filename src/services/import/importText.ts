@@ -31,8 +31,8 @@ export function splitText(text: string, maxLength: number): string[] {
   let startIndex = 0;
   while (startIndex < text.length) {
     // A code point takes at most two UTF-16 units.
-    const window = text.slice(startIndex, startIndex + 2 * maxLength);
-    let part = Array.from(window).slice(0, maxLength).join('');
+    const candidateText = text.slice(startIndex, startIndex + 2 * maxLength);
+    let part = Array.from(candidateText).slice(0, maxLength).join('');
     if (startIndex + part.length < text.length) {
       const breakIndex = Math.max(part.lastIndexOf('\n'), part.lastIndexOf(' '));
       if (breakIndex > part.length / 2) part = part.slice(0, breakIndex + 1);

@@ -1,5 +1,5 @@
-import { getLocalTime } from '../../domain/localDate';
 import type { Platform, Unsubscribe } from '../../platform';
+import { getCurrentDate } from '../../platform/device';
 import { fetchProfile, patchProfile, type ProfileUpdate, type User } from '../api/account';
 import { type ApiClient, createApiClient, type SessionEndCode } from '../api/client';
 import { SerialQueue } from '../../platform/serialQueue';
@@ -54,7 +54,7 @@ export class UserSession {
     listener: SessionListener,
   ): Promise<UserSession> {
     const store = await openUserStore(platform, userId);
-    const today = getLocalTime(platform.clock.now(), platform.clock.getTimeZone()).date;
+    const today = getCurrentDate(platform.clock);
     // A failure leaves the notes where they are, for the next launch.
     await adoptOwnedLegacyNotes(platform.openStorage(DEVICE_STORAGE_NAME), store, today).catch(
       () => undefined,

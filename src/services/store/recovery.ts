@@ -2,8 +2,8 @@ import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
 import { z } from 'zod';
 
 import { LIMITS } from '../../domain/limits';
-import { getLocalTime } from '../../domain/localDate';
 import type { NoteContent } from '../../domain/records';
+import { getCurrentDate } from '../../platform/device';
 import type { Entries } from './database';
 import { parseJson } from './parseJson';
 import { getPartitionMonth } from './partitions';
@@ -46,7 +46,7 @@ function buildRecoveredNotes(key: string, text: string, localDate: string): Note
 
 /** Saves each queued partition as a note of today that explains the loss and holds its words. */
 export async function saveRecoveredNotes({ database, writer, clock }: UserStore): Promise<void> {
-  const today = getLocalTime(clock.deviceClock.now(), clock.deviceClock.getTimeZone()).date;
+  const today = getCurrentDate(clock.deviceClock);
   for (const [key, text] of await database.readMany(database.listKeys(RECOVERY_PREFIX))) {
     // The ids derive from `key`, so a repeat after a crash adds no second note.
     await writer.importMissing({ notes: buildRecoveredNotes(key, text, today) });

@@ -1,5 +1,6 @@
-import { addDays, getLocalTime } from '../../domain/localDate';
+import { addDays } from '../../domain/localDate';
 import type { CollectionName } from '../../domain/records';
+import { getCurrentDate } from '../../platform/device';
 import type { ApiClient } from '../api/client';
 import { fetchCollectionStatuses } from '../api/records';
 import { COLLECTION_NAMES } from '../store/storedRecord';
@@ -80,7 +81,7 @@ export class RecordSync {
 
   private async pullRecent(): Promise<void> {
     const { clock } = this.store;
-    const today = getLocalTime(clock.deviceClock.now(), clock.deviceClock.getTimeZone()).date;
+    const today = getCurrentDate(clock.deviceClock);
     const fromDate = addDays(today, -RECENT_DAY_COUNT);
     for (const collection of COLLECTION_NAMES) {
       await pullRecentDates(this.api, this.store, collection, fromDate);
