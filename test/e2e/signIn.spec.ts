@@ -100,6 +100,17 @@ test('a changed name is saved to the profile', async ({ page, createAccount, ope
   expect(await account.request('GET', '/account')).toMatchObject({ displayName: 'Renamed' });
 });
 
+test('leaving an edited profile asks first', async ({ page, createAccount, openApp }) => {
+  await openApp({ account: await createAccount({ displayName: 'User A' }) });
+  await openTab(page, 'Me');
+  await getButton(page, /^User A/).click();
+  await page.getByLabel('Name', { exact: true }).fill('Renamed');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep editing').click();
+
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Renamed');
+});
+
 test('the chosen appearance outlives a restart', async ({ page, createAccount, openApp }) => {
   await openApp({ account: await createAccount() });
   await openTab(page, 'Me');

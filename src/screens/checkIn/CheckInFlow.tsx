@@ -3,13 +3,13 @@ import { useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { InlineError } from '../../components/InlineMessage';
+import { LeaveDialog } from '../../components/LeaveDialog';
 import { Screen } from '../../components/Screen';
 import { SupportLink } from '../../components/SupportControls';
 import { hasAllAnswers } from '../../domain/checkInDraft';
 import type { Habit } from '../../domain/records';
 import type { LoadedCheckIn } from '../../hooks/useOpenedCheckIn';
 import { useToday } from '../../hooks/useToday';
-import { LeaveDialog } from '../drafts/LeaveDialog';
 import { CheckInButtons } from './CheckInButtons';
 import { CheckInHeader } from './CheckInHeader';
 import { CheckInPageContent } from './CheckInPageContent';

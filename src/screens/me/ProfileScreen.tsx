@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormField } from '../../components/FormField';
 import { InlineError } from '../../components/InlineMessage';
+import { LeaveDialog } from '../../components/LeaveDialog';
 import { ListGroup, ListRow } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
@@ -14,24 +15,26 @@ import { displayNameSchema } from '../../domain/accountFields';
 import { getRegionName } from '../../domain/regions';
 import { useAuth, useUser } from '../../hooks/useAuth';
 import { useServerForm } from '../../hooks/useServerForm';
-import type { ScreenProps } from '../routes';
+import { useStepBack } from '../../hooks/useStepBack';
 import { RegionPicker } from '../support/RegionPicker';
 
 const profileSchema = z.object({ displayName: displayNameSchema, region: z.string() });
 
-export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
+export function ProfileScreen() {
   const user = useUser();
   const { updateProfile } = useAuth();
   const [isPickingRegion, setIsPickingRegion] = useState(false);
+  const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
   const form = useServerForm({
     schema: profileSchema,
     defaultValues: { displayName: user.displayName, region: user.region },
     async onSubmit(profile) {
       await updateProfile(profile);
-      navigation.goBack();
+      leaveScreen();
       showToast('Profile saved');
     },
   });
+  const leaveScreen = useStepBack(form.formState.isDirty, () => setIsConfirmingLeave(true));
   const region = form.watch('region');
   return (
     <Screen
@@ -77,11 +80,17 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
         <RegionPicker
           selectedRegion={region}
           onSelect={selectedRegion => {
-            form.setValue('region', selectedRegion);
+            form.setValue('region', selectedRegion, { shouldDirty: true });
             setIsPickingRegion(false);
           }}
         />
       </ModalSheet>
+      <LeaveDialog
+        isVisible={isConfirmingLeave}
+        message="Your changes to your profile will be lost."
+        onLeave={leaveScreen}
+        onClose={() => setIsConfirmingLeave(false)}
+      />
     </Screen>
   );
 }

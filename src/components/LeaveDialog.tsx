@@ -1,4 +1,4 @@
-import { ConfirmDialog } from '../../components/Dialog';
+import { ConfirmDialog } from './Dialog';
 
 interface Props {
   isVisible: boolean;
