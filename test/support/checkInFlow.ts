@@ -2,8 +2,6 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getButton } from './locators';
 
-export { getButton };
-
 export function getAnswer(page: Page, name: string): Locator {
   return page.getByRole('radio', { name, exact: true });
 }

@@ -3,8 +3,6 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
-export { openMeRow } from './navigation';
-
 export async function chooseImportFile(page: Page, name: string, text: string): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: /^(Choose|Import) (a|another) file$/ }).click();
