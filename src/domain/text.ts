@@ -4,7 +4,9 @@ export function countCodePoints(text: string): number {
 
 /** Removes NUL and lone surrogates, which pasted text can hold and PostgreSQL cannot store. */
 export function removeUnstorableCharacters(text: string): string {
-  return text.replace(/[\0\uD800-\uDFFF]/gu, '');
+  // Babel rewrites the `u` flag to a pattern that also consumes the preceding character, so
+  // surrogate pairs are matched and kept explicitly.
+  return text.replace(/([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g, '$1');
 }
 
 /** Returns the trimmed text, or null when it is blank. */
