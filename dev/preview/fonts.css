@@ -1,21 +1,21 @@
 @font-face {
   font-family: Pretendard-Medium;
-  src: url('pretendard/dist/web/static/woff2/Pretendard-Medium.woff2');
+  src: url('../../assets/fonts/Pretendard-Medium.otf');
 }
 
 @font-face {
   font-family: Pretendard-SemiBold;
-  src: url('pretendard/dist/web/static/woff2/Pretendard-SemiBold.woff2');
+  src: url('../../assets/fonts/Pretendard-SemiBold.otf');
 }
 
 @font-face {
   font-family: Pretendard-Bold;
-  src: url('pretendard/dist/web/static/woff2/Pretendard-Bold.woff2');
+  src: url('../../assets/fonts/Pretendard-Bold.otf');
 }
 
 @font-face {
   font-family: Pretendard-ExtraBold;
-  src: url('pretendard/dist/web/static/woff2/Pretendard-ExtraBold.woff2');
+  src: url('../../assets/fonts/Pretendard-ExtraBold.otf');
 }
 
 @font-face {
