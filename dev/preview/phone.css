@@ -25,8 +25,11 @@ textarea {
   outline: none;
 }
 
-/* Gives react-native-web's switch (track, thumb, input) the proportions of the iOS control. */
-div:has(> input[role='switch']) {
+/*
+ * Gives react-native-web's switch (track, thumb, input) the proportions of the iOS control.
+ * `div:has(> input)` would restyle a whole subtree whenever any `div` gains or loses a child.
+ */
+[data-testid='switch'] {
   width: 51px !important;
   height: 31px !important;
 

@@ -152,6 +152,7 @@ export function SwitchRow({
         thumbColor={colors.switchThumb}
         trackColor={{ true: colors.accent, false: colors.inputBorder }}
         hitSlop={12}
+        testID="switch"
       />
     </View>
   );
