@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../contexts/ThemeContext';
@@ -8,7 +9,11 @@ import { Text } from './Text';
 const BAR_HEIGHTS = [5, 8, 11];
 const FILLED_BAR_COUNTS: Record<HistorySupport, number> = { low: 1, moderate: 2, strong: 3 };
 
-export function HistorySupportLabel({ historySupport }: { historySupport: HistorySupport }) {
+interface Props {
+  historySupport: HistorySupport;
+}
+
+export const HistorySupportLabel = memo(function HistorySupportLabel({ historySupport }: Props) {
   const { colors } = useTheme();
   return (
     <View style={styles.row}>
@@ -24,7 +29,7 @@ export function HistorySupportLabel({ historySupport }: { historySupport: Histor
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 5 },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../contexts/ThemeContext';
@@ -27,10 +28,10 @@ export function IconTile({ icon, color, tintSource, size = 32 }: Props) {
   );
 }
 
-export function AreaTile({ area, size }: { area: AreaId; size?: number }) {
+export const AreaTile = memo(function AreaTile({ area, size }: { area: AreaId; size?: number }) {
   const { areaColors } = useTheme();
   return <IconTile icon={areaIcons[area]} size={size} {...areaColors[area]} />;
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

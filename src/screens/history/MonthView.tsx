@@ -1,6 +1,7 @@
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BelowFold } from '../../components/BelowFold';
 import { Card } from '../../components/Card';
 import { JournalQuery } from '../../components/JournalQuery';
 import { ModalSheet } from '../../components/Sheet';
@@ -41,7 +42,11 @@ export function MonthView({ month, onMonthChange }: Props) {
         {history && <MonthGrid {...history} />}
       </Card>
       <JournalQuery queries={[historyQuery]} skeletonHeights={[280, 68, 68]}>
-        {loadedHistory => <MonthDayList {...(listedHistory ?? loadedHistory)} />}
+        {loadedHistory => (
+          <BelowFold>
+            <MonthDayList {...(listedHistory ?? loadedHistory)} />
+          </BelowFold>
+        )}
       </JournalQuery>
       <ModalSheet
         isVisible={isPickerOpen}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import { IconTile } from '../../components/IconTile';
 import { LinkCard } from '../../components/LinkCard';
@@ -17,7 +18,7 @@ function getSubtitle(result: InsightResult | undefined): string {
     : 'No pattern stands out yet';
 }
 
-export function InsightsEntry() {
+export const InsightsEntry = memo(function InsightsEntry() {
   const navigation = useNavigation();
   return (
     <LinkCard
@@ -27,4 +28,4 @@ export function InsightsEntry() {
       onPress={() => navigation.navigate('Insights')}
     />
   );
-}
+});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { BelowFold } from '../../components/BelowFold';
 import { ListGroup, ListRow } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
@@ -74,39 +75,41 @@ export function MeScreen() {
           onPress={() => navigation.navigate('Privacy')}
         />
       </ListGroup>
-      <ListGroup>
-        <ListRow
-          icon="cloud-outline"
-          label="Backup"
-          onPress={() => navigation.navigate('Backup')}
-        />
-        <ListRow
-          icon="file-chart-outline"
-          label="Export report"
-          value="PDF"
-          onPress={() => navigation.navigate('ExportReport')}
-        />
-        <ListRow
-          icon="tray-arrow-up"
-          label="Export data"
-          onPress={() => navigation.navigate('ExportData')}
-        />
-        <ListRow
-          icon="tray-arrow-down"
-          label="Import"
-          onPress={() => navigation.navigate('Import')}
-        />
-      </ListGroup>
-      <ListGroup>
-        <SignOutRow />
-        <ListRow
-          icon="trash-can-outline"
-          label="Delete account"
-          isDestructive
-          hasChevron={false}
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
-      </ListGroup>
+      <BelowFold>
+        <ListGroup>
+          <ListRow
+            icon="cloud-outline"
+            label="Backup"
+            onPress={() => navigation.navigate('Backup')}
+          />
+          <ListRow
+            icon="file-chart-outline"
+            label="Export report"
+            value="PDF"
+            onPress={() => navigation.navigate('ExportReport')}
+          />
+          <ListRow
+            icon="tray-arrow-up"
+            label="Export data"
+            onPress={() => navigation.navigate('ExportData')}
+          />
+          <ListRow
+            icon="tray-arrow-down"
+            label="Import"
+            onPress={() => navigation.navigate('Import')}
+          />
+        </ListGroup>
+        <ListGroup>
+          <SignOutRow />
+          <ListRow
+            icon="trash-can-outline"
+            label="Delete account"
+            isDestructive
+            hasChevron={false}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </ListGroup>
+      </BelowFold>
     </Screen>
   );
 }

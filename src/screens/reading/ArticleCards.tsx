@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -19,7 +20,7 @@ function useOpenArticle(article: Article): () => void {
   return () => navigation.navigate('Article', { articleId: article.id });
 }
 
-export function FeaturedArticleCard({ article }: Props) {
+export const FeaturedArticleCard = memo(function FeaturedArticleCard({ article }: Props) {
   return (
     <Card onPress={useOpenArticle(article)} style={styles.featuredCard}>
       <TopicArtwork topic={getPrimaryTopic(article)} />
@@ -32,9 +33,9 @@ export function FeaturedArticleCard({ article }: Props) {
       </View>
     </Card>
   );
-}
+});
 
-export function ArticleCard({ article }: Props) {
+export const ArticleCard = memo(function ArticleCard({ article }: Props) {
   const { isLargeText } = useTheme();
   return (
     <LinkCard
@@ -45,7 +46,7 @@ export function ArticleCard({ article }: Props) {
       onPress={useOpenArticle(article)}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   featuredCard: { padding: 0, gap: 0, overflow: 'hidden' },

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import { IconTile } from '../../components/IconTile';
 import { LinkCard } from '../../components/LinkCard';
@@ -6,7 +7,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useWeekReview } from '../../hooks/useWeekReview';
 
 /** Renders nothing until last week has enough check-ins for a review. */
-export function YourWeekEntry() {
+export const YourWeekEntry = memo(function YourWeekEntry() {
   const navigation = useNavigation();
   const { formatDate } = useFormatter();
   const range = useWeekReview().data?.range;
@@ -19,4 +20,4 @@ export function YourWeekEntry() {
       onPress={() => navigation.navigate('YourWeek')}
     />
   );
-}
+});
