@@ -156,9 +156,14 @@ export class RecordTable<Name extends CollectionName = CollectionName> {
   }
 
   private listMarkedPartitionKeys(): string[] {
-    return this.database
-      .listKeys(PENDING_PREFIX + getPartitionPrefix(this.collection))
-      .flatMap(markerKey => this.database.listKeys(markerKey.slice(PENDING_PREFIX.length)));
+    const markerKeys = this.database.listKeys(PENDING_PREFIX + getPartitionPrefix(this.collection));
+    if (markerKeys.length === 0) return [];
+    // One pass for all groups: an import marks hundreds of them, among thousands of keys.
+    const keysByGroup = new Map<string, string[]>(
+      markerKeys.map(markerKey => [markerKey.slice(PENDING_PREFIX.length), []]),
+    );
+    for (const key of this.listPartitionKeys()) keysByGroup.get(getGroupKey(key))?.push(key);
+    return [...keysByGroup.values()].flat();
   }
 
   private isLoaded(key: string): boolean {
