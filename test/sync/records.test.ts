@@ -92,6 +92,28 @@ describe('record sync', () => {
     ]);
   });
 
+  it('keeps a reflection that was merged in while the editor was open', async () => {
+    const [phoneA, phoneB] = await startTwoDevices();
+    for (const phone of [phoneA, phoneB]) {
+      await phone.sync();
+      phone.setOnline(false);
+    }
+    await phoneB.save({ checkIns: [buildCheckIn(DATE, { kind: 'full', note: 'From B' })] });
+    const fullTime = Date.parse((await phoneB.readJournal()).checkIns[0]!.updatedAt);
+    await waitUntil('A’s clock is later', () => phoneA.session.store.clock.now() > fullTime);
+    await phoneA.save({ checkIns: [buildCheckIn(DATE)] });
+    const opened = (await phoneA.readJournal()).checkIns[0]!;
+    await phoneB.sync();
+    await phoneA.sync();
+
+    const openedVersions = { checkIn: opened.updatedAt };
+    const edited = { ...opened, kind: 'full' as const, note: 'From A' };
+    await phoneA.save({ checkIns: [edited] }, { openedVersions });
+    await phoneA.sync();
+
+    assert.deepEqual(await readNoteTexts(phoneA), [[COPY_TITLE, 'From B']]);
+  });
+
   it('makes no copy for an edit of the version that another device wrote', async () => {
     const [phone] = await startTwoDevices({ journal: { notes: [buildNote(DATE)] } });
     const opened = (await phone.readJournal()).notes[0]!;

@@ -37,8 +37,12 @@ def resolve_write(
     winner, loser = (incoming, stored) if incoming_wins else (stored, incoming)
 
     version = collection.merge_versions(winner, loser)
-    # No device has seen a merged version, so a write from any device can conflict with it.
-    version = winner if version == winner else version | {"device_id": None}
+    if version == winner:
+        version = winner
+    else:
+        # No device has seen a merged version, so a write from any device can conflict with it.
+        # Its own `updated_at` tells an open editor that the winner has changed.
+        version = version | {"device_id": None, "updated_at": winner["updated_at"] + MILLISECOND}
 
     is_same_device = stored["device_id"] == incoming["device_id"]
     is_edit_of_stored = incoming_wins and base_revision == stored["revision"]
