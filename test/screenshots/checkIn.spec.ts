@@ -18,7 +18,7 @@ test('quick check-in', async ({ page, createAccount, openApp, captureState }) =>
   await getAnswer(page, 'Steady').click();
   await captureState('scale', { includesSmallLargeText: true });
   for (const answer of ['Calm', 'Okay', 'Close', 'Yes']) await getAnswer(page, answer).click();
-  await page.getByLabel('What was it?').fill('Coffee with an old friend');
+  await page.getByLabel('What was it?').fill('Soup on the balcony');
   await captureState('positive-moment', { includesSmallLargeText: true });
   await saveCheckIn(page);
   await captureState('saved');

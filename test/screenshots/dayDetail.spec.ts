@@ -18,7 +18,7 @@ test('days of every kind', async ({ page, context, createAccount, openApp, captu
       sleepQuality: 4,
       connection: 4,
       positiveMoment: true,
-      positiveText: 'Coffee with an old friend',
+      positiveText: 'Soup on the balcony',
       stressors: ['Work', 'Money'],
       note: 'Nervous all morning, then lighter once the meeting was behind me.',
     }),
@@ -59,8 +59,8 @@ test('days of every kind', async ({ page, context, createAccount, openApp, captu
 
   await context.setOffline(true);
   await getButton(page, 'Add note').click();
-  await getTitleInput(page).fill('After the review');
-  await getNoteInput(page).fill('Harder than I expected, but I said what I meant to say.');
+  await getTitleInput(page).fill('After the phone call');
+  await getNoteInput(page).fill('I put it off all week, and it took five minutes.');
   await recordVoiceNote(page);
   await saveNote(page);
   await page.getByRole('status').waitFor({ state: 'hidden' });

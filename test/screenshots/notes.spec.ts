@@ -15,9 +15,9 @@ import {
 import { buildNote } from '../support/records';
 import { setStorageFull } from '../support/storageFaults';
 
-const TITLE = 'Coffee with an old friend';
+const TITLE = 'Soup on the balcony';
 const BODY =
-  'We hadn’t spoken since the summer and it took about two minutes to feel normal again. I want to remember how light I felt on the way home.';
+  'It was too cold for it, so we sat outside in coats and let the bowls warm our hands. Nobody looked at a phone until the streetlights came on.';
 
 test('writing and recording', async ({ page, createAccount, openApp, captureState }) => {
   await openApp({ account: await createAccount() });
