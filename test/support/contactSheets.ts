@@ -7,7 +7,7 @@ import { findChromium } from '../../dev/findChromium';
 import { FULL_HEIGHT_SUFFIX, SCREENSHOT_DIRECTORY } from './screenshots';
 
 const CELL_WIDTH = 300;
-const MAX_COLUMN_COUNT = 8;
+const MAX_COLUMN_COUNT = 6;
 
 /** Returns the images written since `startTime`, grouped by state, in the order of capture. */
 function listNewImages(directory: string, startTime: number): string[] {

@@ -32,7 +32,11 @@ const LIGHT: Variant = {
 };
 const COLOR_VARIANTS: Variant[] = [LIGHT, { ...LIGHT, name: 'dark', colorScheme: 'dark' }];
 const SMALL: Variant = { ...LIGHT, name: 'small', viewport: { width: 320, height: 568 } };
-const SIZE_VARIANTS: Variant[] = [SMALL, { ...LIGHT, name: 'large-text', textScale: 2 }];
+const LARGE_TEXT: Variant = { ...LIGHT, name: 'large-text', textScale: 2 };
+const SIZE_VARIANTS = [SMALL, LARGE_TEXT].flatMap((variant): Variant[] => [
+  variant,
+  { ...variant, name: `${variant.name}-dark`, colorScheme: 'dark' },
+]);
 const SMALL_LARGE_TEXT: Variant = { ...SMALL, name: 'small-large-text', textScale: 2 };
 const MAX_FULL_HEIGHT = 4_000;
 
