@@ -6,7 +6,12 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from evenday.auth.models import PasswordResetToken
-from evenday.auth.service import lock_user, replace_password, reset_sign_in_limits
+from evenday.auth.service import (
+    hash_new_password,
+    lock_user,
+    replace_password,
+    reset_sign_in_limits,
+)
 from evenday.auth.sessions import revoke_sessions
 from evenday.auth.tokens import compute_digest
 from evenday.core.errors import ApiError
@@ -47,11 +52,12 @@ async def reset_password(database: AsyncSession, token: str, password: str, addr
     user_id = await find_reset_user_id(database, token)
     if user_id is None:
         raise InvalidResetTokenError
+    password_hash = await hash_new_password(database, password)
     user = await lock_user(database, user_id)
-    # A concurrent request may have consumed the token while this one waited for the lock.
+    # A concurrent request may have consumed the token before this one got the lock.
     if await find_reset_user_id(database, token) is None:
         raise InvalidResetTokenError
-    await replace_password(database, user, password)
+    await replace_password(database, user, password_hash)
     await revoke_sessions(database, user_id)
     await database.commit()
     await reset_sign_in_limits(user.email, address)

@@ -106,16 +106,24 @@ async def sign_in(
     return user, session
 
 
-async def replace_password(database: AsyncSession, user: User, password: str) -> None:
-    """Store the hash of `password` and invalidate the user's reset tokens."""
-    user.password_hash = await hash_password(password)
+async def hash_new_password(database: AsyncSession, password: str) -> str:
+    """Commits first, so that no pooled connection is held while bcrypt runs."""
+    await database.commit()
+    return await hash_password(password)
+
+
+async def replace_password(database: AsyncSession, user: User, password_hash: str) -> None:
+    """Store `password_hash` for the locked `user`, and invalidate the user's reset tokens."""
+    user.password_hash = password_hash
     await database.execute(delete(PasswordResetToken).where(PasswordResetToken.user_id == user.id))
 
 
 async def change_password(
     database: AsyncSession, session: UserSession, request: ChangePasswordRequest
 ) -> None:
+    # The hash comes first, because the row lock from the confirmation must last until the commit.
+    password_hash = await hash_new_password(database, request.new_password)
     await confirm_password(database, session.user, request.current_password, "currentPassword")
-    await replace_password(database, session.user, request.new_password)
+    await replace_password(database, session.user, password_hash)
     await revoke_other_sessions(database, session)
     await database.commit()
