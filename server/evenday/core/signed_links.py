@@ -58,5 +58,5 @@ async def build_file_response(path: Path, media_type: str, filename: str) -> Fil
         media_type=media_type,
         filename=filename,
         stat_result=stat_result,
-        headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},
+        headers={"X-Content-Type-Options": "nosniff"},
     )

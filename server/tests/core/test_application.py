@@ -56,6 +56,13 @@ async def test_dropped_pool_connection_fails_no_request(client):
     assert (await client.get("/health")).json() == {"status": "ok"}
 
 
+@pytest.mark.parametrize("path", ["/notes", "/unknown"])
+async def test_responses_forbid_caching(client, account, path):
+    response = await client.get(path, headers=account.headers)
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
 async def test_unknown_path_has_the_error_shape(client):
     assert (await client.get("/unknown")).json() == {"code": "not_found", "message": "Not Found"}
 

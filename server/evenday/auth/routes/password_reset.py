@@ -14,7 +14,6 @@ from evenday.core.settings import get_settings
 from evenday.jobs.service import enqueue_job
 
 LANDING_PAGE_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": (
         "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'"
     ),
