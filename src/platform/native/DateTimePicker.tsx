@@ -1,33 +1,43 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform, Pressable, StyleSheet, Text } from 'react-native';
-import { uses24HourClock } from 'react-native-localize';
+import { getTimeZone, uses24HourClock } from 'react-native-localize';
 
+import { getLocalTime, type LocalDate } from '../../domain/localDate';
+import { createWallTimeResolver } from '../../domain/wallTime';
 import type { DateTimePickerProps } from '../dateTimePicker';
 
-/** The picker runs in UTC, so that no offset or daylight-saving gap can shift a value. */
-function getPickerOptions({
-  mode,
-  value,
-  minimumDate,
-  maximumDate,
-  onChange,
-}: DateTimePickerProps) {
+const NOON = { hour: 12, minute: 0 };
+
+/** Uses the device's time zone, in which Android's calendar reads its bounds whatever it is given. */
+function getDateOptions({ value, minimumDate, maximumDate, onChange }: DateTimePickerProps) {
+  const timeZoneName = getTimeZone();
+  const resolveWallTime = createWallTimeResolver(timeZoneName);
+  const toInstant = (date: LocalDate) => new Date(resolveWallTime(date, NOON));
   return {
-    mode,
+    mode: 'date' as const,
+    timeZoneName,
+    value: toInstant(value),
+    minimumDate: minimumDate ? toInstant(minimumDate) : undefined,
+    maximumDate: maximumDate ? toInstant(maximumDate) : undefined,
+    onValueChange: (_event: unknown, instant: Date) =>
+      onChange(getLocalTime(instant.getTime(), timeZoneName).date),
+  };
+}
+
+/** Uses UTC, so that no daylight-saving gap can shift the time. */
+function getTimeOptions({ value, onChange }: DateTimePickerProps) {
+  return {
+    mode: 'time' as const,
     timeZoneName: 'UTC',
-    value: new Date(mode === 'date' ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`),
-    minimumDate: minimumDate ? new Date(`${minimumDate}T00:00:00Z`) : undefined,
-    maximumDate: maximumDate ? new Date(`${maximumDate}T23:59:59Z`) : undefined,
-    onValueChange(_event: unknown, instant: Date) {
-      const isoText = instant.toISOString();
-      onChange(mode === 'date' ? isoText.slice(0, 10) : isoText.slice(11, 16));
-    },
+    value: new Date(`2000-01-01T${value}:00Z`),
+    onValueChange: (_event: unknown, instant: Date) =>
+      onChange(instant.toISOString().slice(11, 16)),
   };
 }
 
 export function DateTimePicker(props: DateTimePickerProps) {
   const { formattedValue, accessibilityLabel, appearance } = props;
-  const options = getPickerOptions(props);
+  const options = props.mode === 'date' ? getDateOptions(props) : getTimeOptions(props);
 
   if (Platform.OS === 'ios') {
     return (
