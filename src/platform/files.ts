@@ -22,7 +22,10 @@ export interface ExportFiles {
   clear(): Promise<void>;
 }
 
-/** Opens the share sheet. Resolves once the files can be removed: false if it was dismissed. */
+/**
+ * Opens the share sheet, and resolves once the files can be removed. True means that they were
+ * shared. False does not mean that they were not: most Android apps report a share as dismissed.
+ */
 export type ShareFiles = (files: ExportFile[]) => Promise<boolean>;
 
 export type PaperSize = 'A4' | 'Letter';

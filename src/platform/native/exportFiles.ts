@@ -1,3 +1,4 @@
+import BlobUtil from 'react-native-blob-util';
 import RNFS from 'react-native-fs';
 
 import type { ExportFile, ExportFiles, FileDescription } from '../files';
@@ -15,7 +16,7 @@ const EXPORT_DIRECTORY = `${RNFS.CachesDirectoryPath}/exports`;
 
 export async function createExportFile(
   description: FileDescription,
-  writeFile: (path: string) => Promise<void>,
+  writeFile: (path: string) => Promise<unknown>,
 ): Promise<ExportFile> {
   const path = joinPath(EXPORT_DIRECTORY, description.name);
   await prepareDestination(path);
@@ -24,8 +25,9 @@ export async function createExportFile(
 }
 
 export const exportFiles: ExportFiles = {
+  // react-native-fs encodes in JavaScript, which would block the screen on a large file.
   writeText: (description, text) =>
-    createExportFile(description, path => RNFS.writeFile(path, text, 'utf8')),
+    createExportFile(description, path => BlobUtil.fs.writeFile(path, text, 'utf8')),
   download: (description, url) => createExportFile(description, path => downloadFile(url, path)),
   copy: (description, sourceUri) =>
     createExportFile(description, path => RNFS.copyFile(toFilePath(sourceUri), path)),

@@ -6,6 +6,7 @@ import { pdfPrinter } from './pdfPrinter';
 jest.mock('react-native-html-to-pdf', () => ({
   generatePDF: jest.fn(async () => ({ filePath: '/cache/temporary.pdf' })),
 }));
+jest.mock('react-native-blob-util', () => ({}));
 jest.mock('react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   exists: async () => false,

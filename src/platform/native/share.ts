@@ -25,7 +25,7 @@ export function createShare(appState: AppState): ShareFiles {
       type: mimeTypes.length === 1 ? mimeTypes[0] : '*/*',
       failOnCancel: false,
     });
-    // Android answers as soon as a recipient is chosen, before that app has read the files.
+    // Android can answer while the recipient is still in front and has not read the files.
     if (Platform.OS === 'android') await waitUntilActive(appState);
     return success;
   };
