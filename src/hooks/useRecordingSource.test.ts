@@ -34,15 +34,41 @@ it('uses the local file without asking the server', async () => {
   expect(fetchRecordingUrl).not.toHaveBeenCalled();
 });
 
-it('is uploading until the server announces the recording', async () => {
+it.each(['audio', 'notes'] as const)('is uploading until the server announces %s', async topic => {
   const notFound = new ApiError({ code: 'not_found', message: 'Not found', status: 404 });
   jest.mocked(fetchRecordingUrl).mockRejectedValueOnce(notFound).mockResolvedValue(SIGNED_LINK);
   const result = await renderSource();
   expect(result.current.status).toBe('uploading');
 
-  act(() => result.current.topics.emit('audio'));
+  act(() => result.current.topics.emit(topic));
 
   await waitFor(() => expect(result.current).toMatchObject({ status: 'ready', uri: SIGNED_LINK }));
+});
+
+it('asks again if the recording is announced while a request is in flight', async () => {
+  const notFound = new ApiError({ code: 'not_found', message: 'Not found', status: 404 });
+  jest
+    .mocked(fetchRecordingUrl)
+    .mockRejectedValueOnce(notFound)
+    .mockReturnValueOnce(new Promise(() => {}))
+    .mockResolvedValue(SIGNED_LINK);
+  const result = await renderSource();
+  act(() => result.current.topics.emit('notes'));
+  await waitFor(() => expect(fetchRecordingUrl).toHaveBeenCalledTimes(2));
+
+  act(() => result.current.topics.emit('audio'));
+
+  await waitFor(() => expect(result.current.status).toBe('ready'));
+});
+
+it('drops a cached link when the server has purged the recording', async () => {
+  const purged = new ApiError({ code: 'recording_purged', message: 'Purged', status: 410 });
+  jest.mocked(fetchRecordingUrl).mockResolvedValueOnce(SIGNED_LINK).mockRejectedValue(purged);
+  const result = await renderSource();
+
+  act(() => result.current.retry());
+
+  await waitFor(() => expect(result.current).toMatchObject({ status: 'purged', uri: null }));
 });
 
 it('is unavailable when the server is unreachable', async () => {

@@ -64,6 +64,32 @@ test('a refused upload keeps the note playable, and other devices show "Still up
   await expect(secondPage.getByText('Still uploading')).toBeVisible();
 });
 
+test('a purged recording is reported as deleted, and plays once a phone has uploaded it again', async ({
+  page,
+  context,
+  createAccount,
+  openApp,
+  openSecondDevice,
+  queryDatabase,
+}) => {
+  const account = await createAccount();
+  await openApp({ account });
+  await writeNote(page, 'Revived');
+  await recordVoiceNote(page, 2);
+  const upload = page.waitForResponse('**/audio');
+  await saveNote(page);
+  await upload;
+  await context.setOffline(true);
+  await queryDatabase('UPDATE recordings SET is_purged = true WHERE user_id = $1', [account.id]);
+
+  const secondPage = await openSecondDevice({ account });
+  await openSavedNote(secondPage, 'Revived');
+  await expect(secondPage.getByText('This recording was deleted earlier')).toBeVisible();
+
+  await context.setOffline(false);
+  await expectPlayback(secondPage);
+});
+
 test('Save twice while recording, with lost responses, gives one note and one file', async ({
   page,
   backend,

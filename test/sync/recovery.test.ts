@@ -114,6 +114,42 @@ describe('recovery', () => {
     assert.ok(await fetchRecordingUrl(tablet.session.api, note.audioKey!));
   });
 
+  /** The tablet is offline while the phone deletes a voice note and the server purges its file. */
+  async function startDevicesWithPurgedRecording() {
+    const { account, phone, tablet } = await startTwoDevices();
+    const note = buildNote(DATE, await phone.record());
+    await phone.save({ notes: [note] });
+    await phone.sync();
+    await tablet.sync();
+    tablet.setOnline(false);
+    await phone.session.store.writer.remove('notes', note);
+    await phone.sync();
+    await runSql('UPDATE recordings SET is_purged = true WHERE user_id = $1', account.id);
+    return { phone, tablet, note };
+  }
+
+  it('uploads a purged recording again when another device revives its note', async () => {
+    const { phone, tablet, note } = await startDevicesWithPurgedRecording();
+
+    await tablet.save({ notes: [{ ...note, body: 'Edited later' }] });
+    await tablet.sync();
+    await phone.sync();
+
+    assert.ok(await fetchRecordingUrl(tablet.session.api, note.audioKey!));
+  });
+
+  it('reports a revived recording as purged if no device has its file', async () => {
+    const { phone, tablet, note } = await startDevicesWithPurgedRecording();
+    await phone.restart();
+    await phone.sync();
+
+    await tablet.save({ notes: [{ ...note, body: 'Edited later' }] });
+    await tablet.sync();
+    await phone.sync();
+
+    await assert.rejects(fetchRecordingUrl(tablet.session.api, note.audioKey!), { status: 410 });
+  });
+
   async function startPhoneWithCorruptEdit() {
     const account = await harness.createAccount();
     const phone = await harness.addDevice(account.email);

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, func, text
+from sqlalchemy import ForeignKey, Index, false, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from evenday.core.database import Base
@@ -22,3 +22,5 @@ class Recording(Base):
     # The upload, or the last time that a note dropped the recording. The purge task clears it
     # if a note refers to the recording 24 hours later.
     unreferenced_since: Mapped[datetime | None]
+    # The row outlives its file, so that a revived note's recording is not taken for a pending one.
+    is_purged: Mapped[bool] = mapped_column(server_default=false())

@@ -7,11 +7,12 @@ from pydantic import ValidationError
 from starlette.datastructures import FormData
 
 from evenday.audio.containers import FILE_EXTENSIONS
-from evenday.audio.schemas import RecordingLink, RecordingUpload, StoredRecording
+from evenday.audio.schemas import PurgedRecordings, RecordingLink, RecordingUpload, StoredRecording
 from evenday.audio.service import (
     RECORDING_LINKS,
     build_recording_link,
     get_recording,
+    list_purged_audio_keys,
     store_recording,
 )
 from evenday.audio.storage import get_recording_path
@@ -50,11 +51,19 @@ async def upload_recording(
     return StoredRecording(audio_key=upload.id)
 
 
+@router.get("/audio/purged")
+async def list_purged_recordings(
+    database: DatabaseSession, session: CurrentSession
+) -> PurgedRecordings:
+    """The purged recordings of revived notes. A device that has one uploads it again."""
+    return PurgedRecordings(audio_keys=await list_purged_audio_keys(database, session.user_id))
+
+
 @router.get("/audio/{key}")
 async def get_recording_link(
     key: UUID, database: DatabaseSession, session: CurrentSession
 ) -> RecordingLink:
-    """Answers 404 until the recording is uploaded and one of the user's notes refers to it."""
+    """Answers 404 until the recording is uploaded and a note refers to it; 410 once purged."""
     recording = await get_recording(database, session.user_id, key)
     return build_recording_link(session.user_id, recording.id)
 

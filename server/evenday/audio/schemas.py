@@ -14,6 +14,10 @@ class StoredRecording(ApiModel):
     audio_key: UUID
 
 
+class PurgedRecordings(ApiModel):
+    audio_keys: list[UUID]
+
+
 class RecordingLink(ApiModel):
     audio_key: UUID
     url: str

@@ -14,7 +14,7 @@ from evenday.audio.models import Recording
 from evenday.audio.schemas import RecordingLink, RecordingUpload
 from evenday.audio.storage import MAX_RECORDING_BYTES, get_recording_path, write_atomically
 from evenday.core.body_limit import BodyTooLargeError
-from evenday.core.errors import InvalidInputError, NotFoundError
+from evenday.core.errors import ApiError, InvalidInputError, NotFoundError
 from evenday.core.signed_links import LINK_LIFETIME, LinkSigner
 from evenday.live.events import publish_change
 from evenday.notes.models import Note
@@ -23,6 +23,11 @@ RECORDING_LINKS = LinkSigner("/downloads/recording")
 
 # A tombstone has no audio key, so only live notes match.
 IS_REFERENCED = exists().where(Note.user_id == Recording.user_id, Note.audio_key == Recording.id)
+
+
+class RecordingPurgedError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(410, "recording_purged", "This recording was deleted with its note.")
 
 
 def copy_to_path(source: IO[bytes], path: Path) -> None:
@@ -45,7 +50,7 @@ async def store_recording(database: AsyncSession, user_id: UUID, upload: Recordi
         .values(user_id=user_id, id=upload.id, media_type=media_type, unreferenced_since=func.now())
         .on_conflict_do_update(
             index_elements=[Recording.user_id, Recording.id],
-            set_={"media_type": media_type, "unreferenced_since": func.now()},
+            set_={"media_type": media_type, "unreferenced_since": func.now(), "is_purged": False},
         )
     )
     await to_thread.run_sync(copy_to_path, upload.file.file, get_recording_path(user_id, upload.id))
@@ -54,15 +59,27 @@ async def store_recording(database: AsyncSession, user_id: UUID, upload: Recordi
 
 
 async def get_recording(database: AsyncSession, user_id: UUID, audio_key: UUID) -> Recording:
-    """Return the user's recording if a note refers to it; otherwise raise `NotFoundError`."""
+    """Return the user's recording if it has a file and a note refers to it; otherwise raise."""
     recording = await database.scalar(
         select(Recording).where(
-            Recording.user_id == user_id, Recording.id == audio_key, IS_REFERENCED
+            Recording.user_id == user_id,
+            Recording.id == audio_key,
+            Recording.is_purged | IS_REFERENCED,
         )
     )
     if recording is None:
         raise NotFoundError("No note has an uploaded recording with this key.")
+    if recording.is_purged:
+        raise RecordingPurgedError
     return recording
+
+
+async def list_purged_audio_keys(database: AsyncSession, user_id: UUID) -> list[UUID]:
+    """Return the keys of the user's purged recordings that a note refers to again."""
+    audio_keys = await database.scalars(
+        select(Recording.id).where(Recording.user_id == user_id, Recording.is_purged, IS_REFERENCED)
+    )
+    return list(audio_keys)
 
 
 def build_recording_link(user_id: UUID, audio_key: UUID) -> RecordingLink:

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import delete, func, update
+from sqlalchemy import func, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from evenday.audio.models import Recording
@@ -13,13 +13,16 @@ UNREFERENCED_RETENTION = timedelta(hours=24)
 
 @run_periodically(EVERY_MINUTE)
 async def purge_unreferenced_recordings(database: AsyncSession) -> None:
-    """Delete recordings that no note has referred to for `UNREFERENCED_RETENTION`."""
+    """Delete the files that no note has referred to for `UNREFERENCED_RETENTION`."""
     is_due = Recording.unreferenced_since < func.now() - UNREFERENCED_RETENTION
     await database.execute(
         update(Recording).where(is_due, IS_REFERENCED).values(unreferenced_since=None)
     )
     purged_rows = await database.execute(
-        delete(Recording).where(is_due, ~IS_REFERENCED).returning(Recording.user_id, Recording.id)
+        update(Recording)
+        .where(is_due, ~IS_REFERENCED)
+        .values(is_purged=True, unreferenced_since=None)
+        .returning(Recording.user_id, Recording.id)
     )
     for user_id, audio_key in purged_rows:
         get_recording_path(user_id, audio_key).unlink(missing_ok=True)

@@ -59,7 +59,7 @@ def encode_json(text: str) -> bytes:
 async def build_header(database: AsyncSession, user_id: UUID) -> ExportHeader:
     audio_keys = await database.scalars(
         select(Recording.id)
-        .where(Recording.user_id == user_id, IS_REFERENCED)
+        .where(Recording.user_id == user_id, ~Recording.is_purged, IS_REFERENCED)
         .order_by(Recording.created_at)
     )
     return ExportHeader(

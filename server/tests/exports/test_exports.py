@@ -7,6 +7,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import func, update
 
+from evenday.audio.models import Recording
 from evenday.audio.storage import get_export_path, get_user_directory
 from evenday.exports import document, tasks
 from evenday.jobs.models import Job
@@ -66,6 +67,15 @@ async def test_export_links_to_the_recordings(worker, device_a, client):
 
     assert recording["audioKey"] == AUDIO_KEY
     assert (await client.get(recording["url"])).content == RECORDING
+
+
+async def test_export_has_no_link_to_a_purged_recording(worker, device_a, database):
+    await device_a.push("/notes", build_note(audioKey=AUDIO_KEY))
+    await upload_recording(device_a)
+    await database.execute(update(Recording).values(is_purged=True))
+    await database.commit()
+
+    assert (await download_export(device_a))["recordings"] == []
 
 
 async def test_export_holds_nothing_of_another_user(worker, device_a, other_user):

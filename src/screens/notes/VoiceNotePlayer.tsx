@@ -31,6 +31,14 @@ function SourceStatus({ source, hasFailed }: { source: RecordingSource; hasFaile
       />
     );
   }
+  if (source.status === 'purged') {
+    return (
+      <InlineMessage
+        icon="microphone-off"
+        message="This recording was deleted earlier. It comes back only if another of your phones still has it."
+      />
+    );
+  }
   if (isUnavailable) {
     return (
       <>

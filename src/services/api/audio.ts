@@ -8,7 +8,12 @@ export async function uploadRecording(api: ApiClient, formData: FormData): Promi
   await api.post('/audio', { body: formData, timeoutMs: UPLOAD_TIMEOUT_MS });
 }
 
-/** Returns a signed link. Rejects with status 404 until the recording has been uploaded. */
+/** Returns a signed link. Rejects with status 404 before the upload, and 410 after a purge. */
 export async function fetchRecordingUrl(api: ApiClient, audioKey: string): Promise<string> {
   return (await api.get('/audio/{key}', { path: { key: audioKey } })).url;
+}
+
+/** Returns the recordings that notes refer to again after the server has purged their files. */
+export async function fetchPurgedAudioKeys(api: ApiClient): Promise<string[]> {
+  return (await api.get('/audio/purged')).audioKeys;
 }

@@ -1,7 +1,7 @@
 import type { Note } from '../../domain/records';
 import type { RecordingFiles } from '../../platform';
 import { ApiError } from '../api/apiError';
-import { uploadRecording } from '../api/audio';
+import { fetchPurgedAudioKeys, uploadRecording } from '../api/audio';
 import type { ApiClient } from '../api/client';
 import { type Entries, QUARANTINE_PREFIX } from '../store/database';
 import { createSuspensionEndEntries, createSuspensionEntries } from '../store/uploadQueue';
@@ -14,7 +14,30 @@ async function readNotesByAudioKey(store: UserStore): Promise<Map<string | null,
   return new Map((await store.reader.readNotes()).map(note => [note.audioKey, note]));
 }
 
-/** Uploads each queued recording that is not refused. One failure does not hold back the others. */
+/** Queues the local recordings that the server purged before an edit revived their notes. */
+async function queuePurgedRecordings(
+  api: ApiClient,
+  store: UserStore,
+  files: RecordingFiles,
+): Promise<void> {
+  const localKeys = new Set(await files.listAudioKeys(store.userId));
+  if (localKeys.size === 0) return;
+  const purgedKeys = (await fetchPurgedAudioKeys(api)).filter(key => localKeys.has(key));
+  if (purgedKeys.length === 0) return;
+  await store.database.runExclusive(async () => {
+    const queuedKeys = new Set((await store.uploads.list()).map(upload => upload.audioKey));
+    const notes = await readNotesByAudioKey(store);
+    const entries: Entries = {};
+    for (const audioKey of purgedKeys) {
+      const note = notes.get(audioKey);
+      if (!note || queuedKeys.has(audioKey)) continue;
+      Object.assign(entries, createSuspensionEndEntries(audioKey, note));
+    }
+    await store.database.write(entries);
+  });
+}
+
+/** Uploads each recording that the server lacks and has not refused. A failure stops no other. */
 export async function uploadQueuedRecordings(
   api: ApiClient,
   store: UserStore,
@@ -22,6 +45,7 @@ export async function uploadQueuedRecordings(
   onUpload: () => void,
 ): Promise<void> {
   const errors: unknown[] = [];
+  await queuePurgedRecordings(api, store, files).catch((error: unknown) => errors.push(error));
   for (const { audioKey, refusal } of await store.uploads.list()) {
     if (refusal) continue;
     try {
