@@ -1,22 +1,14 @@
 import type { RecordingFiles } from '../../src/platform';
 import { fetchBlob } from './fetchBlob';
+import { openDatabase } from './openDatabase';
 
 const STORE_NAME = 'recordings';
-
-function openDatabase(userId: string): Promise<IDBDatabase> {
-  const request = indexedDB.open(`recordings-${userId}`);
-  request.onupgradeneeded = () => request.result.createObjectStore(STORE_NAME);
-  return new Promise((resolve, reject) => {
-    request.onsuccess = () => resolve(request.result);
-    request.onerror = () => reject(request.error);
-  });
-}
 
 async function runTransaction<Result>(
   userId: string,
   createRequest: (store: IDBObjectStore) => IDBRequest<Result>,
 ): Promise<Result> {
-  const database = await openDatabase(userId);
+  const database = await openDatabase(`recordings-${userId}`, STORE_NAME);
   const transaction = database.transaction(STORE_NAME, 'readwrite');
   const request = createRequest(transaction.objectStore(STORE_NAME));
   // The connection closes once the transaction has finished.

@@ -1,8 +1,7 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-
 import type { CollectionName } from '../../src/domain/records';
 import type { KeyValueStorage } from '../../src/platform';
 import { getPartitionPrefix } from '../../src/services/store/partitions';
+import { createIndexedDbStorage } from './indexedDbStorage';
 
 export interface ReadFault {
   /** A `pending` read never settles. */
@@ -18,8 +17,9 @@ declare global {
 }
 
 export function openStorage(name: string): KeyValueStorage {
-  const storage = createAsyncStorage(name);
+  const storage = createIndexedDbStorage(name);
   return {
+    ...storage,
     async getMany(keys) {
       const fault = window.readFault;
       if (!fault || !keys.some(key => key.startsWith(getPartitionPrefix(fault.collection)))) {
@@ -28,9 +28,5 @@ export function openStorage(name: string): KeyValueStorage {
       if (fault.kind === 'rejected') throw new Error(`Simulated read failure: ${fault.collection}`);
       return new Promise(() => {});
     },
-    setMany: entries => storage.setMany(entries),
-    removeMany: keys => storage.removeMany(keys),
-    getAllKeys: () => storage.getAllKeys(),
-    clear: () => storage.clear(),
   };
 }

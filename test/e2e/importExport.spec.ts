@@ -8,6 +8,7 @@ import { expect, test } from '../support/fixtures';
 import { openMeRow, openTab } from '../support/navigation';
 import { buildCheckIn, buildHabit, buildNote } from '../support/records';
 import { expectServerRecords } from '../support/serverRecords';
+import { fillStorageAfter } from '../support/storageFaults';
 
 async function importText(page: Page, text: string): Promise<void> {
   await chooseImportFile(page, 'export', text);
@@ -111,6 +112,25 @@ test('a file with one unreadable row names that row and imports nothing', async 
   await expect(page.getByText(/Row 3: “2025-02-30” is not a date/)).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Export data' }).click();
+  await expect(page.getByText('No check-ins yet')).toBeVisible();
+});
+
+test('an import during which storage fills up adds nothing', async ({
+  page,
+  today,
+  createAccount,
+  openApp,
+}) => {
+  const rows = listDates(getTrailingRange(today, 400)).map(date => `${date},good,A note`);
+  await openApp({ account: await createAccount() });
+  await openMeRow(page, 'Import');
+  await fillStorageAfter(page, 300);
+
+  await importText(page, ['full_date,mood,note', ...rows].join('\n'));
+
+  await expect(page.getByText(/out of space.*Nothing was changed/)).toBeVisible();
+  await page.reload();
+  await openMeRow(page, 'Export data');
   await expect(page.getByText('No check-ins yet')).toBeVisible();
 });
 

@@ -32,3 +32,15 @@ export async function setStorageFull(page: Page, isFull: boolean): Promise<void>
     dataset.isStorageFull = String(isFull);
   }, isFull);
 }
+
+/** Until the next restart, IndexedDB fails as on a full disk once `keyCount` keys are written. */
+export async function fillStorageAfter(page: Page, keyCount: number): Promise<void> {
+  await page.evaluate(remainingCount => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (...parameters) {
+      remainingCount -= 1;
+      if (remainingCount < 0) throw new DOMException('Full', 'QuotaExceededError');
+      return put.apply(this, parameters);
+    };
+  }, keyCount);
+}
