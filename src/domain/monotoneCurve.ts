@@ -4,7 +4,7 @@ export interface Point {
 }
 
 function formatPoint(x: number, y: number): string {
-  return `${Number(x.toFixed(2))} ${Number(y.toFixed(2))}`;
+  return `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
 }
 
 /**
