@@ -4,6 +4,7 @@ export function countCodePoints(text: string): number {
 
 /** Removes NUL and lone surrogates, which pasted text can hold and PostgreSQL cannot store. */
 export function removeUnstorableCharacters(text: string): string {
+  if (!/[\0\uD800-\uDFFF]/.test(text)) return text;
   // Babel rewrites the `u` flag to a pattern that also consumes the preceding character, so
   // surrogate pairs are matched and kept explicitly.
   return text.replace(/([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g, '$1');

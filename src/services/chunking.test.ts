@@ -16,3 +16,20 @@ test('lets a waiting task run during slow work, and keeps the order', async () =
   expect(events).toEqual([1, 2, 'touch', 3]);
   expect(results).toEqual([2, 4, 6]);
 });
+
+test('lets a waiting task run after the last of several chunks', async () => {
+  jest.useFakeTimers({ doNotFake: ['setTimeout'] });
+  const handleTouch = jest.fn();
+
+  await mapInChunks([50, 1], durationMs => {
+    jest.advanceTimersByTime(durationMs);
+    if (durationMs === 1) setTimeout(handleTouch, 0);
+  });
+
+  expect(handleTouch).toHaveBeenCalled();
+});
+
+test('finishes work of one chunk without a timer', async () => {
+  jest.useFakeTimers();
+  expect(await mapInChunks([1, 2], item => item * 2)).toEqual([2, 4]);
+});

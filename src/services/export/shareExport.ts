@@ -27,7 +27,7 @@ interface ExportContext {
 }
 
 export interface ExportResult {
-  /** False if the share sheet was dismissed or never opened. */
+  /** True if the system confirmed the share. */
   isShared: boolean;
   /** Recordings that are neither on this phone nor reachable on the server. */
   missingRecordingCount: number;

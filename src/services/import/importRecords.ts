@@ -2,7 +2,7 @@ import { parse as parseUuid, v5 as createUuidV5 } from 'uuid';
 
 import { LIMITS } from '../../domain/limits';
 import type { LocalDate } from '../../domain/localDate';
-import type { CheckInContent, HabitContent, Level } from '../../domain/records';
+import type { CheckInContent, HabitContent, HabitLogContent, Level } from '../../domain/records';
 import { countCodePoints } from '../../domain/text';
 import { mapInChunks } from '../chunking';
 import type { Activity } from './importPreview';
@@ -47,12 +47,13 @@ function createCheckIn(
   moodLevels: ReadonlyMap<string, Level>,
 ): CheckInContent {
   const moods = entries.map(entry => moodLevels.get(entry.moodLabel));
+  const sleepQualities = entries.map(entry => entry.sleepQuality).filter(level => level !== null);
   return {
     localDate,
     kind: 'imported',
     mood: moods.every(mood => mood !== undefined) ? computeMeanLevel(moods) : null,
     sleepHours: null,
-    sleepQuality: computeMeanLevel(entries.flatMap(entry => entry.sleepQuality ?? [])),
+    sleepQuality: computeMeanLevel(sleepQualities),
     energyBalance: null,
     calm: null,
     focus: null,
@@ -119,6 +120,33 @@ function resolveActivityHabit(
   );
 }
 
+type HabitFinder = (activityName: string) => HabitContent | undefined;
+
+/** Normalises each distinct name once, since a file repeats a few names thousands of times. */
+function createHabitFinder(habitsByKey: ReadonlyMap<string, HabitContent>): HabitFinder {
+  const keysByName = new Map<string, string>();
+  return name => {
+    const key = keysByName.get(name) ?? normalizeLabel(name);
+    keysByName.set(name, key);
+    return habitsByKey.get(key);
+  };
+}
+
+function createHabitLogs(
+  localDate: LocalDate,
+  entries: MoodEntry[],
+  findHabit: HabitFinder,
+): HabitLogContent[] {
+  const habitIds = new Set<string>();
+  for (const entry of entries) {
+    for (const name of entry.activities) {
+      const habit = findHabit(name);
+      if (habit) habitIds.add(habit.id);
+    }
+  }
+  return [...habitIds].map(habitId => ({ habitId, localDate, done: true }));
+}
+
 /** Converts a parsed file to journal records. A day with an unmapped mood label gets no mood. */
 export async function buildImportRecords(
   source: ImportSource,
@@ -136,30 +164,18 @@ export async function buildImportRecords(
     ]),
   );
 
-  const activityNames = new Set(source.entries.flatMap(entry => entry.activities));
-  const habitIdsByName = new Map(
-    Array.from(activityNames, name => [name, habitsByKey.get(normalizeLabel(name))?.id]),
-  );
+  const findHabit = createHabitFinder(habitsByKey);
+  const habits = [...new Set(habitsByKey.values())];
+  const records: ImportRecords = { checkIns: [], notes: [], habits, habitLogs: [] };
 
-  const days = await mapInChunks(
+  await mapInChunks(
     groupEntriesByDate(source.entries),
     ([localDate, entries]) => {
-      const habitIds = entries
-        .flatMap(entry => entry.activities)
-        .flatMap(name => habitIdsByName.get(name) ?? []);
-      return {
-        checkIn: createCheckIn(localDate, entries, moodLevels),
-        notes: createNotes(localDate, sortByTime(entries)),
-        habitLogs: Array.from(new Set(habitIds), habitId => ({ habitId, localDate, done: true })),
-      };
+      records.checkIns.push(createCheckIn(localDate, entries, moodLevels));
+      for (const note of createNotes(localDate, sortByTime(entries))) records.notes.push(note);
+      records.habitLogs.push(...createHabitLogs(localDate, entries, findHabit));
     },
     onProgress,
   );
-
-  return {
-    checkIns: days.map(day => day.checkIn),
-    notes: days.flatMap(day => day.notes),
-    habits: [...new Set(habitsByKey.values())],
-    habitLogs: days.flatMap(day => day.habitLogs),
-  };
+  return records;
 }

@@ -44,7 +44,7 @@ const STEP_SPANS: Record<ImportStep, [start: number, end: number]> = {
 };
 
 /** Each report renders the screen, which takes time from the import. */
-const MIN_PROGRESS_STEP = 0.05;
+const MIN_PROGRESS_STEP = 0.1;
 
 function checkHabitLimit(existingHabits: HabitContent[], importedHabits: HabitContent[]): void {
   const habitCount = new Set([...existingHabits, ...importedHabits].map(habit => habit.id)).size;

@@ -48,11 +48,12 @@ export class Database {
     return this.keys.has(key);
   }
 
-  listKeys(prefix: string): string[] {
+  /** Returns the same array until a key with `prefix` is added or removed. */
+  listKeys(prefix: string): readonly string[] {
     const keys =
       this.keysByPrefix.get(prefix) ?? [...this.keys].filter(key => key.startsWith(prefix));
     this.keysByPrefix.set(prefix, keys);
-    return [...keys];
+    return keys;
   }
 
   async read(key: string): Promise<string | undefined> {
@@ -60,7 +61,7 @@ export class Database {
   }
 
   /** Absent keys are left out of the result. */
-  async readMany(keys: string[]): Promise<Map<string, string>> {
+  async readMany(keys: readonly string[]): Promise<Map<string, string>> {
     const storedKeys = keys.filter(key => this.keys.has(key));
     const entries = storedKeys.length > 0 ? await this.storage.getMany(storedKeys) : {};
     const values = new Map<string, string>();

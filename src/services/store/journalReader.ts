@@ -1,5 +1,6 @@
 import { type DateRange, isInRange, type LocalDate } from '../../domain/localDate';
 import type { CollectionName, Journal, Note, Timestamps } from '../../domain/records';
+import { mapInChunks } from '../chunking';
 import { getPartitionKeyRange, getPartitionMonth } from './partitions';
 import type { RecordTables } from './recordTables';
 import type { Content, StoredRecord } from './storedRecord';
@@ -10,17 +11,17 @@ type LiveRecord<Name extends CollectionName> = Content<Name> & Timestamps;
 /** Keyed by content, so that an unchanged record keeps its object identity across reads. */
 const liveRecordCache = new WeakMap<Content, Timestamps>();
 
-function toLiveRecords<Name extends CollectionName>(
+async function toLiveRecords<Name extends CollectionName>(
   storedRecords: StoredRecord<Name>[],
-): LiveRecord<Name>[] {
+): Promise<LiveRecord<Name>[]> {
   const liveRecords: LiveRecord<Name>[] = [];
-  for (const { content, createdAt, updatedAt } of storedRecords) {
-    if (!content) continue;
+  await mapInChunks(storedRecords, ({ content, createdAt, updatedAt }) => {
+    if (!content) return;
     if (!liveRecordCache.has(content)) {
       liveRecordCache.set(content, { ...content, createdAt, updatedAt });
     }
     liveRecords.push(liveRecordCache.get(content) as LiveRecord<Name>);
-  }
+  });
   return liveRecords;
 }
 
@@ -54,12 +55,14 @@ export class JournalReader {
 
   async readNote(id: string): Promise<Note | null> {
     const table = this.tables.get('notes');
-    return toLiveRecords(await table.read(() => table.locatePartitions([id])))[0] ?? null;
+    const [note] = await toLiveRecords(await table.read(() => table.locatePartitions([id])));
+    return note ?? null;
   }
 
   async readHabits(): Promise<Journal['habits']> {
     const table = this.tables.get('habits');
-    return toLiveRecords(await table.read(() => table.listPartitionKeys())).sort(compareRecords);
+    const habits = await toLiveRecords(await table.read(() => table.listPartitionKeys()));
+    return habits.sort(compareRecords);
   }
 
   /** Leaves out the logs of a deleted habit, whose tombstones the server writes. */
@@ -106,7 +109,7 @@ export class JournalReader {
     const storedRecords = await table.read(() =>
       table.listPartitionKeys().filter(key => key >= keyRange.from && key < keyRange.to),
     );
-    return toLiveRecords(storedRecords)
+    return (await toLiveRecords(storedRecords))
       .filter(record => !range || isInRange(record.localDate, range))
       .sort(compareRecords);
   }

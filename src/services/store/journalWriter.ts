@@ -34,6 +34,13 @@ export interface SaveOptions {
   openedVersions?: { checkIn?: string | null; note?: string | null };
 }
 
+interface StampOptions {
+  /** The ISO 8601 instant of the write, shared by all its records. */
+  now: string;
+  openedVersion?: string | null;
+  createdAt?: string;
+}
+
 function cleanValue(value: unknown): unknown {
   if (Array.isArray(value)) return value.map(cleanValue);
   return typeof value === 'string' ? removeUnstorableCharacters(value) : value;
@@ -48,6 +55,24 @@ function normalizeContent(collection: CollectionName, content: Content): Content
 
 function listRecordKeys(collection: CollectionName, contents: Content[]): string[] {
   return contents.map(content => getRecordKey(collection, content));
+}
+
+/** Adds `content` to `batch`, and its recording, if that is new, to `entries` for upload. */
+function putContent(
+  batch: RecordBatch,
+  key: string,
+  content: Content,
+  entries: Entries,
+  { now, openedVersion, createdAt }: StampOptions,
+): void {
+  const { collection } = batch;
+  const previous = batch.get(key);
+  const edit = { collection, key, content: normalizeContent(collection, content), openedVersion };
+  const record = stampRecord(edit, previous, now);
+  batch.put(createdAt ? { ...record, createdAt: new Date(createdAt).toISOString() } : record);
+  if (getAudioKey(record) !== getAudioKey(previous)) {
+    Object.assign(entries, createUploadEntry(record));
+  }
 }
 
 /** Local edits. Each method is one atomic write, and rejects with a `StoreError` if that fails. */
@@ -68,13 +93,15 @@ export class JournalWriter {
     };
     return this.tables.database.runExclusive(async () => {
       const entries = dropDraft === undefined ? {} : this.drafts.createRemovalEntry(dropDraft);
+      const now = this.getTimestamp();
       const batches: RecordBatch[] = [];
       for (const collection of COLLECTION_NAMES) {
         const contents: Content[] = changes[collection] ?? [];
         if (contents.length === 0) continue;
         const batch = await this.tables.openBatch(collection, listRecordKeys(collection, contents));
         for (const content of contents) {
-          this.putContent(batch, content, entries, {
+          putContent(batch, getRecordKey(collection, content), content, entries, {
+            now,
             openedVersion: openedVersionByCollection[collection],
           });
         }
@@ -91,7 +118,7 @@ export class JournalWriter {
       const batch = await this.tables.openBatch<CollectionName>(collection, [key]);
       const previous = batch.get(key);
       if (!previous?.content) return;
-      batch.put(stampRecord({ collection, key, content: null }, previous, this.clock.now()));
+      batch.put(stampRecord({ collection, key, content: null }, previous, this.getTimestamp()));
       await this.commit([batch], {});
     });
   }
@@ -109,16 +136,19 @@ export class JournalWriter {
       const counts = { checkIns: 0, notes: 0, habits: 0, habitLogs: 0 };
       const entries: Entries = {};
       const batches: RecordBatch[] = [];
+      const now = this.getTimestamp();
       let processedCount = 0;
       for (const collection of COLLECTION_NAMES) {
         const contents: (Content & { createdAt?: string })[] = records[collection] ?? [];
-        const batch = await this.tables.openBatch(collection, listRecordKeys(collection, contents));
+        const keys = listRecordKeys(collection, contents);
+        const batch = await this.tables.openBatch(collection, keys);
         await mapInChunks(
           contents,
-          content => {
+          (content, index) => {
+            const key = keys[index]!;
             processedCount += 1;
-            if (batch.get(getRecordKey(collection, content))?.content) return;
-            this.putContent(batch, content, entries, { createdAt: content.createdAt });
+            if (batch.get(key)?.content) return;
+            putContent(batch, key, content, entries, { now, createdAt: content.createdAt });
             counts[collection] += 1;
           },
           () => onProgress?.(processedCount / totalCount),
@@ -131,22 +161,8 @@ export class JournalWriter {
     });
   }
 
-  /** Adds `content` to `batch`, and its recording, if that is new, to `entries` for upload. */
-  private putContent(
-    batch: RecordBatch,
-    content: Content,
-    entries: Entries,
-    { openedVersion, createdAt }: { openedVersion?: string | null; createdAt?: string },
-  ): void {
-    const { collection } = batch;
-    const key = getRecordKey(collection, content);
-    const previous = batch.get(key);
-    const edit = { collection, key, content: normalizeContent(collection, content), openedVersion };
-    const record = stampRecord(edit, previous, this.clock.now());
-    batch.put(createdAt ? { ...record, createdAt: new Date(createdAt).toISOString() } : record);
-    if (getAudioKey(record) !== getAudioKey(previous)) {
-      Object.assign(entries, createUploadEntry(record));
-    }
+  private getTimestamp(): string {
+    return new Date(this.clock.now()).toISOString();
   }
 
   private async commit(batches: RecordBatch[], entries: Entries): Promise<void> {

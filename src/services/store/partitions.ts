@@ -2,6 +2,7 @@ import type { DateRange } from '../../domain/localDate';
 import type { CollectionName } from '../../domain/records';
 import { getLocalDate, type StoredRecord } from './storedRecord';
 
+const RECORD_PREFIX = 'records/';
 const MONTH_PATTERN = /\/(\d{4}-\d{2})(?:\/|$)/;
 
 function getMonth(localDate: string): string {
@@ -9,7 +10,7 @@ function getMonth(localDate: string): string {
 }
 
 export function getPartitionPrefix(collection: CollectionName): string {
-  return `records/${collection}/`;
+  return `${RECORD_PREFIX}${collection}/`;
 }
 
 /**
@@ -48,7 +49,9 @@ export function getPartitionKeyRange(
 
 /** Returns the start of `partitionKey` up to its month, or to the word in the month's place. */
 export function getGroupKey(partitionKey: string): string {
-  return partitionKey.split('/', 3).join('/');
+  const monthIndex = partitionKey.indexOf('/', RECORD_PREFIX.length) + 1;
+  const endIndex = partitionKey.indexOf('/', monthIndex);
+  return endIndex === -1 ? partitionKey : partitionKey.slice(0, endIndex);
 }
 
 /** Returns null for the partitions of habits and of deleted notes. */

@@ -16,6 +16,20 @@ const PENDING_PREFIX = 'pending/';
 
 const arraySchema = z.array(z.unknown());
 
+/** Keyed by the result of `Database.listKeys`, since sync asks for it after each batch. */
+const groupIndexCache = new WeakMap<readonly string[], Map<string, string[]>>();
+
+function indexKeysByGroup(partitionKeys: readonly string[]): Map<string, string[]> {
+  const keysByGroup = new Map<string, string[]>();
+  for (const key of partitionKeys) {
+    const groupKey = getGroupKey(key);
+    const keys = keysByGroup.get(groupKey) ?? [];
+    keysByGroup.set(groupKey, keys);
+    keys.push(key);
+  }
+  return keysByGroup;
+}
+
 /** The partitions of one collection: validated when first read, then served from memory. */
 export class RecordTable<Name extends CollectionName = CollectionName> {
   /** Emits when a read finds a partition that fails validation. */
@@ -29,7 +43,7 @@ export class RecordTable<Name extends CollectionName = CollectionName> {
     private readonly database: Database,
   ) {}
 
-  listPartitionKeys(): string[] {
+  listPartitionKeys(): readonly string[] {
     return this.database.listKeys(getPartitionPrefix(this.collection));
   }
 
@@ -47,7 +61,7 @@ export class RecordTable<Name extends CollectionName = CollectionName> {
    * Returns one consistent snapshot of the partitions that `selectKeys` names. A write during the
    * load can add or move partitions, so the selection is repeated until all of it is in memory.
    */
-  async read(selectKeys: () => string[]): Promise<StoredRecord<Name>[]> {
+  async read(selectKeys: () => readonly string[]): Promise<StoredRecord<Name>[]> {
     let keys = selectKeys();
     while (keys.some(key => !this.isLoaded(key))) {
       await this.load(keys);
@@ -58,13 +72,22 @@ export class RecordTable<Name extends CollectionName = CollectionName> {
 
   /** Skips unreadable partitions, so that they block no other write. */
   async readPending(): Promise<StoredRecord<Name>[]> {
-    const keys = this.listMarkedPartitionKeys();
+    const markerKeys = this.database.listKeys(PENDING_PREFIX + getPartitionPrefix(this.collection));
+    const keys = this.listGroupPartitionKeys(
+      markerKeys.map(key => key.slice(PENDING_PREFIX.length)),
+    );
     await this.load(keys);
-    return keys.flatMap(key => this.partitions.get(key)?.filter(record => record.pending) ?? []);
+    const pendingRecords: StoredRecord<Name>[] = [];
+    for (const key of keys) {
+      for (const record of this.partitions.get(key) ?? []) {
+        if (record.pending) pendingRecords.push(record);
+      }
+    }
+    return pendingRecords;
   }
 
   /** Loads `partitionKeys` for editing. Call it inside `Database.runExclusive`. */
-  async openBatch(partitionKeys: string[]): Promise<RecordBatch<Name>> {
+  async openBatch(partitionKeys: readonly string[]): Promise<RecordBatch<Name>> {
     await this.load(partitionKeys);
     return new RecordBatch(
       this.collection,
@@ -115,7 +138,7 @@ export class RecordTable<Name extends CollectionName = CollectionName> {
     for (const [key] of unreadableTexts) this.unreadableTexts.delete(key);
   }
 
-  async load(partitionKeys: string[]): Promise<void> {
+  async load(partitionKeys: readonly string[]): Promise<void> {
     const keys = partitionKeys.filter(key => !this.isLoaded(key));
     const texts = await this.database.readMany(keys);
     const wasReadable = !this.hasUnreadablePartitions();
@@ -139,8 +162,9 @@ export class RecordTable<Name extends CollectionName = CollectionName> {
     changedPartitions: Map<string, StoredRecord<Name>[]>,
   ): Promise<Entries> {
     const groupKeys = new Set([...changedPartitions.keys()].map(getGroupKey));
-    const unchangedKeys = this.listMarkedPartitionKeys().filter(
-      key => groupKeys.has(getGroupKey(key)) && !changedPartitions.has(key),
+    const markedGroupKeys = [...groupKeys].filter(key => this.hasPendingMarker(key));
+    const unchangedKeys = this.listGroupPartitionKeys(markedGroupKeys).filter(
+      key => !changedPartitions.has(key),
     );
     await this.load(unchangedKeys);
 
@@ -155,15 +179,12 @@ export class RecordTable<Name extends CollectionName = CollectionName> {
     return entries;
   }
 
-  private listMarkedPartitionKeys(): string[] {
-    const markerKeys = this.database.listKeys(PENDING_PREFIX + getPartitionPrefix(this.collection));
-    if (markerKeys.length === 0) return [];
-    // One pass for all groups: an import marks hundreds of them, among thousands of keys.
-    const keysByGroup = new Map<string, string[]>(
-      markerKeys.map(markerKey => [markerKey.slice(PENDING_PREFIX.length), []]),
-    );
-    for (const key of this.listPartitionKeys()) keysByGroup.get(getGroupKey(key))?.push(key);
-    return [...keysByGroup.values()].flat();
+  private listGroupPartitionKeys(groupKeys: string[]): string[] {
+    if (groupKeys.length === 0) return [];
+    const partitionKeys = this.listPartitionKeys();
+    const keysByGroup = groupIndexCache.get(partitionKeys) ?? indexKeysByGroup(partitionKeys);
+    groupIndexCache.set(partitionKeys, keysByGroup);
+    return groupKeys.flatMap(groupKey => keysByGroup.get(groupKey) ?? []);
   }
 
   private isLoaded(key: string): boolean {

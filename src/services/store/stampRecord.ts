@@ -37,14 +37,18 @@ function getPriorDeletion(edit: Edit, previous?: StoredRecord): PendingWrite['pr
     : { writeId, baseRevision, deletedAt: previous.updatedAt };
 }
 
-/** Returns the pending record for `edit`, stamped at `now` but always later than `previous`. */
+function getUpdatedAt(previous: StoredRecord | undefined, now: string): string {
+  if (!previous) return now;
+  return new Date(Math.max(Date.parse(now), Date.parse(previous.updatedAt) + 1)).toISOString();
+}
+
+/** Returns the pending record for `edit`, stamped at the instant `now` but later than `previous`. */
 export function stampRecord(
   edit: Edit,
   previous: StoredRecord | undefined,
-  now: number,
+  now: string,
 ): StoredRecord {
-  const earliestTime = previous ? Date.parse(previous.updatedAt) + 1 : 0;
-  const updatedAt = new Date(Math.max(now, earliestTime)).toISOString();
+  const updatedAt = getUpdatedAt(previous, now);
   return {
     key: edit.key,
     content: edit.content,

@@ -31,7 +31,7 @@ export class ValueStore {
 
   /** Returns the values whose key starts with `keyPrefix`, ordered by key. */
   list<Value>(keyPrefix: string, schema: z.ZodType<Value>): Promise<StoredValue<Value>[]> {
-    return this.readMany(() => this.database.listKeys(this.prefix + keyPrefix).sort(), schema);
+    return this.readMany(() => [...this.database.listKeys(this.prefix + keyPrefix)].sort(), schema);
   }
 
   /** Returns the stored JSON text of every value. */
