@@ -1,6 +1,6 @@
 import type { CollectionName } from '../../domain/records';
 import { removeUnstorableCharacters } from '../../domain/text';
-import { mapInChunks } from '../chunking';
+import { mapInChunks, yieldToEventLoop } from '../chunking';
 import { Emitter } from '../emitter';
 import type { Entries } from './database';
 import type { RecordBatch } from './recordBatch';
@@ -155,7 +155,10 @@ export class JournalWriter {
         );
         batches.push(batch);
       }
-      await this.commit(batches, entries);
+      await this.tables.commit(batches, entries);
+      // Screens reread the journal in this task, so sync starts on the backlog in the next.
+      await yieldToEventLoop();
+      this.edits.emit();
       onProgress?.(1);
       return counts;
     });
