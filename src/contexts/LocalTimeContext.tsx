@@ -1,31 +1,40 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createContext, useEffect, useState } from 'react';
 import type { PropsWithChildren } from 'react';
 
 import { getLocalTime } from '../domain/localDate';
 import type { LocalTime } from '../domain/localDate';
+import type { Clock } from '../platform';
 import { usePlatform } from './PlatformContext';
 import { useRequiredContext } from './useRequiredContext';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 
-const LocalTimeContext = createContext<LocalTime | null>(null);
+interface ZonedTime extends LocalTime {
+  timeZone: string;
+}
+
+const LocalTimeContext = createContext<ZonedTime | null>(null);
+
+function readZonedTime(clock: Clock): ZonedTime {
+  const timeZone = clock.getTimeZone();
+  return { ...getLocalTime(clock.now(), timeZone), timeZone };
+}
 
 /**
- * Tracks the device's date and hour. It reads the clock on foreground and at each minute boundary,
- * which covers midnight and a timezone change.
+ * Tracks the device's date, hour and time zone. It reads the clock on foreground and at each
+ * minute boundary, which covers midnight and a time zone change.
  */
 export function LocalTimeProvider({ children }: PropsWithChildren) {
   const { clock, appState } = usePlatform();
-  const [localTime, setLocalTime] = useState(() => getLocalTime(clock.now(), clock.getTimeZone()));
+  const [localTime, setLocalTime] = useState(() => readZonedTime(clock));
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     function updateLocalTime() {
       const now = clock.now();
-      const next = getLocalTime(now, clock.getTimeZone());
-      setLocalTime(current =>
-        current.date === next.date && current.hour === next.hour ? current : next,
-      );
+      const next = readZonedTime(clock);
+      setLocalTime(current => replaceEqualDeep(current, next));
       clearTimeout(timer);
       timer = setTimeout(
         updateLocalTime,
@@ -43,6 +52,6 @@ export function LocalTimeProvider({ children }: PropsWithChildren) {
   return <LocalTimeContext value={localTime}>{children}</LocalTimeContext>;
 }
 
-export function useLocalTime(): LocalTime {
+export function useLocalTime(): ZonedTime {
   return useRequiredContext(LocalTimeContext, 'LocalTimeProvider');
 }

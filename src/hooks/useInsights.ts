@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useUserSession } from '../contexts/AuthContext';
-import { usePlatform } from '../contexts/PlatformContext';
+import { useLocalTime } from '../contexts/LocalTimeContext';
 import { getInsightWindow } from '../domain/insightPairs';
 import type { InsightSource } from '../domain/insightPairs';
 import { computeInsights, countInsightPairs } from '../domain/insights';
@@ -10,7 +10,6 @@ import type { Insight } from '../domain/insights';
 import type { LocalDate } from '../domain/localDate';
 import type { Habit } from '../domain/records';
 import type { JournalReader } from '../services/store/journalReader';
-import { useToday } from './useToday';
 
 /** Lets a screen paint first, and collapses a burst of changes into one computation. */
 const DEBOUNCE_MS = 400;
@@ -37,8 +36,7 @@ async function readSource(reader: JournalReader, today: LocalDate): Promise<Insi
 /** Every caller shares one computation, and keeps the previous result while it reruns. */
 export function useInsights(): UseQueryResult<InsightResult> {
   const { reader } = useUserSession().store;
-  const today = useToday();
-  const timeZone = usePlatform().clock.getTimeZone();
+  const { date: today, timeZone } = useLocalTime();
   return useQuery({
     queryKey: ['local', 'insights', today, timeZone],
     meta: { sources: ['checkIns', 'habits', 'habitLogs'] },
