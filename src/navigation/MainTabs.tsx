@@ -7,16 +7,30 @@ import { MeScreen } from '../screens/me/MeScreen';
 import { ReadingScreen } from '../screens/reading/ReadingScreen';
 import type { TabRoutes } from '../screens/routes';
 import { TodayScreen } from '../screens/today/TodayScreen';
+import { PreloadedTab } from './PreloadedTab';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
+
+/** Today has loaded before the first delay, and each tab has mounted before the next. */
+const PRELOAD_DELAYS_MS: Record<keyof TabRoutes, number> = {
+  Today: 0,
+  History: 800,
+  Habits: 1100,
+  Reading: 1400,
+  Me: 1700,
+};
 
 export function MainTabs() {
   return (
     <Tabs.Navigator
       tabBar={props => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      screenOptions={{ headerShown: false, lazy: false }}
+      screenLayout={({ route, children }) => (
+        <PreloadedTab delayMs={PRELOAD_DELAYS_MS[route.name]}>
+          <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+        </PreloadedTab>
+      )}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />
       <Tabs.Screen name="History" component={HistoryScreen} />
