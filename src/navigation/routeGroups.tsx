@@ -31,6 +31,7 @@ import { TwoFactorChangeScreen } from '../screens/security/TwoFactorChangeScreen
 import { TwoFactorScreen } from '../screens/security/TwoFactorScreen';
 import { TwoFactorSetupScreen } from '../screens/security/TwoFactorSetupScreen';
 import { YourWeekScreen } from '../screens/yourWeek/YourWeekScreen';
+import { OVERLAY_OPTIONS } from './navigatorOptions';
 import { RootStack } from './RootStack';
 import { SignedInHome } from './SignedInHome';
 
@@ -49,7 +50,7 @@ export const signedInRoutes = (
   <>
     <RootStack.Screen name="Tabs" component={SignedInHome} />
 
-    <RootStack.Screen name="CheckIn" component={CheckInScreen} />
+    <RootStack.Screen name="CheckIn" component={CheckInScreen} options={OVERLAY_OPTIONS} />
     <RootStack.Screen name="AreaDetail" component={AreaDetailScreen} />
     <RootStack.Screen name="Insights" component={InsightsScreen} />
     <RootStack.Screen name="YourWeek" component={YourWeekScreen} />
