@@ -1,4 +1,4 @@
-import { useSyncStatus } from '../hooks/useSyncStatus';
+import { useFirstSync } from '../hooks/useSyncStatus';
 import { Card } from './Card';
 import { ProgressBar } from './Progress';
 import { Text } from './Text';
@@ -6,7 +6,7 @@ import { Text } from './Text';
 const LABEL = 'Bringing your journal to this phone';
 
 export function FirstSyncCard() {
-  const { firstSync } = useSyncStatus();
+  const firstSync = useFirstSync();
   if (!firstSync || firstSync.receivedCount === 0) return null;
   return (
     <Card>

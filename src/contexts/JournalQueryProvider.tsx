@@ -2,6 +2,7 @@ import {
   focusManager,
   notifyManager,
   onlineManager,
+  type Query,
   QueryClient,
   QueryClientProvider,
 } from '@tanstack/react-query';
@@ -16,10 +17,16 @@ export type LocalSource = CollectionName | 'drafts' | 'settings';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** `sources` names the stored data that a query reads; a change to it reruns the query. */
-    queryMeta: { sources?: readonly LocalSource[] };
+    queryMeta: {
+      /** The stored data that the query reads. A change to it reruns the query. */
+      sources?: readonly LocalSource[];
+      /** The rerun waits until the screen that made the change has been drawn. */
+      isLowPriority?: boolean;
+    };
   }
 }
+
+const LOW_PRIORITY_DELAY_MS = 200;
 
 // The default is a timer, which shows a frame of skeletons even if the records are in memory.
 notifyManager.setScheduler(callback => void Promise.resolve().then(callback));
@@ -39,22 +46,24 @@ function createQueryClient(): QueryClient {
   });
 }
 
+function rerunQueries(queryClient: QueryClient, predicate: (query: Query) => boolean): void {
+  // Invalidation alone would keep the result of a first read that began before the change.
+  void queryClient
+    .cancelQueries({ predicate })
+    .then(() => queryClient.invalidateQueries({ predicate, refetchType: 'all' }));
+}
+
 function refreshQueries(queryClient: QueryClient, source: LocalSource): void {
-  const queries = queryClient
-    .getQueryCache()
-    .findAll({ predicate: query => query.meta?.sources?.includes(source) ?? false });
-  for (const query of queries) {
-    // An unobserved result is dropped, so that no screen ever opens on outdated records.
-    if (query.getObserversCount() === 0) {
-      queryClient.getQueryCache().remove(query);
-    } else {
-      const filters = { queryKey: query.queryKey, exact: true };
-      // Invalidation alone would keep the result of a first read that began before the change.
-      void queryClient
-        .cancelQueries(filters)
-        .then(() => queryClient.invalidateQueries({ ...filters, refetchType: 'all' }));
-    }
-  }
+  const readsSource = (query: Query) => query.meta?.sources?.includes(source) ?? false;
+  // An unobserved result is dropped, so that no screen ever opens on outdated records.
+  queryClient.removeQueries({
+    predicate: query => readsSource(query) && query.getObserversCount() === 0,
+  });
+  rerunQueries(queryClient, query => readsSource(query) && !query.meta?.isLowPriority);
+  setTimeout(
+    () => rerunQueries(queryClient, query => readsSource(query) && !!query.meta?.isLowPriority),
+    LOW_PRIORITY_DELAY_MS,
+  );
 }
 
 interface JournalQueryProviderProps {

@@ -1,6 +1,5 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import {
   fetchBlockedUsers,
@@ -10,6 +9,7 @@ import {
 } from '../services/api/friends';
 import type { Friend, FriendAction, PublicProfile } from '../services/api/friends';
 import { useApi } from './useApi';
+import { useDebouncedValue } from './useDebouncedValue';
 import { useLiveTopic } from './useLiveTopic';
 
 export type { Friend, FriendAction, PublicProfile };
@@ -36,11 +36,7 @@ export function useBlockedUsers(): UseQueryResult<PublicProfile[]> {
 /** Searches once `query` stops changing, and keeps the previous result meanwhile. */
 export function useUserSearch(query: string): UseQueryResult<PublicProfile[]> {
   const api = useApi();
-  const [debouncedQuery, setDebouncedQuery] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedQuery(query), SEARCH_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [query]);
+  const debouncedQuery = useDebouncedValue(query, SEARCH_DEBOUNCE_MS);
   return useQuery({
     queryKey: ['friends', 'search', debouncedQuery],
     queryFn: () => searchUsers(api, debouncedQuery),

@@ -51,15 +51,16 @@ export interface MonthHistory {
 }
 
 function createMonthOptions(reader: JournalReader, month: Month) {
-  return createQueryOptions(['month', month], ['checkIns', 'notes'], async () => {
+  const options = createQueryOptions(['month', month], ['checkIns', 'notes'], async () => {
     const range = getMonthRange(month);
     const records = await Promise.all([reader.readCheckIns(range), reader.readNotes(range)]);
     return { month, days: listJournalDays(...records) };
   });
+  return { ...options, meta: { ...options.meta, isLowPriority: true } };
 }
 
 /** Loads `month` in the background, so that showing it later needs no storage read. */
-export function useMonthPrefetch(month: Month): void {
+function useMonthPrefetch(month: Month): void {
   const { reader } = useUserSession().store;
   const queryClient = useQueryClient();
   useEffect(() => {
@@ -71,10 +72,11 @@ export function useMonthPrefetch(month: Month): void {
   }, [queryClient, reader, month]);
 }
 
+/** Stays current in an inactive tab, so that a switch to History has nothing to redraw. */
 export function useMonthHistory(month: Month): UseQueryResult<MonthHistory> {
   const { reader } = useUserSession().store;
   useMonthPrefetch(shiftMonth(month, -1));
-  return useFocusedQuery(createMonthOptions(reader, month));
+  return useQuery(createMonthOptions(reader, month));
 }
 
 export interface YearHistory {

@@ -12,18 +12,24 @@ export function shareRecords(previous: unknown, next: unknown): unknown {
   return isEqual ? previous : next;
 }
 
+interface LocalQueryOptions {
+  structuralSharing?: typeof shareRecords;
+  /** For data that is out of view when it changes: its rerun does not delay the next frame. */
+  isLowPriority?: boolean;
+}
+
 /** Reads from the user's store, never waits for the network, and reruns when a source changes. */
 export function useLocalQuery<Data>(
   key: readonly unknown[],
   sources: readonly LocalSource[],
   read: (store: UserStore) => Promise<Data>,
-  structuralSharing: typeof shareRecords = replaceEqualDeep,
+  { structuralSharing = replaceEqualDeep, isLowPriority }: LocalQueryOptions = {},
 ): UseQueryResult<Data> {
   const { store } = useUserSession();
   return useQuery({
     queryKey: ['local', ...key],
     queryFn: () => read(store),
-    meta: { sources },
+    meta: { sources, isLowPriority },
     staleTime: Infinity,
     structuralSharing,
   });

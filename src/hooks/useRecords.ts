@@ -10,23 +10,22 @@ export function useCheckIns(range?: DateRange): UseQueryResult<CheckIn[]> {
     ['checkIns', range],
     ['checkIns'],
     store => store.reader.readCheckIns(range),
-    shareRecords,
+    { structuralSharing: shareRecords },
   );
 }
 
 /** Ascending by date, then by creation time. Without `range`, every note. */
 export function useNotes(range?: DateRange): UseQueryResult<Note[]> {
-  return useLocalQuery(
-    ['notes', range],
-    ['notes'],
-    store => store.reader.readNotes(range),
-    shareRecords,
-  );
+  return useLocalQuery(['notes', range], ['notes'], store => store.reader.readNotes(range), {
+    structuralSharing: shareRecords,
+  });
 }
 
 /** Ascending by creation time, archived habits included. */
 export function useHabits(): UseQueryResult<Habit[]> {
-  return useLocalQuery(['habits'], ['habits'], store => store.reader.readHabits(), shareRecords);
+  return useLocalQuery(['habits'], ['habits'], store => store.reader.readHabits(), {
+    structuralSharing: shareRecords,
+  });
 }
 
 /** Ascending by date. Without `range`, every log. */
@@ -35,7 +34,7 @@ export function useHabitLogs(range?: DateRange): UseQueryResult<HabitLog[]> {
     ['habitLogs', range],
     ['habitLogs', 'habits'],
     store => store.reader.readHabitLogs(range),
-    shareRecords,
+    { structuralSharing: shareRecords },
   );
 }
 

@@ -5,11 +5,12 @@ import { useUserSession } from '../contexts/AuthContext';
 import { useLocalTime } from '../contexts/LocalTimeContext';
 import { usePlatform } from '../contexts/PlatformContext';
 import { addDays } from '../domain/localDate';
+import type { LocalDate } from '../domain/localDate';
 import { computeReminderSchedule, findOfferedDate, REMINDER_TEXT } from '../domain/reminders';
 import { getCurrentDate } from '../platform/device';
 import { MAX_SCHEDULED_REMINDERS } from '../platform/pushService';
 import { closeSupportSheet } from './closeSupportSheet';
-import { useCheckIns } from './useRecords';
+import { useLocalQuery } from './useLocalQuery';
 import { useReminderPermission } from './useReminderPermission';
 import { useReminderSettings } from './useReminderSettings';
 
@@ -17,19 +18,28 @@ function logReminderError(error: unknown): void {
   console.warn('Updating reminders failed', error);
 }
 
+/** Includes tomorrow, which can already have a check-in after travel westward. */
+function useNearbyCheckInDates(today: LocalDate): LocalDate[] | undefined {
+  return useLocalQuery(
+    ['nearbyCheckInDates', today],
+    ['checkIns'],
+    async ({ reader }) => {
+      const range = { from: addDays(today, -1), to: addDays(today, 1) };
+      return (await reader.readCheckIns(range)).map(checkIn => checkIn.localDate);
+    },
+    { isLowPriority: true },
+  ).data;
+}
+
 function useScheduleUpdates(): void {
   const { clock, pushService } = usePlatform();
   const { isLoaded, settings } = useReminderSettings();
   const { isGranted } = useReminderPermission();
-  // A time zone change is noticed through the local date or hour.
-  const today = useLocalTime().date;
-  const timeZone = clock.getTimeZone();
-  // After travel westward, tomorrow can already have a check-in.
-  const checkIns = useCheckIns({ from: addDays(today, -1), to: addDays(today, 1) }).data;
+  const { date: today, timeZone } = useLocalTime();
+  const checkInDates = useNearbyCheckInDates(today);
 
   useEffect(() => {
-    if (!isLoaded || !checkIns || isGranted === undefined) return;
-    const checkInDates = checkIns.map(checkIn => checkIn.localDate);
+    if (!isLoaded || !checkInDates || isGranted === undefined) return;
     const reminders = computeReminderSchedule({
       settings,
       now: clock.now(),
@@ -45,7 +55,7 @@ function useScheduleUpdates(): void {
       pushService.replaceReminders(isGranted ? reminders : []),
       ...checkInDates.map(date => pushService.dismissReminder(date)),
     ]).catch(logReminderError);
-  }, [clock, pushService, isLoaded, settings, isGranted, today, timeZone, checkIns]);
+  }, [clock, pushService, isLoaded, settings, isGranted, today, timeZone, checkInDates]);
 }
 
 function useTapNavigation(): void {

@@ -29,3 +29,9 @@ export function useSyncNow(): SyncEngine['syncNow'] {
   const { sync } = useUserSession();
   return useMemo(() => sync.syncNow.bind(sync), [sync]);
 }
+
+/** Renders again only during a new phone's first sync, and not on each status change. */
+export function useFirstSync(): SyncStatus['firstSync'] {
+  const { sync } = useUserSession();
+  return useSyncExternalStore(sync.status.subscribe, () => sync.status.get().firstSync);
+}

@@ -22,5 +22,6 @@ export function useWeekReview(): UseQueryResult<WeekReview | null> {
       };
       return computeWeekReview(source, today, weekStart);
     },
+    { isLowPriority: true },
   );
 }

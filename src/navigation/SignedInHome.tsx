@@ -1,15 +1,15 @@
-import { getStartOfMonth } from '../domain/calendar';
-import { useMonthPrefetch } from '../hooks/useHistory';
 import { useInsightCacheUpload } from '../hooks/useInsightCacheUpload';
 import { useReminderScheduling } from '../hooks/useReminderScheduling';
-import { useToday } from '../hooks/useToday';
 import { MainTabs } from './MainTabs';
 
-/** A component of its own, so that its updates do not re-render the tabs. */
-function BackgroundWork() {
+// Each background task is a component, so that its updates re-render nothing else.
+function ReminderScheduling() {
   useReminderScheduling();
+  return null;
+}
+
+function InsightCacheUpload() {
   useInsightCacheUpload();
-  useMonthPrefetch(getStartOfMonth(useToday()));
   return null;
 }
 
@@ -18,7 +18,8 @@ export function SignedInHome() {
   return (
     <>
       <MainTabs />
-      <BackgroundWork />
+      <ReminderScheduling />
+      <InsightCacheUpload />
     </>
   );
 }

@@ -18,6 +18,7 @@ import type { LoadedCheckIn } from '../../hooks/useOpenedCheckIn';
 import { useStepBack } from '../../hooks/useStepBack';
 import { useVoiceRecorder } from '../../hooks/useVoiceRecorder';
 import { getCurrentDate } from '../../platform/device';
+import { ANIMATION_MS } from '../../theme';
 import { useAutosavedDraft } from '../drafts/useAutosavedDraft';
 
 /** `onUnsafeLeave` replaces closing if the draft or the recording cannot be stored. */
@@ -103,7 +104,8 @@ export function useCheckInFlow(
     }
     void closeDraft();
     leaveFlow();
-    showToast('Check-in saved');
+    // The toast follows the closing transition, and does not delay its first frame.
+    setTimeout(() => showToast('Check-in saved'), ANIMATION_MS);
   }
 
   return {

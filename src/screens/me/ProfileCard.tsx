@@ -11,18 +11,22 @@ import { useUser } from '../../hooks/useAuth';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { getSyncStateCopy } from './syncStateCopy';
 
+function SyncStateMessage() {
+  const { state, pendingCount } = useSyncStatus();
+  const { icon, title } = getSyncStateCopy(state, pendingCount);
+  return <InlineMessage icon={icon} message={title} />;
+}
+
 export function ProfileCard() {
   const navigation = useNavigation();
   const { colors, isLargeText } = useTheme();
   const { displayName } = useUser();
-  const { state, pendingCount } = useSyncStatus();
-  const { icon, title } = getSyncStateCopy(state, pendingCount);
   return (
     <Card variant="panel" onPress={() => navigation.navigate('Profile')} style={styles.card}>
       {!isLargeText && <Avatar displayName={displayName} size={56} />}
       <View style={styles.texts}>
         <Text variant="heading">{displayName}</Text>
-        <InlineMessage icon={icon} message={title} />
+        <SyncStateMessage />
       </View>
       <Icon name="chevron-right" size={22} color={colors.textTertiary} />
     </Card>

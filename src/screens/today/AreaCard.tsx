@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -67,7 +68,13 @@ interface Props {
 }
 
 /** The three signals of one area: today's answer, its comparison and the history behind it. */
-export function AreaCard({ area, checkIns, today, isSingleColumn, style }: Props) {
+export const AreaCard = memo(function AreaCard({
+  area,
+  checkIns,
+  today,
+  isSingleColumn,
+  style,
+}: Props) {
   const navigation = useNavigation();
   const { isLargeText } = useTheme();
   const readings = listReadings(area, checkIns, today);
@@ -100,7 +107,7 @@ export function AreaCard({ area, checkIns, today, isSingleColumn, style }: Props
       {!hasRoomInHeader && historyLabel}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 14, gap: 4 },
