@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useTheme } from '../contexts/ThemeContext';
-import { radii, sizes, spacing } from '../theme';
+import { sizes, spacing } from '../theme';
 import type { ColorName } from '../theme';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
@@ -49,9 +49,11 @@ export function Button({
   maxTextScale,
   style,
 }: ButtonProps) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { background, foreground } = VARIANTS[variant];
   const isSmall = isCompact || background === null;
+  // A label that grows without a cap needs the icon's width.
+  const isIconShown = !isBusy && (!isLargeText || maxTextScale !== undefined);
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -66,7 +68,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && <Icon name={icon} size={18} color={colors[foreground]} />}
+      {icon && isIconShown && <Icon name={icon} size={18} color={colors[foreground]} />}
       <Text
         variant={isSmall ? 'label' : 'subheading'}
         color={foreground}
@@ -89,7 +91,8 @@ const styles = StyleSheet.create({
     gap: spacing.tight,
     paddingHorizontal: 16,
     paddingVertical: 8,
-    borderRadius: radii.panel,
+    // Fully rounded with one line of text at any size, and not an ellipse with two.
+    borderRadius: 30,
   },
   small: { minHeight: sizes.touchTarget },
   label: { flexShrink: 1 },

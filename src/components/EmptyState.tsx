@@ -13,27 +13,30 @@ import { Text } from './Text';
 
 interface Props extends PropsWithChildren {
   icon: IconName;
+  /** The artwork's colour; defaults to the accent. */
+  color?: string;
   title: string;
   message: string;
   action?: ButtonProps;
 }
 
 /** Artwork, one sentence and one action, centred in the free space. */
-export function EmptyState({ icon, title, message, action, children }: Props) {
-  const { colors } = useTheme();
-  const haloSize = useScreenSize().isShort ? 120 : 176;
+export function EmptyState({ icon, color, title, message, action, children }: Props) {
+  const { colors, isLargeText } = useTheme();
+  const haloSize = useScreenSize().isShort || isLargeText ? 120 : 176;
+  const artworkColor = color ?? colors.accent;
   return (
     <View style={styles.container}>
       <View style={styles.artwork}>
-        <Halo size={haloSize} color={colors.accent}>
-          <Icon name={icon} size={haloSize * 0.38} color={colors.accent} />
+        <Halo size={haloSize} color={artworkColor}>
+          <Icon name={icon} size={haloSize * 0.38} color={artworkColor} />
         </Halo>
       </View>
       <View style={styles.texts}>
         <Text variant="heading" role="heading" isCentered>
           {title}
         </Text>
-        <Text color="textSecondary" isCentered>
+        <Text color="textSecondary" isCentered style={!isLargeText && styles.message}>
           {message}
         </Text>
       </View>
@@ -47,4 +50,5 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: 20, padding: spacing.screen },
   artwork: { alignItems: 'center' },
   texts: { gap: spacing.tight },
+  message: { alignSelf: 'center', width: '100%', maxWidth: 296 },
 });

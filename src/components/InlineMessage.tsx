@@ -20,12 +20,12 @@ export function InlineMessage({
   icon = 'information-outline',
   color = 'textSecondary',
 }: Props) {
-  const { colors, typography, systemFontScale } = useTheme();
+  const { colors, typography, systemFontScale, isLargeText } = useTheme();
   const lineHeight = typography.caption.lineHeight * Math.min(2, systemFontScale);
   return (
     <View style={styles.row}>
       <View style={[styles.icon, { height: lineHeight }]}>
-        <Icon name={icon} size={18} color={colors[color]} />
+        <Icon name={icon} size={isLargeText ? 24 : 18} color={colors[color]} />
       </View>
       <Text variant="caption" color={color} style={styles.text}>
         {message}

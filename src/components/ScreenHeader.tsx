@@ -36,12 +36,14 @@ export function TabHeader({ title, overline, actions }: TabHeaderProps) {
 
 interface StackHeaderProps {
   title?: string;
+  /** A line above the title. */
+  overline?: string;
   actions?: ReactNode;
   hasBackButton?: boolean;
 }
 
 /** The header of a pushed screen: back, title, Support, then `actions`. */
-export function StackHeader({ title, actions, hasBackButton = true }: StackHeaderProps) {
+export function StackHeader({ title, overline, actions, hasBackButton = true }: StackHeaderProps) {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
@@ -49,6 +51,11 @@ export function StackHeader({ title, actions, hasBackButton = true }: StackHeade
         <IconButton icon="chevron-left" accessibilityLabel="Back" onPress={navigation.goBack} />
       )}
       <View style={styles.titles}>
+        {overline ? (
+          <Text variant="caption" color="textSecondary" maxScale={1.1}>
+            {overline}
+          </Text>
+        ) : null}
         {title ? (
           <Text variant="heading" role="heading" maxScale={1.1} numberOfLines={2}>
             {title}

@@ -113,6 +113,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
+    // In dark, the sheet and its backdrop are almost the same colour.
+    boxShadow: `0 0 0 1px ${colors.border}`,
   },
   grabber: {
     alignSelf: 'center',

@@ -45,7 +45,13 @@ export function TextField({
           {label}
         </Text>
       )}
-      <View style={[styles.frame, error ? styles.invalid : isFocused && styles.focused]}>
+      <View
+        style={[
+          styles.frame,
+          isPassword && styles.frameWithButton,
+          error ? styles.invalid : isFocused && styles.focused,
+        ]}
+      >
         {icon && <Icon name={icon} size={22} color={colors.textTertiary} />}
         <TextInput
           accessibilityLabel={label}
@@ -85,22 +91,27 @@ export function TextField({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   field: { gap: 6 },
   caption: { paddingHorizontal: 4 },
   frame: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.tight,
-    paddingLeft: 16,
-    paddingRight: 6,
+    paddingHorizontal: 16,
     borderWidth: 1,
     borderColor: colors.inputBorder,
     borderRadius: radii.input,
     backgroundColor: colors.card,
   },
+  frameWithButton: { paddingRight: 6 },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   invalid: { borderColor: colors.error },
-  input: { flex: 1, minWidth: 0, minHeight: sizes.button - 2, paddingHorizontal: 0 },
-  multiline: { minHeight: 104, paddingTop: 14, paddingBottom: 14, paddingRight: 10 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: isLargeText ? 62 : sizes.button - 2,
+    paddingHorizontal: 0,
+  },
+  multiline: { minHeight: 104, paddingTop: 14, paddingBottom: 14 },
 }));

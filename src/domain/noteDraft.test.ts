@@ -35,7 +35,7 @@ test('length limits count code points', () => {
 
   expect(getNoteLengthError(longestDraft)).toBeUndefined();
   expect(getNoteLengthError({ ...longestDraft, title: 'a'.repeat(121) })).toMatch(/title.* 120 /);
-  expect(getNoteLengthError({ ...longestDraft, body: 'a'.repeat(10_001) })).toMatch(/ 10000 /);
+  expect(getNoteLengthError({ ...longestDraft, body: 'a'.repeat(10_001) })).toMatch(/ 10,000 /);
 });
 
 describe('findResumableDraft', () => {

@@ -15,6 +15,11 @@ export function trimToNull(text: string | null): string | null {
   return text?.trim() || null;
 }
 
+/** Formats an integer with thousands separators: "10,000". */
+export function formatInteger(value: number): string {
+  return value.toLocaleString('en-US');
+}
+
 /** Formats a count with its noun: "1 day", "2 days". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
@@ -24,5 +29,5 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function describeExcessLength(text: string, maxLength: number): string | undefined {
   const excessCount = countCodePoints(text.trim()) - maxLength;
   if (excessCount <= 0) return undefined;
-  return `That’s ${excessCount} over the limit of ${maxLength} characters.`;
+  return `That’s ${formatInteger(excessCount)} over the limit of ${formatInteger(maxLength)} characters.`;
 }

@@ -108,7 +108,7 @@ test('an empty note and text past the limit are refused, and nothing is cut', as
 
   await getNoteInput(page).fill(text);
   await getButton(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText('1 over the limit of 10000');
+  await expect(page.getByRole('alert')).toContainText('1 over the limit of 10,000');
   await expect(getNoteInput(page)).toHaveValue(text);
 });
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment, useState } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
+import { useTheme } from '../../contexts/ThemeContext';
 import { GoodMomentList } from '../../components/GoodMomentList';
 import { JournalQuery } from '../../components/JournalQuery';
 import { Screen } from '../../components/Screen';
@@ -34,12 +35,14 @@ interface AreaTrendsProps {
 
 function AreaTrends({ area, checkIns, dayCount }: AreaTrendsProps) {
   const navigation = useNavigation();
+  const { areaColors } = useTheme();
   const today = useToday();
   const trends = listTrendFields(area).map(field => computeTrend(checkIns, field, today, dayCount));
   if (trends.every(trend => trend.answers.length === 0)) {
     return (
       <EmptyState
         icon={areaIcons[area]}
+        color={areaColors[area].color}
         title={`No answers in these ${dayCount} days`}
         message="Each check-in adds a day to this chart."
         action={{

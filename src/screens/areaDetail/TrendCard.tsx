@@ -36,16 +36,18 @@ export function TrendCard({ area, trend }: { area: AreaId; trend: Trend }) {
   const touchedIndex = answeredDays.findIndex(day => day.date === touchedDate);
   const selectedIndex = touchedIndex === -1 ? answeredDays.length - 1 : touchedIndex;
   const selectedDay = answeredDays[selectedIndex];
+  const leading =
+    trend.field === 'mood' && trend.value !== null ? (
+      <MoodFace level={trend.value as Level} size={LEADING_SIZE} />
+    ) : (
+      <AreaTile area={area} size={LEADING_SIZE} />
+    );
 
   return (
     <Card>
-      <View style={isLargeText ? styles.stackedHeader : styles.row}>
-        {trend.field === 'mood' && trend.value !== null ? (
-          <MoodFace level={trend.value as Level} size={LEADING_SIZE} />
-        ) : (
-          <AreaTile area={area} size={LEADING_SIZE} />
-        )}
-        <View style={!isLargeText && styles.filling}>
+      <View style={styles.row}>
+        {!isLargeText && leading}
+        <View style={styles.filling}>
           <Text variant="heading">{getHeadline(trend)}</Text>
           <View style={styles.signals}>
             <Text variant="caption" color="textSecondary" style={styles.shrinking}>
@@ -94,7 +96,6 @@ export function TrendCard({ area, trend }: { area: AreaId; trend: Trend }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  stackedHeader: { gap: spacing.tight },
   signals: {
     flexDirection: 'row',
     flexWrap: 'wrap',

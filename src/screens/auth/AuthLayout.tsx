@@ -28,7 +28,7 @@ export function AuthLayout({ title, subtitle, isLongForm, alternative, children 
     <Screen header={<StackHeader />}>
       <View style={styles.intro}>
         {hasLogo && <Logo size={56} />}
-        <View>
+        <View style={styles.titles}>
           <Text variant="title" role="heading">
             {title}
           </Text>
@@ -43,5 +43,6 @@ export function AuthLayout({ title, subtitle, isLongForm, alternative, children 
 
 const styles = StyleSheet.create({
   intro: { gap: spacing.card, paddingHorizontal: 4, paddingBottom: spacing.tight },
+  titles: { gap: 4 },
   form: { gap: 14, paddingTop: 20 },
 });

@@ -25,6 +25,8 @@ const POINTS: Point[] = [
 ];
 
 const FULL_SIZE_HEIGHT = 300;
+/** In a shorter artwork, the badge would overlap the faces. */
+const MIN_BADGE_HEIGHT = 220;
 
 function buildCurvePath(width: number, height: number): string {
   return POINTS.map(({ x, y }, index) => {
@@ -71,7 +73,7 @@ export function WelcomeArtwork() {
           </View>
         );
       })}
-      {!isLargeText && (
+      {!isLargeText && height >= MIN_BADGE_HEIGHT && (
         <View style={[styles.overlay, styles.badge]}>
           <Badge label="Your usual" background="card" />
         </View>

@@ -43,7 +43,7 @@ export function CheckInMenu({ checkIn: { localDate, kind } }: { checkIn: CheckIn
   return (
     <>
       <ActionMenu
-        title={formatDate(localDate, 'long')}
+        title={formatDate(localDate, 'medium')}
         accessibilityLabel="More options"
         actions={actions}
       />

@@ -50,10 +50,12 @@ export function CheckInSummary({ checkIn }: { checkIn: CheckIn }) {
   return (
     <>
       {score === null ? (
-        <InlineMessage
-          icon="tray-arrow-down"
-          message="This day was imported, so some answers are missing. Edit it to add them."
-        />
+        <Card variant="panel">
+          <InlineMessage
+            icon="tray-arrow-down"
+            message="This day was imported, so some answers are missing. Edit it to add them."
+          />
+        </Card>
       ) : (
         <ScorePanel score={score} caption={KIND_LABELS[checkIn.kind]} />
       )}

@@ -3,10 +3,8 @@ import { FirstSyncCard } from '../../components/FirstSyncCard';
 import { JournalQuery } from '../../components/JournalQuery';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
-import { getYear } from '../../domain/calendar';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCheckIns, useHabitLogs, useHabits, useNotes } from '../../hooks/useRecords';
-import { useScreenSize } from '../../hooks/useScreenSize';
 import { useSyncNow } from '../../hooks/useSyncStatus';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../routes';
@@ -20,7 +18,6 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
   const { localDate } = route.params;
   const today = useToday();
   const { formatDate } = useFormatter();
-  const { isNarrow } = useScreenSize();
   const syncNow = useSyncNow();
   const range = { from: localDate, to: localDate };
   const checkInsQuery = useCheckIns(range);
@@ -30,10 +27,10 @@ export function DayDetailScreen({ navigation, route }: ScreenProps<'DayDetail'>)
 
   const checkIn = checkInsQuery.data?.[0];
   const isFuture = localDate > today;
-  const hasLongTitle = getYear(localDate) === getYear(today) && !isNarrow;
   const header = (
     <StackHeader
-      title={formatDate(localDate, hasLongTitle ? 'long' : 'medium')}
+      overline={formatDate(localDate, 'weekday')}
+      title={formatDate(localDate, 'medium')}
       actions={checkIn && <CheckInMenu checkIn={checkIn} />}
     />
   );

@@ -24,13 +24,14 @@ function describeOmission({ kind, isSynced, missingRecordingCount }: FinishedSta
     : 'Evenday couldn’t sync first, so anything new on your other devices is missing.';
 }
 
-function SharedMessage({ state }: { state: FinishedState }) {
-  const message = 'Shared. Your journal stays here, just as it was.';
+/** Android reports most shares as dismissed, so an omission is shown even if `isShared` is false. */
+function ExportOutcome({ state }: { state: FinishedState }) {
+  const confirmation = state.isShared ? 'Shared. Your journal stays here, just as it was.' : null;
   const omission = describeOmission(state);
-  useAnnouncement(`${message} ${omission ?? ''}`);
+  useAnnouncement([confirmation, omission].filter(Boolean).join(' '));
   return (
     <>
-      <InlineMessage icon="check-circle-outline" message={message} />
+      {confirmation && <InlineMessage icon="check-circle-outline" message={confirmation} />}
       {omission && <InlineMessage color="noticeText" message={omission} />}
     </>
   );
@@ -69,7 +70,9 @@ export function ExportCard({ icon, title, subtitle, description, action, state, 
         <ExportProgress label="Preparing your export" fraction={state.fraction} />
       )}
       {state?.status === 'failed' && <InlineError message={state.message} />}
-      {state?.status === 'finished' && state.isShared && <SharedMessage state={state} />}
+      {state?.status === 'finished' && (state.isShared || describeOmission(state)) && (
+        <ExportOutcome state={state} />
+      )}
       {isExportRunning(state) ? (
         <Button label="Cancel" variant="tonal" isCompact onPress={onCancel} />
       ) : (

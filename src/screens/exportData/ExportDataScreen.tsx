@@ -1,8 +1,8 @@
 import { Dialog } from '../../components/Dialog';
+import { HelperText } from '../../components/HelperText';
 import { InlineMessage } from '../../components/InlineMessage';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
-import { Text } from '../../components/Text';
 import { formatCount } from '../../domain/text';
 import { isExportRunning, useDataExport, type ExportKind } from '../../hooks/useDataExport';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -33,7 +33,7 @@ export function ExportDataScreen() {
 
   return (
     <Screen header={<StackHeader title="Export data" />}>
-      <Text color="textSecondary">Your journal is yours. Take a copy any time.</Text>
+      <HelperText>Your journal is yours. Take a copy any time.</HelperText>
       {!isOnline && (
         <InlineMessage
           icon="cloud-off-outline"

@@ -29,7 +29,7 @@ export function FriendSettings() {
           icon="pound"
           label={taggedName}
           description={
-            isFindable ? 'Searching for this finds exactly you.' : 'You’re hidden from search.'
+            isFindable ? 'Share it with someone you know.' : 'You’re hidden from search.'
           }
           trailing={
             <IconButton

@@ -62,7 +62,7 @@ export function FriendsScreen() {
       <EmptyState
         icon="account-heart-outline"
         title="A little company"
-        message="Search for someone you know. If you both like, you can share your check-in streaks."
+        message="Search for someone you know. If you both like, you can share your streaks."
       />
     );
   }

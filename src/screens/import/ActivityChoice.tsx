@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { Button } from '../../components/Button';
+import { HelperText } from '../../components/HelperText';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { InlineMessage } from '../../components/InlineMessage';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Text } from '../../components/Text';
 import { LIMITS } from '../../domain/limits';
 import { formatCount } from '../../domain/text';
 import type { Activity } from '../../hooks/useImport';
@@ -39,9 +39,9 @@ export function ActivityChoice({ activities, chosenActivities, onChange }: Props
           onPress: () => onChange(isAllChosen ? [] : visibleActivities),
         }}
       />
-      <Text color="textSecondary">
+      <HelperText isBelowHeader>
         Each one you choose becomes a habit to observe, ticked on the days it happened.
-      </Text>
+      </HelperText>
       <ChipGroup>
         {visibleActivities.map(activity => {
           const isChosen = chosenActivities.includes(activity);

@@ -1,11 +1,11 @@
-import { EmptyState } from '../../components/EmptyState';
+import { IntroPanel } from '../../components/IntroPanel';
 import { InlineMessage } from '../../components/InlineMessage';
 import { ListGroup, ListRow } from '../../components/List';
 
 export function ImportIntro() {
   return (
     <>
-      <EmptyState
+      <IntroPanel
         icon="tray-arrow-down"
         title="Bring your history with you"
         message="Export a file from your other journal, then choose it here. You’ll see what’s in it before anything is added."

@@ -1,4 +1,6 @@
 import { EmptyState } from '../../components/EmptyState';
+import { Card } from '../../components/Card';
+import { IntroPanel } from '../../components/IntroPanel';
 import type { IconName } from '../../components/Icon';
 import { InlineMessage } from '../../components/InlineMessage';
 import { ListGroup, ListRow } from '../../components/List';
@@ -34,17 +36,19 @@ export function ImportOutcome({ summary }: { summary: ImportSummary }) {
   }
   return (
     <>
-      <EmptyState
+      <IntroPanel
         icon="check"
         title={title}
         message="It now shows in History, and counts toward your usual ranges and insights."
       />
       {recordings.unavailableCount > 0 && (
-        <InlineMessage
-          icon="microphone-off"
-          color="noticeText"
-          message={`${formatCount(recordings.unavailableCount, 'recording')} couldn’t be restored, because the export’s links no longer work. The text of each note is here.`}
-        />
+        <Card variant="notice">
+          <InlineMessage
+            icon="microphone-off"
+            color="noticeText"
+            message={`${formatCount(recordings.unavailableCount, 'recording')} couldn’t be restored, because the export’s links no longer work. The text of each note is here.`}
+          />
+        </Card>
       )}
       <ListGroup>
         {additions.map(({ icon, count, noun }) => (

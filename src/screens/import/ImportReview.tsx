@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { InlineError, InlineMessage } from '../../components/InlineMessage';
 import { ProgressBar } from '../../components/Progress';
@@ -88,7 +89,11 @@ export function ImportReview({ file, progress, failure, onImport, onPickFile }: 
         </>
       }
     >
-      {failure && <InlineError message={`${failure} Nothing was changed.`} />}
+      {failure && (
+        <Card>
+          <InlineError message={`${failure} Nothing was changed.`} />
+        </Card>
+      )}
       <FileOverview file={file} />
       {format === 'daylio' && (
         <MoodMapping

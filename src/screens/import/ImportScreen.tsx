@@ -1,4 +1,5 @@
 import { Button } from '../../components/Button';
+import { HelperText } from '../../components/HelperText';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
@@ -47,6 +48,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
     case 'reading':
       return (
         <Screen header={header}>
+          <HelperText>Reading your file…</HelperText>
           <Skeleton cardHeights={REVIEW_SKELETON_HEIGHTS} />
         </Screen>
       );

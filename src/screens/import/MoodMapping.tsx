@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ListGroup } from '../../components/List';
+import { HelperText } from '../../components/HelperText';
 import { MoodFace } from '../../components/MoodFace';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Button } from '../../components/Button';
@@ -65,11 +66,11 @@ export function MoodMapping({ moodLabels, chosenLevels, onChange }: Props) {
   return (
     <>
       <SectionHeader title="Moods" />
-      <Text color="textSecondary">
+      <HelperText isBelowHeader>
         {customLabels.length > 0
           ? 'Choose the closest face for each mood that you named yourself.'
           : 'Every mood in this file was recognised.'}
-      </Text>
+      </HelperText>
       {visibleLabels.length > 0 && (
         <ListGroup>
           {visibleLabels.map(mood => (

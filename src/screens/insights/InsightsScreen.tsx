@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { HelperText } from '../../components/HelperText';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { InlineMessage } from '../../components/InlineMessage';
@@ -54,7 +55,7 @@ function InsightList({ insights, habits }: InsightResult) {
       data={insights.slice(0, visibleCount)}
       keyExtractor={insight => `${insight.predictor}/${insight.area}`}
       renderItem={({ item }) => <InsightCard insight={item} habits={habits} />}
-      ListHeaderComponent={<Text color="textSecondary">What tended to follow, one day later.</Text>}
+      ListHeaderComponent={<HelperText>What tended to follow, one day later.</HelperText>}
       ListFooterComponentStyle={styles.footer}
       ListFooterComponent={
         <>

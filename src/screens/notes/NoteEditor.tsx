@@ -78,7 +78,11 @@ export function NoteEditor({ openedNote }: { openedNote: OpenedNote }) {
             onChange={editDraft}
             onFocus={() => setIsVoiceNoteRequested(false)}
           />
-          {editor.error && <InlineError message={editor.error} />}
+          {editor.error && (
+            <View style={styles.error}>
+              <InlineError message={editor.error} />
+            </View>
+          )}
           <NoteStatusBar body={draft.body} autosaveStatus={editor.autosaveStatus}>
             {isVoiceNoteHidden && (
               <IconButton
@@ -131,7 +135,8 @@ export function NoteEditor({ openedNote }: { openedNote: OpenedNote }) {
 
 const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.gap, paddingHorizontal: spacing.screen, paddingTop: 4 },
-  page: { flex: 1, gap: 0, paddingBottom: 4 },
+  page: { flex: 1, gap: 0, paddingBottom: 0 },
+  error: { paddingVertical: spacing.tight },
   compactPage: { paddingTop: 4 },
   voiceNote: { flexGrow: 0, maxHeight: '55%' },
   hidden: { display: 'none' },

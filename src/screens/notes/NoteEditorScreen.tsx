@@ -13,8 +13,8 @@ export function NoteEditorScreen({ navigation, route: { params } }: ScreenProps<
   const openedNoteQuery = useOpenedNote({ ...params, localDate: params?.localDate ?? today });
   if (openedNoteQuery.data) return <NoteEditor openedNote={openedNoteQuery.data} />;
   return (
-    <Screen header={<StackHeader />}>
-      <JournalQuery queries={[openedNoteQuery]} skeletonHeights={[320]}>
+    <Screen header={<StackHeader title={params?.noteId ? 'Note' : 'New note'} />}>
+      <JournalQuery queries={[openedNoteQuery]} skeletonHeights={[380, 68]}>
         {() => (
           <EmptyState
             icon="note-remove-outline"

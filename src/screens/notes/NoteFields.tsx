@@ -8,6 +8,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import type { NoteDraft } from '../../domain/noteDraft';
 
 const TITLE_PLACEHOLDER = 'Title';
+const MAX_TITLE_LINE_COUNT = 3;
 
 interface Props {
   draft: NoteDraft;
@@ -21,16 +22,16 @@ interface Props {
 export function NoteFields({ draft, isCompact, onChange, onFocus }: Props) {
   const bodyInput = useRef<TextInputHandle>(null);
   const { isLargeText } = useTheme();
-  const maxTitleLineCount = isLargeText ? 2 : 3;
+  const titleVariant = isLargeText ? 'subheading' : 'heading';
   return (
     <>
       <View>
         {/* The invisible copy gives the title input its height, in whole lines. */}
         <Text
           aria-hidden
-          variant="heading"
+          variant={titleVariant}
           maxScale={2}
-          numberOfLines={isCompact ? 1 : maxTitleLineCount}
+          numberOfLines={isCompact ? 1 : MAX_TITLE_LINE_COUNT}
           style={[styles.title, styles.invisible]}
         >
           {draft.title || TITLE_PLACEHOLDER}
@@ -38,7 +39,7 @@ export function NoteFields({ draft, isCompact, onChange, onFocus }: Props) {
         <TextInput
           accessibilityLabel="Title"
           placeholder={TITLE_PLACEHOLDER}
-          variant="heading"
+          variant={titleVariant}
           multiline
           returnKeyType="next"
           submitBehavior="submit"
@@ -67,5 +68,5 @@ export function NoteFields({ draft, isCompact, onChange, onFocus }: Props) {
 const styles = StyleSheet.create({
   title: { paddingHorizontal: 0, paddingTop: 9, paddingBottom: 9 },
   invisible: { opacity: 0 },
-  body: { flex: 1, marginBottom: 6, paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
+  body: { flex: 1, paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
 });

@@ -1,9 +1,11 @@
+import { Children } from 'react';
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
+import { createThemedStyles } from '../../contexts/ThemeContext';
 import { LIMITS } from '../../domain/limits';
-import { countCodePoints } from '../../domain/text';
+import { countCodePoints, formatInteger } from '../../domain/text';
 import { sizes, spacing } from '../../theme';
 import type { AutosaveStatus } from '../drafts/useAutosavedDraft';
 
@@ -23,33 +25,39 @@ interface Props extends PropsWithChildren {
 
 /** The draft's state and length, followed by the controls in `children`. */
 export function NoteStatusBar({ body, autosaveStatus, children }: Props) {
+  const styles = useStyles();
   const characterCount = countCodePoints(body.trim());
   const isNearLimit = characterCount >= LIMITS.noteBodyLength * COUNT_THRESHOLD;
   const labels = [
     AUTOSAVE_LABELS[autosaveStatus],
-    isNearLimit && `${characterCount} of ${LIMITS.noteBodyLength}`,
+    isNearLimit && `${formatInteger(characterCount)} of ${formatInteger(LIMITS.noteBodyLength)}`,
   ];
+  const isEmpty = !labels.some(Boolean) && Children.toArray(children).length === 0;
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isEmpty && styles.empty]}>
       <Text
         variant="small"
         color={autosaveStatus === 'failed' ? 'error' : 'textSecondary'}
         maxScale={1.6}
         style={styles.status}
       >
-        {labels.filter(Boolean).join(' · ')}
+        {labels.filter(Boolean).join('\n')}
       </Text>
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    marginRight: -spacing.card,
+    marginHorizontal: -spacing.card,
+    paddingLeft: spacing.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
   },
-  status: { flex: 1 },
-});
+  empty: { borderTopColor: colors.card },
+  status: { flex: 1, paddingVertical: 4 },
+}));

@@ -75,7 +75,7 @@ function ReminderForm() {
       <ListGroup>
         <SwitchRow
           icon="bell-outline"
-          label="Remind me to check in"
+          label={'Remind me to check\u00A0in'}
           isOn={settings.isEnabled}
           onChange={isOn => void setIsEnabled(isOn).catch(showSaveError)}
         />

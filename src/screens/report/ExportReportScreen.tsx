@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { Button } from '../../components/Button';
+import { HelperText } from '../../components/HelperText';
 import { AreaTile } from '../../components/IconTile';
 import { InlineMessage } from '../../components/InlineMessage';
 import { ChoiceRow, ListGroup, SwitchRow } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Text } from '../../components/Text';
 import { AREA_IDS, AREAS, type AreaId } from '../../domain/areas';
 import { formatCount } from '../../domain/text';
 import { useCheckIns } from '../../hooks/useRecords';
@@ -52,10 +52,10 @@ export function ExportReportScreen({ navigation }: ScreenProps<'ExportReport'>) 
         </>
       }
     >
-      <Text color="textSecondary">
+      <HelperText>
         A PDF of your charts, averages and habit counts, for a doctor, therapist or anyone you
         trust.
-      </Text>
+      </HelperText>
       <SectionHeader title="Dates" caption={describeCheckInCount(checkInCount)} />
       <ReportRangePicker choice={rangeChoice} onChange={setRangeChoice} />
       {firstSync && (
@@ -68,7 +68,7 @@ export function ExportReportScreen({ navigation }: ScreenProps<'ExportReport'>) 
         <SwitchRow
           icon="note-text-outline"
           label="Include notes"
-          description="Your own words: notes, good moments and what was on your mind."
+          description="Also good moments and what was on your mind."
           isOn={includesNotes}
           onChange={setIncludesNotes}
         />

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { spacing } from '../../theme';
+import { HelperText } from '../../components/HelperText';
 import { ErrorState } from '../../components/ErrorState';
 import { InlineError } from '../../components/InlineMessage';
 import { Screen, ScreenFrame } from '../../components/Screen';
@@ -51,12 +53,15 @@ function ReportPages({ file, includesNotes, onRetry }: ReportPagesProps) {
       header={HEADER}
       footer={
         <>
-          {shareStatus === 'failed' && (
+          {shareStatus === 'failed' ? (
             <InlineError message="The share sheet didn’t open. Please try again." />
+          ) : (
+            <Text variant="caption" color="textSecondary" isCentered>
+              {pageCount === null
+                ? notesLabel
+                : `${formatCount(pageCount, 'page')} · ${notesLabel}`}
+            </Text>
           )}
-          <Text variant="caption" color="textSecondary" isCentered>
-            {pageCount === null ? notesLabel : `${formatCount(pageCount, 'page')} · ${notesLabel}`}
-          </Text>
           <Button
             label="Share PDF"
             icon="share-variant-outline"
@@ -97,10 +102,12 @@ export function ReportPreviewScreen({ route }: ScreenProps<'ReportPreview'>) {
   }
   return (
     <Screen header={HEADER}>
-      <Text color="textSecondary">Putting your pages together…</Text>
+      <HelperText>Putting your pages together…</HelperText>
       <Skeleton cardHeights={PAGE_SKELETON_HEIGHTS} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ pages: { flex: 1 } });
+const styles = StyleSheet.create({
+  pages: { flex: 1, paddingHorizontal: spacing.screen, paddingTop: 4 },
+});

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { Card } from '../../components/Card';
 import { InlineMessage } from '../../components/InlineMessage';
 import { IntroPanel } from '../../components/IntroPanel';
@@ -7,6 +9,12 @@ import { StackHeader } from '../../components/ScreenHeader';
 import { showErrorToast } from '../../components/showErrorToast';
 import { useAppLock } from '../../contexts/AppLockContext';
 import { useIsAuthenticatorAvailable } from '../../hooks/useAppLockState';
+
+const UNAVAILABLE_MESSAGE = Platform.select({
+  android:
+    'App lock needs a passcode, and Android 11 or later. Set a passcode in your phone’s settings, then come back.',
+  default: 'App lock needs a passcode. Set one in your phone’s settings, then come back.',
+});
 
 export function AppLockScreen() {
   const { isEnabled, setEnabled } = useAppLock();
@@ -29,10 +37,7 @@ export function AppLockScreen() {
       </ListGroup>
       {isAvailable === false && (
         <Card variant="notice">
-          <InlineMessage
-            color="noticeText"
-            message="App lock needs a passcode on this phone, and on Android, version 11 or later. Set a passcode in your phone’s settings, then come back."
-          />
+          <InlineMessage color="noticeText" message={UNAVAILABLE_MESSAGE} />
         </Card>
       )}
       <ListGroup>

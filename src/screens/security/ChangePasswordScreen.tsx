@@ -62,7 +62,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
       </Card>
       <InlineMessage
         icon="cellphone-link"
-        message="You stay signed in here. Your other devices are signed out."
+        message="You’ll stay signed in here, and we’ll sign out your other devices."
       />
       <Button
         label="Forgot password?"

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '../../components/Button';
@@ -39,13 +40,15 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   return (
     <Screen header={<StackHeader title="Delete account" />}>
       <Card variant="panel">
-        <Text variant="subheading" role="heading">
-          Want to keep a copy?
-        </Text>
-        <Text color="textSecondary">
-          Deleting can’t be undone, not even by us. Save your journal first if you might want it
-          again.
-        </Text>
+        <View style={styles.texts}>
+          <Text variant="subheading" role="heading">
+            Want to keep a copy?
+          </Text>
+          <Text color="textSecondary">
+            Deleting can’t be undone, not even by us. Save your journal first if you might want it
+            again.
+          </Text>
+        </View>
         <Button
           label="Export my data first"
           icon="tray-arrow-up"
@@ -69,7 +72,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         <ListRow
           icon="cellphone-link"
           label="The copies on your devices"
-          description="Other phones clear when Evenday is next online there"
+          description="On other phones, when Evenday next connects"
         />
       </ListGroup>
       <Card>
@@ -94,3 +97,5 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ texts: { gap: 4 } });

@@ -48,6 +48,17 @@ export function RecoveryCodesScreen({ navigation, route }: ScreenProps<'Recovery
         </Text>
       </Card>
       <Card>
+        <ButtonRow
+          actions={[
+            { label: 'Copy', icon: 'content-copy', variant: 'tonal', onPress: copyCodes },
+            {
+              label: 'Share',
+              icon: 'tray-arrow-up',
+              variant: 'tonal',
+              onPress: () => shareCodes().catch(showErrorToast),
+            },
+          ]}
+        />
         <View role="list" style={styles.codes}>
           {recoveryCodes.map((code, index) => (
             <View key={code} role="listitem" style={styles.codeRow}>
@@ -60,17 +71,6 @@ export function RecoveryCodesScreen({ navigation, route }: ScreenProps<'Recovery
             </View>
           ))}
         </View>
-        <ButtonRow
-          actions={[
-            { label: 'Copy', icon: 'content-copy', variant: 'tonal', onPress: copyCodes },
-            {
-              label: 'Share',
-              icon: 'tray-arrow-up',
-              variant: 'tonal',
-              onPress: () => shareCodes().catch(showErrorToast),
-            },
-          ]}
-        />
       </Card>
     </Screen>
   );

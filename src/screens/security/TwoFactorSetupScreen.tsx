@@ -29,18 +29,20 @@ function KeyCard({ secret, otpauthUri }: TwoFactorSetup) {
   const styles = useStyles();
   return (
     <Card>
-      <Text color="textSecondary">Scan this from another device, or copy the key.</Text>
+      <Text variant="caption" color="textSecondary" isCentered>
+        Scan this from another device, or copy the key.
+      </Text>
       {/* Dark on light in both themes: many scanners cannot read an inverted code. */}
       <View accessible role="img" aria-label="QR code of your key" style={styles.qrCode}>
         <QRCode
           value={otpauthUri}
-          size={156}
+          size={136}
           color={lightColors.text}
           backgroundColor={lightColors.card}
         />
       </View>
       <View style={styles.keyRow}>
-        <Text variant="label" selectable style={styles.key}>
+        <Text variant="label" maxScale={1.5} selectable style={styles.key}>
           {secret.replace(/.{4}(?!$)/g, '$& ')}
         </Text>
         <IconButton
@@ -108,7 +110,7 @@ export function TwoFactorSetupScreen({ navigation }: ScreenProps<'TwoFactorSetup
 const useStyles = createThemedStyles(({ colors }) => ({
   qrCode: {
     alignSelf: 'center',
-    padding: 14,
+    padding: 12,
     borderRadius: radii.input,
     backgroundColor: lightColors.card,
   },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { InlineMessage } from '../../components/InlineMessage';
+import { HelperText } from '../../components/HelperText';
 import { AreaTile } from '../../components/IconTile';
 import { ListGroup, ListRow } from '../../components/List';
 import { RangeBand } from '../../components/RangeBand';
@@ -53,7 +53,7 @@ export function WeekAverages({ review: { fields, positiveMomentCount } }: { revi
   return (
     <>
       <SectionHeader title="Your averages" />
-      <InlineMessage message="The dot is last week. The band is your usual range." />
+      <HelperText isBelowHeader>The dot is last week, the band your usual range.</HelperText>
       <ListGroup>
         {fields.map(summary => (
           <AverageRow key={summary.field} {...summary} />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { Icon } from '../../components/Icon';
 import { MoodFace } from '../../components/MoodFace';
 import { Text } from '../../components/Text';
@@ -12,13 +13,12 @@ import type { WeekReview } from '../../domain/weekReview';
 import { useFormatter } from '../../hooks/useFormatter';
 import { radii } from '../../theme';
 
-const FACE_SIZE = 32;
-
 function DayCell({ date, mood, hasCheckIn }: WeekReview['days'][number]) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const styles = useStyles();
   const { formatDate } = useFormatter();
+  const faceSize = useScreenSize().isNarrow ? 28 : 32;
   const checkInStatus = hasCheckIn ? 'checked in' : 'no check-in';
   const status = mood === null ? checkInStatus : `mood ${formatAnswer('mood', mood)}`;
   return (
@@ -28,11 +28,11 @@ function DayCell({ date, mood, hasCheckIn }: WeekReview['days'][number]) {
       style={styles.day}
     >
       {mood === null ? (
-        <View style={styles.emptyFace}>
+        <View style={[styles.emptyFace, { width: faceSize, height: faceSize }]}>
           {hasCheckIn && <Icon name="check" size={16} color={colors.textSecondary} />}
         </View>
       ) : (
-        <MoodFace level={mood} size={FACE_SIZE} />
+        <MoodFace level={mood} size={faceSize} />
       )}
       <Text variant="small" color="textSecondary" maxScale={1.4}>
         {formatDate(date, 'weekdayInitial')}
@@ -72,9 +72,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   day: { flex: 1, alignItems: 'center', gap: 4, paddingTop: 12, paddingBottom: 8 },
   emptyFace: {
-    width: FACE_SIZE - 2,
-    height: FACE_SIZE - 2,
-    margin: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 14,
