@@ -2,8 +2,10 @@ import { answerQuestions, getAnswer, saveCheckIn } from '../support/checkInFlow'
 import { resumeApp } from '../support/device';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/locators';
+import { openRoute } from '../support/openRoute';
 import { buildCheckIn, buildHabit } from '../support/records';
-import { setStorageFull } from '../support/storageFaults';
+import { READ_STATES, restartWithReadFault, setStorageFull } from '../support/storageFaults';
+import { waitForBackup } from '../support/syncState';
 
 test('quick check-in', async ({ page, createAccount, openApp, captureState }) => {
   await openApp({ account: await createAccount() });
@@ -70,3 +72,16 @@ test('after midnight', async ({ page, createAccount, openApp, captureState }) =>
   await getAnswer(page, 'Today').waitFor();
   await captureState('earlier-day', { includesSmallLargeText: true });
 });
+
+for (const { stateName, kind, getIndicator } of READ_STATES) {
+  test(`${kind} reads`, async ({ page, today, createAccount, openApp, captureState }) => {
+    await openApp({
+      account: await createAccount({ journal: { checkIns: [buildCheckIn(today)] } }),
+    });
+    await waitForBackup(page);
+    await restartWithReadFault(page, { kind, collection: 'checkIns' });
+    await openRoute(page, 'CheckIn', { kind: 'quick' });
+    await getIndicator(page).waitFor({ state: 'attached' });
+    await captureState(stateName);
+  });
+}

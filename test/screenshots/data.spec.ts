@@ -36,6 +36,15 @@ test('report', async ({ page, today, createAccount, openApp, captureState, conso
   releasePrint();
   await expect(page.getByText(/\d+ pages/)).toBeVisible({ timeout: 60_000 });
   await captureState('report-preview');
+
+  await page.evaluate(() => {
+    HTMLAnchorElement.prototype.click = () => {
+      throw new Error('Simulated share failure');
+    };
+  });
+  await page.getByRole('button', { name: 'Share PDF' }).click();
+  await expect(page.getByText('The share sheet didn’t open')).toBeVisible();
+  await captureState('report-share-failed');
 });
 
 test('report and export of an empty journal', async ({
@@ -47,6 +56,10 @@ test('report and export of an empty journal', async ({
   await openApp({ account: await createAccount() });
   await openMeRow(page, 'Export report');
   await expect(page.getByText('No check-ins in these dates')).toBeVisible();
+  await page.getByRole('button', { name: 'Preview report' }).click();
+  await expect(page.getByText(/^1 page · /)).toBeVisible({ timeout: 60_000 });
+  await captureState('report-empty');
+  await page.getByRole('button', { name: 'Back' }).click();
   for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
   await captureState('report-no-areas');
 
@@ -174,4 +187,20 @@ test('import of a file with long names and hundreds of activities', async ({
   await captureState('import-all-activities', {
     prepareVariant: () => page.getByText(/^Left out/).scrollIntoViewIfNeeded(),
   });
+});
+
+test('import of a file that is slow to read', async ({
+  page,
+  createAccount,
+  openApp,
+  captureState,
+}) => {
+  await openApp({ account: await createAccount() });
+  await openMeRow(page, 'Import');
+  await page.evaluate(() => {
+    File.prototype.text = () => new Promise(() => {});
+  });
+  await chooseImportFile(page, 'daylio_export.csv', 'full_date,mood');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureState('import-reading');
 });

@@ -2,7 +2,10 @@ import { test } from '../support/fixtures';
 import { openDay } from '../support/history';
 import { getButton } from '../support/locators';
 import { getNoteInput, getTitleInput, recordVoiceNote, saveNote } from '../support/noteEditor';
+import { openRoute } from '../support/openRoute';
 import { buildCheckIn, buildHabit, buildNote } from '../support/records';
+import { READ_STATES, restartWithReadFault } from '../support/storageFaults';
+import { waitForBackup } from '../support/syncState';
 
 const TIME = '2026-09-25T15:00:00Z';
 
@@ -84,3 +87,15 @@ test('long content', async ({ page, createAccount, openApp, captureState }) => {
     prepareVariant: () => page.getByRole('checkbox').scrollIntoViewIfNeeded(),
   });
 });
+
+for (const { stateName, kind, getIndicator } of READ_STATES) {
+  test(`${kind} reads`, async ({ page, createAccount, openApp, captureState }) => {
+    const account = await createAccount({ journal: { notes: [buildNote('2026-09-02')] } });
+    await openApp({ account, time: TIME });
+    await waitForBackup(page);
+    await restartWithReadFault(page, { kind, collection: 'notes' });
+    await openRoute(page, 'DayDetail', { localDate: '2026-09-02' });
+    await getIndicator(page).waitFor();
+    await captureState(stateName);
+  });
+}

@@ -1,8 +1,9 @@
 import { LIMITS } from '../../src/domain/limits';
 import { addDays } from '../../src/domain/localDate';
 import { test } from '../support/fixtures';
-import { getButton } from '../support/locators';
+import { getButton, getHeading } from '../support/locators';
 import { openTab } from '../support/navigation';
+import { openRoute } from '../support/openRoute';
 import { buildHabit } from '../support/records';
 import { restartWithReadFault } from '../support/storageFaults';
 
@@ -65,4 +66,11 @@ test('limit, loading and unreadable', async ({ page, createAccount, openApp, cap
   await habitsTab.click();
   await getButton(page, 'Try again').waitFor();
   await captureState('read-error');
+});
+
+test('a deleted habit', async ({ page, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount() });
+  await openRoute(page, 'HabitEditor', { habitId: buildHabit().id });
+  await getHeading(page, 'This habit is gone').waitFor();
+  await captureState('gone');
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { test } from '../support/fixtures';
-import { getButton } from '../support/locators';
+import { getButton, getHeading } from '../support/locators';
 import {
   denyMicrophone,
   getNoteInput,
@@ -12,8 +12,10 @@ import {
   startReflectionRecording,
   writeNote,
 } from '../support/noteEditor';
+import { openRoute } from '../support/openRoute';
 import { buildNote } from '../support/records';
-import { setStorageFull } from '../support/storageFaults';
+import { READ_STATES, restartWithReadFault, setStorageFull } from '../support/storageFaults';
+import { waitForBackup } from '../support/syncState';
 
 const TITLE = 'Soup on the balcony';
 const BODY =
@@ -32,6 +34,9 @@ test('writing and recording', async ({ page, createAccount, openApp, captureStat
   await getButton(page, 'Play voice note').waitFor();
   await page.getByRole('slider').click();
   await captureState('recorded');
+  await getButton(page, 'Discard draft').click();
+  await captureState('discard-draft');
+  await getButton(page, 'Keep it').click();
   await getButton(page, 'Back').click();
   await captureState('draft-on-today', {
     prepareVariant: () => getButton(page, 'Continue').scrollIntoViewIfNeeded(),
@@ -94,4 +99,35 @@ test('a lost recording and failed playback', async ({
   });
   await getButton(page, 'Play voice note').click();
   await captureState('playback-failed');
+});
+
+test('a deleted note', async ({ page, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount() });
+  await openRoute(page, 'NoteEditor', { noteId: randomUUID() });
+  await getHeading(page, 'This note is gone').waitFor();
+  await captureState('gone');
+});
+
+for (const { stateName, kind, getIndicator } of READ_STATES) {
+  test(`${kind} reads`, async ({ page, today, createAccount, openApp, captureState }) => {
+    const note = buildNote(today);
+    await openApp({ account: await createAccount({ journal: { notes: [note] } }) });
+    await waitForBackup(page);
+    await restartWithReadFault(page, { kind, collection: 'notes' });
+    await openRoute(page, 'NoteEditor', { noteId: note.id });
+    await getIndicator(page).waitFor();
+    await captureState(stateName);
+  });
+}
+
+test('a draft that cannot be stored', async ({ page, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount() });
+  await getButton(page, 'Write a note').click();
+  await setStorageFull(page, true);
+  await getNoteInput(page).fill(BODY);
+  await page.getByText('Draft not saved').waitFor();
+  await captureState('draft-not-saved');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep editing').waitFor();
+  await captureState('leave');
 });

@@ -23,8 +23,21 @@ test('sign-in', async ({ page, context, openApp, captureState }) => {
   await captureState('sign-in-offline');
 });
 
-test('disclaimer', async ({ page, createAccount, openApp, captureState }) => {
+test('disclaimer', async ({ page, context, createAccount, openApp, captureState }) => {
   await openApp({ account: await createAccount({ hasAcceptedDisclaimer: false }) });
   await getHeading(page, 'Before you start').waitFor();
   await captureState('disclaimer');
+  await context.setOffline(true);
+  await getButton(page, 'I understand').click();
+  await page.getByRole('alert').waitFor();
+  await captureState('disclaimer-offline', {
+    prepareVariant: () => getButton(page, 'Not now, sign out').scrollIntoViewIfNeeded(),
+  });
+});
+
+test('a pending sign-in', async ({ page, openApp, captureState }) => {
+  await openApp();
+  await page.route('**/auth/signin', () => undefined);
+  await signInFromWelcome(page, { email: 'demo@example.com', password: 'any password' });
+  await captureState('sign-in-loading');
 });

@@ -1,11 +1,14 @@
 import { generateJournal } from '../../dev/demo/generateJournal';
 import { buildDailyCheckIns } from '../fixtures/dailyCheckIns';
+import { resumeApp } from '../support/device';
 import { test as base } from '../support/fixtures';
-import { getButton } from '../support/locators';
+import { getButton, getHeading } from '../support/locators';
+import { openRoute } from '../support/openRoute';
 import { buildHabit } from '../support/records';
-import { restartWithReadFault } from '../support/storageFaults';
+import { READ_STATES, restartWithReadFault, setReadFault } from '../support/storageFaults';
 
 const TODAY = '2026-03-10';
+const LATER_DATE = '2026-03-31';
 
 const test = base.extend({
   openJournal: ({ createAccount, openApp }, use) =>
@@ -95,12 +98,24 @@ test('long names and long moments', async ({ page, openJournal, captureState }) 
   });
 });
 
-const READ_STATES = [
-  { stateName: 'loading', kind: 'pending', role: 'progressbar', name: 'Loading' },
-  { stateName: 'error', kind: 'rejected', role: 'button', name: 'Try again' },
-] as const;
+test('a first week with gaps', async ({ page, openJournal, captureState }) => {
+  await openJournal({ checkIns: buildDailyCheckIns('2026-03-05', [{ mood: 2 }, {}, { mood: 4 }]) });
+  await getButton(page, /^Your week/).click();
+  await captureState('your-week-with-gaps');
+  await getButton(page, /^Mood, /).click();
+  await captureState('area-building-range');
+});
 
-for (const { stateName, kind, role, name } of READ_STATES) {
+test('a week without check-ins', async ({ page, openJournal, captureState }) => {
+  await openJournal({ checkIns: buildDailyCheckIns(TODAY, Array(20).fill({})) });
+  await getButton(page, /^Your week/).click();
+  await page.clock.setSystemTime(`${LATER_DATE}T15:00:00Z`);
+  await resumeApp(page);
+  await getHeading(page, 'Your week is on its way').waitFor();
+  await captureState('your-week-empty');
+});
+
+for (const { stateName, kind, getIndicator } of READ_STATES) {
   test(`${kind} reads`, async ({ page, openJournal, captureState }) => {
     const checkIns = buildDailyCheckIns(TODAY, Array(50).fill({}));
     await openJournal({ checkIns, habits: [buildHabit()] });
@@ -108,16 +123,20 @@ for (const { stateName, kind, role, name } of READ_STATES) {
 
     await restartWithReadFault(page, { kind, collection: 'habits' });
     await getButton(page, /^Insights/).click();
-    await page.getByRole(role, { name }).waitFor();
+    await getIndicator(page).waitFor();
     await captureState(`insights-${stateName}`);
 
     await getButton(page, 'Back').click();
     // Today has loaded its own months by now; Area detail also needs earlier ones.
-    await page.evaluate(kind => {
-      window.readFault = { kind, collection: 'checkIns' };
-    }, kind);
+    await setReadFault(page, { kind, collection: 'checkIns' });
     await getButton(page, /^Mood.*history/).click();
-    await page.getByRole(role, { name }).waitFor();
+    await getIndicator(page).waitFor();
     await captureState(`area-${stateName}`);
+
+    await getButton(page, 'Back').click();
+    await setReadFault(page, { kind, collection: 'habits' });
+    await openRoute(page, 'YourWeek', undefined);
+    await getIndicator(page).waitFor();
+    await captureState(`your-week-${stateName}`);
   });
 }

@@ -1,5 +1,4 @@
-import { signIn } from '../../dev/demo/apiAccount';
-import { resumeApp } from '../support/device';
+import { resumeApp, setAppStatus } from '../support/device';
 import { test } from '../support/fixtures';
 import { getButton, getField, getHeading } from '../support/locators';
 import { openMeRow } from '../support/navigation';
@@ -41,6 +40,9 @@ test('two-factor settings', async ({ page, createAccount, openApp, captureState 
   await captureState('recovery-codes');
   await getButton(page, 'I’ve saved them').click();
   await captureState('two-factor-on');
+  await getButton(page, /^New recovery codes/).click();
+  await captureState('two-factor-new-codes');
+  await getButton(page, 'Back').click();
   await getButton(page, 'Turn off two-factor').click();
   await captureState('two-factor-turn-off');
 });
@@ -62,6 +64,8 @@ test('app lock', async ({ page, createAccount, openApp, captureState }) => {
   await openMeRow(page, 'App lock');
   await enableAppLock(page);
   await captureState('app-lock');
+  await setAppStatus(page, 'inactive');
+  await captureState('inactive-cover');
   await resumeApp(page);
   await getButton(page, 'Cancel').click();
   await captureState('locked');
@@ -73,16 +77,23 @@ test('app lock', async ({ page, createAccount, openApp, captureState }) => {
   await captureState('app-lock-without-passcode');
 });
 
-test('account', async ({ page, backend, createAccount, openApp, captureState }) => {
+test('account', async ({ page, createAccount, openApp, captureState }) => {
   const account = await createAccount();
-  await signIn(backend.apiUrl, account);
+  const { email, password } = account;
+  const deviceName = 'The old tablet that stays on the kitchen table';
+  await account.request('POST', '/auth/signin', { email, password, deviceName });
   await openApp({ account });
   await openMeRow(page, 'Signed-in devices');
   await getButton(page, 'Sign out other devices').waitFor();
   await captureState('devices');
+  await getButton(page, 'Sign out other devices').click();
+  await captureState('devices-sign-out');
+  await getButton(page, 'Not now').click();
   await getButton(page, 'Back').click();
   await getButton(page, 'Change password').click();
   await captureState('change-password');
+  await getButton(page, 'Save password').click();
+  await captureState('change-password-invalid');
   await getButton(page, 'Back').click();
   await getButton(page, 'Privacy').click();
   await captureState('privacy', { includesFullHeight: true });
@@ -140,4 +151,20 @@ test('loading and failing', async ({ page, createAccount, openApp, captureState 
   await captureRequestStates('two-factor-setup', '**/auth/2fa/setup', () =>
     getButton(page, 'Set up').click(),
   );
+});
+
+test('offline', async ({ page, context, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount() });
+  await context.setOffline(true);
+  await openMeRow(page, 'Signed-in devices');
+  await getHeading(page, 'You’re offline').waitFor();
+  await captureState('devices-offline');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Delete account').click();
+  await getField(page, 'Type DELETE to confirm').fill('DELETE');
+  await getButton(page, 'Delete my account').click();
+  await page.getByRole('alert').waitFor();
+  await captureState('delete-account-offline', {
+    prepareVariant: () => getButton(page, 'Delete my account').scrollIntoViewIfNeeded(),
+  });
 });

@@ -6,6 +6,19 @@ test('Support', async ({ page, createAccount, openApp, captureState }) => {
   await openSupport(page);
   await captureState('listed-region', { includesFullHeight: true });
 
+  await page.evaluate(() => {
+    window.open = () => {
+      throw new Error('Simulated failure to open a URL');
+    };
+  });
+  await page.getByRole('button', { name: /^Text 988/ }).click();
+  const failure = page.getByText('That didn’t open on this device');
+  await captureState('open-failed', {
+    prepareVariant: () => failure.scrollIntoViewIfNeeded(),
+  });
+  await page.reload();
+  await openSupport(page);
+
   await selectSupportRegion(page, 'Switzerland');
   await captureState('long-name');
 

@@ -11,11 +11,7 @@ declare global {
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
   if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() =>
-    window.axe!.run({
-      resultTypes: ['violations'],
-      // This rule is about scrolling with a browser's Tab key; a phone's scroll views need no focus.
-      rules: { 'scrollable-region-focusable': { enabled: false } },
-    }),
+    window.axe!.run({ resultTypes: ['violations'] }),
   );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

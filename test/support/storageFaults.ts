@@ -1,6 +1,27 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { ReadFault } from '../../dev/standIns/storage';
+
+interface ReadState {
+  stateName: string;
+  kind: ReadFault['kind'];
+  /** Returns the element that shows that the screen is in this state. */
+  getIndicator(page: Page): Locator;
+}
+
+/** The state of a screen under each kind of read fault. */
+export const READ_STATES: ReadState[] = [
+  {
+    stateName: 'loading',
+    kind: 'pending',
+    getIndicator: page => page.getByRole('progressbar', { name: 'Loading' }).last(),
+  },
+  {
+    stateName: 'error',
+    kind: 'rejected',
+    getIndicator: page => page.getByRole('button', { name: 'Try again' }).last(),
+  },
+];
 
 /**
  * Restarts the app with `readFault` applied to every local read of its collection. The device must
@@ -11,6 +32,13 @@ export async function restartWithReadFault(page: Page, readFault: ReadFault): Pr
     window.readFault = fault;
   }, readFault);
   await page.reload();
+}
+
+/** Applies `readFault` to the records that the running app has not read yet. */
+export async function setReadFault(page: Page, readFault: ReadFault): Promise<void> {
+  await page.evaluate(fault => {
+    window.readFault = fault;
+  }, readFault);
 }
 
 /** Lets later reads succeed, until the next restart. */
