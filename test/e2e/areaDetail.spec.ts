@@ -44,7 +44,7 @@ test('touching the chart reads a day, which can be opened', async ({ page, openA
   await page.getByRole('img', { name: /^Mood over/ }).click({ position: { x: 36, y: 80 } });
   await page.getByRole('button', { name: 'Wednesday, February 11: Low. Open day' }).click();
 
-  await expect(page.getByRole('heading', { name: /February 11/ })).toBeVisible();
+  await expect(page.getByRole('heading', { name: /^Feb 11, / })).toBeVisible();
 });
 
 test('the previous check-in button skips a missed day', async ({ page, openArea }) => {

@@ -66,7 +66,7 @@ export function ActivityChoice({ activities, chosenActivities, onChange }: Props
       {hiddenCount > 0 && (
         <Button
           label={`Show ${hiddenCount} more`}
-          variant="tonal"
+          variant="secondary"
           isCompact
           onPress={() => setShowsAll(true)}
         />

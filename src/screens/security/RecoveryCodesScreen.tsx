@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useUser } from '../../hooks/useAuth';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
@@ -19,6 +20,7 @@ const FILE_DESCRIPTION = { name: 'evenday-recovery-codes.txt', mimeType: 'text/p
 export function RecoveryCodesScreen({ navigation, route }: ScreenProps<'RecoveryCodes'>) {
   const { clipboard, exportFiles, share } = usePlatform();
   const { email } = useUser();
+  const { isNarrow } = useScreenSize();
   const styles = useStyles();
   const { recoveryCodes } = route.params;
   const text = `Evenday recovery codes for ${email}\n\n${recoveryCodes.join('\n')}\n`;
@@ -65,7 +67,12 @@ export function RecoveryCodesScreen({ navigation, route }: ScreenProps<'Recovery
               <Text variant="caption" color="textSecondary" maxScale={1.3} style={styles.number}>
                 {index + 1}
               </Text>
-              <Text variant="reading" maxScale={1.25} selectable style={styles.code}>
+              <Text
+                variant={isNarrow ? 'body' : 'reading'}
+                maxScale={1.25}
+                selectable
+                style={styles.code}
+              >
                 {code}
               </Text>
             </View>

@@ -15,7 +15,7 @@ import type { ScreenProps } from '../routes';
 
 const COPY = {
   replaceCodes: {
-    title: 'New recovery codes',
+    title: 'Recovery codes',
     explanation: 'You’ll get ten new codes, and your old ones will stop working.',
     button: { label: 'Get new codes', variant: 'primary' },
   },

@@ -30,7 +30,7 @@ function KeyCard({ secret, otpauthUri }: TwoFactorSetup) {
   return (
     <Card>
       <Text variant="caption" color="textSecondary" isCentered>
-        Scan this from another device, or copy the key.
+        Scan on another device, or copy the key.
       </Text>
       {/* Dark on light in both themes: many scanners cannot read an inverted code. */}
       <View accessible role="img" aria-label="QR code of your key" style={styles.qrCode}>

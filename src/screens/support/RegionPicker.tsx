@@ -3,7 +3,7 @@ import { FlatList, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { ChoiceRow } from '../../components/List';
-import { Text } from '../../components/Text';
+import { EmptyState } from '../../components/EmptyState';
 import { TextField } from '../../components/TextField';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { searchRegions } from '../../domain/regions';
@@ -55,9 +55,7 @@ export function RegionPicker({ selectedRegion, onSelect }: Props) {
           />
         )}
         ListEmptyComponent={
-          <Text color="textSecondary" isCentered style={styles.emptyMessage}>
-            No country matches that. Try its name in English.
-          </Text>
+          <EmptyState icon="earth" title="No country matches" message="Try its name in English." />
         }
       />
     </View>
@@ -79,5 +77,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   listContent: { paddingHorizontal: spacing.card },
   divider: { height: 1, backgroundColor: colors.border },
-  emptyMessage: { paddingVertical: 24 },
 }));

@@ -32,6 +32,8 @@ export function SupportActionButton({ action, providerName, variant }: Props) {
         variant={variant}
         icon={ACTION_ICONS[action.actionType]}
         label={label}
+        // Keeps a long phone number on one line.
+        maxTextScale={1.6}
         accessibilityLabel={`${label}, ${providerName}`}
         onPress={() => {
           setHasFailed(false);
