@@ -24,6 +24,7 @@ export function JournalQuery<const Queries extends readonly UseQueryResult[]>({
   if (failedQueries.length > 0) {
     return (
       <ErrorState
+        icon="book-alert-outline"
         title="Your journal didn’t open"
         message="Part of it couldn’t be read on this phone. Nothing has been changed or removed."
         onRetry={() => failedQueries.forEach(query => void query.refetch())}

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { FlatList, KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import type { FlatListProps, ScrollViewProps } from 'react-native';
@@ -22,8 +22,13 @@ interface FrameProps extends PropsWithChildren {
   footer?: ReactNode;
 }
 
+interface ScreenFrameProps extends FrameProps {
+  /** Separates the footer from content that it cuts off. */
+  hasFooterBorder?: boolean;
+}
+
 /** Background, safe areas and keyboard avoidance, for a screen that lays out its own body. */
-export function ScreenFrame({ header, footer, children }: FrameProps) {
+export function ScreenFrame({ header, footer, hasFooterBorder, children }: ScreenFrameProps) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const footerPadding = Math.max(useBottomInset(), spacing.gap);
@@ -37,10 +42,37 @@ export function ScreenFrame({ header, footer, children }: FrameProps) {
       {header}
       {children}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: footerPadding }]}>{footer}</View>
+        <View
+          style={[
+            styles.footer,
+            hasFooterBorder && styles.footerBorder,
+            { paddingBottom: footerPadding },
+          ]}
+        >
+          {footer}
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );
+}
+
+/** Whether a footer cuts off the content of the scroll view that receives `measureProps`. */
+function useContentOverflow(hasFooter: boolean) {
+  const heights = useRef({ viewport: 0, content: 0 });
+  const [isOverflowing, setIsOverflowing] = useState(false);
+
+  function updateHeight(name: 'viewport' | 'content', height: number): void {
+    heights.current[name] = height;
+    const { viewport, content } = heights.current;
+    // The content's bottom padding may overflow without hiding anything.
+    setIsOverflowing(hasFooter && viewport > 0 && content - viewport > spacing.tight);
+  }
+
+  const measureProps: ScrollViewProps = {
+    onLayout: event => updateHeight('viewport', event.nativeEvent.layout.height),
+    onContentSizeChange: (_width, height) => updateHeight('content', height),
+  };
+  return { isOverflowing, measureProps };
 }
 
 interface ScrollOptions {
@@ -83,9 +115,10 @@ interface ScreenProps extends FrameProps, ScrollOptions {
 /** A screen whose children scroll, with the standard padding and gap. */
 export function Screen({ header, footer, onRefresh, scrollKey, children }: ScreenProps) {
   const scrollProps = useScrollProps(Boolean(footer), { onRefresh });
+  const { isOverflowing, measureProps } = useContentOverflow(Boolean(footer));
   return (
-    <ScreenFrame header={header} footer={footer}>
-      <FieldScrollView key={scrollKey} {...scrollProps}>
+    <ScreenFrame header={header} footer={footer} hasFooterBorder={isOverflowing}>
+      <FieldScrollView key={scrollKey} {...scrollProps} {...measureProps}>
         {children}
       </FieldScrollView>
     </ScreenFrame>
@@ -104,9 +137,10 @@ export function ListScreen<Item>({
   ...listProps
 }: ListScreenProps<Item>) {
   const scrollProps = useScrollProps(Boolean(footer), { onRefresh });
+  const { isOverflowing, measureProps } = useContentOverflow(Boolean(footer));
   return (
-    <ScreenFrame header={header} footer={footer}>
-      <FlatList {...scrollProps} {...listProps} />
+    <ScreenFrame header={header} footer={footer} hasFooterBorder={isOverflowing}>
+      <FlatList {...scrollProps} {...measureProps} {...listProps} />
     </ScreenFrame>
   );
 }
@@ -114,5 +148,12 @@ export function ListScreen<Item>({
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: spacing.gap, paddingHorizontal: spacing.screen, paddingTop: 4 },
-  footer: { gap: spacing.tight, paddingHorizontal: spacing.screen, paddingTop: spacing.tight },
+  footer: {
+    gap: spacing.tight,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.tight,
+    borderTopWidth: 1,
+    borderTopColor: colors.background,
+  },
+  footerBorder: { borderTopColor: colors.border },
 }));

@@ -1,10 +1,15 @@
+import { StyleSheet, View } from 'react-native';
+
 import { JournalQuery } from '../../components/JournalQuery';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { useOpenedCheckIn } from '../../hooks/useOpenedCheckIn';
 import { useHabits } from '../../hooks/useRecords';
+import { sizes } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { CheckInFlow } from './CheckInFlow';
+
+const ANSWER_SKELETON_HEIGHTS = [56, 56, 56, 56, 56];
 
 /** Loads the saved check-in and any draft, then starts the flow. */
 export function CheckInScreen({ route: { params } }: ScreenProps<'CheckIn'>) {
@@ -17,9 +22,16 @@ export function CheckInScreen({ route: { params } }: ScreenProps<'CheckIn'>) {
   }
   return (
     <Screen header={<StackHeader />}>
-      <JournalQuery queries={[openedQuery]} skeletonHeights={[]}>
-        {() => null}
-      </JournalQuery>
+      <View style={styles.page}>
+        <JournalQuery queries={[openedQuery]} skeletonHeights={ANSWER_SKELETON_HEIGHTS}>
+          {() => null}
+        </JournalQuery>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The skeleton lies where the answers will, above the Support link.
+  page: { flexGrow: 1, justifyContent: 'flex-end', paddingBottom: sizes.touchTarget },
+});

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { HelperText } from '../../components/HelperText';
 import { IconButton } from '../../components/IconButton';
 import { JournalQuery } from '../../components/JournalQuery';
 import { ListScreen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
-import { Text } from '../../components/Text';
 import { groupDoneDates, RECENT_DAY_COUNT } from '../../domain/habits';
 import { getTrailingRange } from '../../domain/localDate';
 import { useHabitLogs, useHabits } from '../../hooks/useRecords';
@@ -43,11 +42,7 @@ export function HabitsScreen() {
         <HabitCard habit={habit} range={range} doneDates={doneDates.get(habit.id) ?? []} />
       )}
       ListHeaderComponent={
-        activeHabits.length > 0 ? (
-          <Text color="textSecondary" style={styles.introduction}>
-            Tick what happened today.
-          </Text>
-        ) : undefined
+        activeHabits.length > 0 ? <HelperText>Tick what happened today.</HelperText> : undefined
       }
       ListEmptyComponent={
         <JournalQuery queries={[habitsQuery, logsQuery]} skeletonHeights={[134, 134, 134]}>
@@ -66,7 +61,3 @@ export function HabitsScreen() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { paddingHorizontal: 4 },
-});

@@ -10,6 +10,7 @@ import type { Month } from '../../domain/calendar';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMonthHistory } from '../../hooks/useHistory';
 import { useToday } from '../../hooks/useToday';
+import { CalendarSkeleton } from './CalendarSkeleton';
 import { MonthDayList } from './MonthDayList';
 import { MonthGrid } from './MonthGrid';
 import { PeriodHeader } from './PeriodHeader';
@@ -39,9 +40,12 @@ export function MonthView({ month, onMonthChange }: Props) {
           onStep={direction => onMonthChange(shiftMonth(month, direction))}
           onTitlePress={() => setIsPickerOpen(true)}
         />
+        {historyQuery.isPending && (
+          <CalendarSkeleton rowCount={5} columnCount={7} cellHeight={38} />
+        )}
         {history && <MonthGrid {...history} />}
       </Card>
-      <JournalQuery queries={[historyQuery]} skeletonHeights={[280, 68, 68]}>
+      <JournalQuery queries={[historyQuery]} skeletonHeights={[68, 68, 68]}>
         {loadedHistory => (
           <BelowFold>
             <MonthDayList {...(listedHistory ?? loadedHistory)} />

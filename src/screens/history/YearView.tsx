@@ -11,6 +11,7 @@ import { listMonths } from '../../domain/calendar';
 import type { Month } from '../../domain/calendar';
 import { getLevelsByDate } from '../../domain/yearLevels';
 import { useYearHistory } from '../../hooks/useHistory';
+import { CalendarSkeleton } from './CalendarSkeleton';
 import { YearPicker } from './PeriodPickers';
 import { YearBreakdown } from './YearBreakdown';
 import { YearHeader } from './YearHeader';
@@ -51,6 +52,9 @@ export function YearView({ year, area, onYearChange, onAreaChange, onMonthPress 
           onChange={onYearChange}
           onTitlePress={() => setIsPickerOpen(true)}
         />
+        {historyQuery.isPending && (
+          <CalendarSkeleton rowCount={4} columnCount={3} cellHeight={92} />
+        )}
         {history && (
           <View style={styles.months}>
             {listMonths(history.year).map((month, index) => (
@@ -64,9 +68,9 @@ export function YearView({ year, area, onYearChange, onAreaChange, onMonthPress 
             ))}
           </View>
         )}
-        <YearLegend area={area} />
+        {history && <YearLegend area={area} />}
       </Card>
-      <JournalQuery queries={[historyQuery]} skeletonHeights={[400]}>
+      <JournalQuery queries={[historyQuery]} skeletonHeights={[190]}>
         {loadedHistory => (
           <YearBreakdown
             year={loadedHistory.year}
