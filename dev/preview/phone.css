@@ -78,3 +78,8 @@ textarea {
   border-radius: 3px;
   background: currentColor;
 }
+
+/* Difference mode has no contrast with the mid-grey backdrop of a sheet or dialog. */
+body:has([aria-modal='true']) .status-bar {
+  mix-blend-mode: normal;
+}
