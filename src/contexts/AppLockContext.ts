@@ -18,7 +18,10 @@ export function useAppLock(): AppLock {
 
 export const ContentHiddenContext = createContext(false);
 
-/** True beneath the app lock. A native `Modal` would draw above the lock, so it must not render. */
+/**
+ * True beneath the app lock, and in a tab that has not been opened. A native `Modal` or an
+ * announcement would reach the user from there, so each must wait.
+ */
 export function useIsContentHidden(): boolean {
   return useContext(ContentHiddenContext);
 }

@@ -2,6 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useEffect, useState } from 'react';
 import type { PropsWithChildren } from 'react';
 
+import { ContentHiddenContext, useIsContentHidden } from '../contexts/AppLockContext';
+
 type Props = PropsWithChildren<{ delayMs: number }>;
 
 /**
@@ -10,6 +12,7 @@ type Props = PropsWithChildren<{ delayMs: number }>;
  */
 export function PreloadedTab({ delayMs, children }: Props) {
   const isFocused = useIsFocused();
+  const isAppHidden = useIsContentHidden();
   // Two states, because React drops an update made in render while a transition of it is pending.
   const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
   const [isPreloaded, setIsPreloaded] = useState(false);
@@ -20,5 +23,8 @@ export function PreloadedTab({ delayMs, children }: Props) {
     return () => clearTimeout(timeoutId);
   }, [delayMs]);
 
-  return hasBeenFocused || isPreloaded ? children : null;
+  if (!hasBeenFocused && !isPreloaded) return null;
+  return (
+    <ContentHiddenContext value={isAppHidden || !hasBeenFocused}>{children}</ContentHiddenContext>
+  );
 }
