@@ -17,8 +17,14 @@ export type { Friend, FriendAction, PublicProfile };
 const SEARCH_DEBOUNCE_MS = 250;
 
 function useLiveQuery<Data>(name: string, fetchData: () => Promise<Data>): UseQueryResult<Data> {
-  const query = useQuery({ queryKey: ['friends', name], queryFn: fetchData });
-  useLiveTopic('friends', () => void query.refetch());
+  const queryClient = useQueryClient();
+  const queryKey = ['friends', name];
+  const query = useQuery({ queryKey, queryFn: fetchData });
+  useLiveTopic('friends', () => {
+    // A refetch would join the first request, whose answer can predate the change.
+    const hasData = queryClient.getQueryData(queryKey) !== undefined;
+    void (hasData ? query.refetch() : queryClient.resetQueries({ queryKey }));
+  });
   return query;
 }
 
