@@ -15,7 +15,6 @@ const preferencesSchema = z.object({
 
 /** Display settings of this phone. They hold no personal data and outlive sign-out. */
 export type Preferences = z.infer<typeof preferencesSchema>;
-export type Appearance = Preferences['appearance'];
 
 interface PreferencesValue extends Preferences {
   updatePreferences(changes: Partial<Preferences>): Promise<void>;
