@@ -96,11 +96,8 @@ export class Database {
     } catch (error) {
       throw new StoreError('write_failed', 'The storage rejected a write', error);
     }
-    if (removedKeys.length > 0) {
-      // The write is already committed: a key that stays behind reads as absent.
-      await this.storage.removeMany(removedKeys).catch(() => undefined);
-    }
     this.updateKeyIndex(Object.keys(values), removedKeys);
+    if (removedKeys.length > 0) this.queueKeyRemoval(removedKeys);
   }
 
   /** Waits for queued writers, and rejects later ones. */
@@ -108,6 +105,14 @@ export class Database {
     return this.writers.run(async () => {
       this.isClosed = true;
     });
+  }
+
+  /** No caller waits for this: a key that stays behind holds `REMOVED_VALUE` and reads as absent. */
+  private queueKeyRemoval(removedKeys: string[]): void {
+    this.runExclusive(() => {
+      // A writer earlier in the queue can have set a key again.
+      return this.storage.removeMany(removedKeys.filter(key => !this.keys.has(key)));
+    }).catch(() => undefined);
   }
 
   private updateKeyIndex(writtenKeys: string[], removedKeys: string[]): void {
