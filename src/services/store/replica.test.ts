@@ -67,7 +67,9 @@ describe('two unsent notes of one month', () => {
     await store.writer.save({ notes: [buildNote(DATE), buildNote(DATE)] });
     const sentRecords = (await store.replica.readPushable('notes')).slice(0, noteCount);
     const serverRecords = sentRecords.map(record => ({ ...record, revision: 1, pending: null }));
-    await (await reopen()).replica.acknowledge('notes', sentRecords, serverRecords);
+    const restartedStore = await reopen();
+    await restartedStore.replica.acknowledge('notes', sentRecords, serverRecords);
+    await restartedStore.database.close();
     return reopen();
   }
 
