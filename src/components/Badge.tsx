@@ -19,7 +19,7 @@ export function Badge({ label, icon, background = 'inset', color = 'textSecondar
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={14} color={colors[color]} />}
-      <Text variant="small" color={color} style={styles.label}>
+      <Text variant="small" color={color} maxScale={1.5} style={styles.label}>
         {label}
       </Text>
     </View>

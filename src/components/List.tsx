@@ -32,6 +32,7 @@ interface RowContentProps {
   label: string;
   description?: string;
   value?: string;
+  /** Left out at large text sizes, where the words need its width. */
   icon?: IconName;
   /** Replaces the icon tile. */
   leading?: ReactNode;
@@ -39,12 +40,14 @@ interface RowContentProps {
 }
 
 function RowContent({ label, description, value, icon, leading, isDestructive }: RowContentProps) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const styles = useStyles();
   return (
     <>
       {leading ??
-        (icon && <IconTile icon={icon} color={isDestructive ? colors.error : undefined} />)}
+        (icon && !isLargeText && (
+          <IconTile icon={icon} color={isDestructive ? colors.error : undefined} />
+        ))}
       <View style={styles.texts}>
         <View style={styles.labelLine}>
           <Text variant="label" color={isDestructive ? 'error' : 'text'} style={styles.shrinking}>

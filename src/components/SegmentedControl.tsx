@@ -57,5 +57,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radii.input, backgroundColor: colors.panel },
   segment: { flex: 1, minHeight: sizes.touchTarget, padding: 4 },
   thumb: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.input - 4 },
-  selectedThumb: { backgroundColor: colors.card },
+  selectedThumb: { backgroundColor: colors.segmentThumb },
 }));

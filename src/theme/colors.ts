@@ -18,6 +18,7 @@ export const lightColors = {
   noticeText: '#8A5300',
   error: '#C81E1E',
   switchThumb: '#FFFFFF',
+  segmentThumb: '#FFFFFF',
   backdrop: '#0F0F1680',
 };
 
@@ -41,6 +42,7 @@ export const darkColors: Colors = {
   noticeText: '#FBBF24',
   error: '#F87171',
   switchThumb: '#F2F2F6',
+  segmentThumb: '#353B6B',
   backdrop: '#000000A6',
 };
 

@@ -1,5 +1,6 @@
 import { generateJournal } from '../../dev/demo/generateJournal';
 import { completeQuickCheckIn } from '../support/checkInFlow';
+import { getFirstSyncProgress, holdFirstSync } from '../support/firstSync';
 import { expect, test } from '../support/fixtures';
 import { getCalendarDay, openDay, openHistory, requestCheckInDeletion } from '../support/history';
 import { getButton } from '../support/locators';
@@ -97,20 +98,15 @@ test('a first sync shows progress, with recent days ready before it ends', async
   openApp,
 }) => {
   const journal = generateJournal({ seed: 1, dayCount: 60, lastDate: today });
-  let releaseHabitLogs = () => {};
-  const habitLogsRelease = new Promise<void>(resolve => (releaseHabitLogs = resolve));
-  await page.route(
-    url => url.pathname === '/habitlogs' && !url.searchParams.has('fromDate'),
-    route => habitLogsRelease.then(() => route.continue()),
-  );
+  const releaseFirstSync = await holdFirstSync(page);
   await openApp({ account: await createAccount({ journal }) });
 
-  const progressBar = page.getByRole('progressbar', { name: /^Bringing your journal/ });
+  const progressBar = getFirstSyncProgress(page);
   await expect(progressBar).toHaveAttribute('aria-valuenow', /^[1-9]\d?$/);
   await openHistory(page);
   await expect(progressBar).toBeVisible();
   await expect(getCalendarDay(page, 'Today')).toHaveAccessibleName(/mood/);
 
-  releaseHabitLogs();
+  releaseFirstSync();
   await expect(progressBar).toBeHidden();
 });

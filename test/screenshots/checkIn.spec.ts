@@ -1,7 +1,10 @@
+import { addDays } from '../../src/domain/localDate';
 import { answerQuestions, getAnswer, saveCheckIn } from '../support/checkInFlow';
 import { resumeApp } from '../support/device';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/locators';
+import { openTab } from '../support/navigation';
+import { startReflectionRecording } from '../support/noteEditor';
 import { openRoute } from '../support/openRoute';
 import { buildCheckIn, buildHabit } from '../support/records';
 import { READ_STATES, restartWithReadFault, setStorageFull } from '../support/storageFaults';
@@ -41,6 +44,33 @@ test('full reflection', async ({ page, createAccount, openApp, captureState }) =
   await captureState('note');
   await page.getByLabel('Your note').fill('A long day, and a longer evening. '.repeat(300));
   await captureState('note-too-long');
+});
+
+test('voice note', async ({ page, createAccount, openApp, captureState }) => {
+  await openApp({ account: await createAccount() });
+  await startReflectionRecording(page);
+  await getButton(page, 'Pause recording').click();
+  await captureState('recording');
+});
+
+test('long content', async ({ page, today, createAccount, openApp, captureState }) => {
+  const names = ['Stretch for ten minutes after sitting at the desk all day', 'Naps', 'Cook'];
+  const habits = [...names, 'Time outside', 'Call a friend', 'Read before bed', 'Tidy up'].map(
+    name => buildHabit({ name }),
+  );
+  const stressors = ['Finding a new flat before the lease runs out in the spring', 'Exams'];
+  const checkIns = [buildCheckIn(addDays(today, -1), { kind: 'full', stressors })];
+  await openApp({ account: await createAccount({ journal: { habits, checkIns } }) });
+  await waitForBackup(page);
+  await openTab(page, 'Today');
+  await getButton(page, 'Full reflection').click();
+  await answerQuestions(page);
+  await getButton(page, 'Next').click();
+  await page.getByRole('checkbox', { name: stressors[0] }).click();
+  await captureState('stressors-long');
+  await getButton(page, 'Next').click();
+  await page.getByRole('checkbox', { name: names[0] }).click();
+  await captureState('habits-long');
 });
 
 test('editing', async ({ page, today, createAccount, openApp, captureState }) => {

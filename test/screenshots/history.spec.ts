@@ -1,10 +1,11 @@
 import { generateJournal } from '../../dev/demo/generateJournal';
 import { getAnswer } from '../support/checkInFlow';
+import { getFirstSyncProgress, holdFirstSync } from '../support/firstSync';
 import { test } from '../support/fixtures';
 import { getCalendarDay, getSearchInput, openHistory } from '../support/history';
 import { getButton, getHeading } from '../support/locators';
-import { buildNote } from '../support/records';
-import { restartWithReadFault } from '../support/storageFaults';
+import { buildCheckIn, buildNote } from '../support/records';
+import { READ_STATES, restartWithReadFault } from '../support/storageFaults';
 import { waitForBackup } from '../support/syncState';
 
 const TIME = '2026-03-19T15:00:00Z';
@@ -56,7 +57,10 @@ test('filled journal', async ({ page, createAccount, openApp, captureState }) =>
   await getHeading(page, 'Mood in 2025').waitFor();
   await captureState('year', { includesFullHeight: true });
   await getAnswer(page, 'Moments').click();
-  await captureState('year-moments', { includesFullHeight: true });
+  await captureState('year-moments', {
+    includesFullHeight: true,
+    prepareVariant: () => getAnswer(page, 'Moments').scrollIntoViewIfNeeded(),
+  });
 
   await getButton(page, 'Search').click();
   await getSearchInput(page).fill('walk');
@@ -64,23 +68,54 @@ test('filled journal', async ({ page, createAccount, openApp, captureState }) =>
   await captureState('search-results');
 });
 
-for (const [fault, stateName] of [
-  ['pending', 'loading'],
-  ['rejected', 'error'],
-] as const) {
-  test(stateName, async ({ page, createAccount, openApp, captureState }) => {
+test('first sync', async ({ page, createAccount, openApp, captureState }) => {
+  const journal = generateJournal({ seed: 1, dayCount: 60, lastDate: '2026-03-19' });
+  await holdFirstSync(page);
+  await openApp({ account: await createAccount({ journal }), time: TIME });
+  await openHistory(page);
+  await getFirstSyncProgress(page).waitFor();
+  await captureState('first-sync');
+});
+
+test('long notes', async ({ page, createAccount, openApp, captureState }) => {
+  const title =
+    'Everything I want to remember from the long weekend by the sea with my oldest friends';
+  const notes = [
+    buildNote('2026-03-18', { title, body: 'We walked until the light went. '.repeat(40) }),
+    buildNote('2025-09-17', { body: `https://example.com/${'playlist'.repeat(12)}` }),
+  ];
+  await openApp({ account: await createAccount({ journal: { notes } }), time: TIME });
+  await waitForBackup(page);
+  await openHistory(page, 'Notes');
+  await getHeading(page, 'Your notes').waitFor();
+  await captureState('notes-long');
+});
+
+for (const { stateName, kind, getIndicator } of READ_STATES) {
+  test(`${kind} note reads`, async ({ page, createAccount, openApp, captureState }) => {
     const account = await createAccount({ journal: { notes: [buildNote('2026-03-18')] } });
     await openApp({ account, time: TIME });
     await waitForBackup(page);
-    await restartWithReadFault(page, { kind: fault, collection: 'notes' });
+    await restartWithReadFault(page, { kind, collection: 'notes' });
     await openHistory(page);
-    await (
-      fault === 'pending'
-        ? page.getByRole('progressbar', { name: 'Loading' }).last()
-        : getHeading(page, 'Your journal didn’t open').last()
-    ).waitFor();
+    await getIndicator(page).waitFor();
     await captureState(`month-${stateName}`);
     await openHistory(page, 'Notes');
+    await getIndicator(page).waitFor();
     await captureState(`notes-${stateName}`);
+    await getButton(page, 'Search').click();
+    await getSearchInput(page).fill('walk');
+    await getIndicator(page).waitFor();
+    await captureState(`search-${stateName}`);
+  });
+
+  test(`${kind} check-in reads`, async ({ page, createAccount, openApp, captureState }) => {
+    const account = await createAccount({ journal: { checkIns: [buildCheckIn('2026-03-18')] } });
+    await openApp({ account, time: TIME });
+    await waitForBackup(page);
+    await restartWithReadFault(page, { kind, collection: 'checkIns' });
+    await openHistory(page, 'Year');
+    await getIndicator(page).waitFor();
+    await captureState(`year-${stateName}`);
   });
 }

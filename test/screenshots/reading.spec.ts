@@ -2,8 +2,10 @@ import { type Article, filterByTopic, TOPIC_IDS, TOPICS } from '../../src/domain
 import { FEATURED_ARTICLE_TITLE, getArticleCard } from '../support/content';
 import { resumeApp } from '../support/device';
 import { test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { openTab } from '../support/navigation';
 import { blockApi } from '../support/networkFaults';
+import { openRoute } from '../support/openRoute';
 
 test('Reading with articles', async ({ page, backend, createAccount, openApp, captureState }) => {
   await openApp({ account: await createAccount() });
@@ -25,8 +27,12 @@ test('Reading by topic', async ({ page, createAccount, openApp, captureState }) 
   await openApp({ account: await createAccount() });
   await openTab(page, 'Reading');
   for (const topic of TOPIC_IDS) {
-    await page.getByRole('radio', { name: TOPICS[topic].shortName }).click();
-    await captureState(`topic-${topic}`);
+    const chip = page.getByRole('radio', { name: TOPICS[topic].shortName });
+    await chip.click();
+    await captureState(`topic-${topic}`, {
+      prepareVariant: () =>
+        chip.evaluate(element => element.scrollIntoView({ block: 'nearest', inline: 'center' })),
+    });
   }
 
   await getArticleCard(page, 'What writing it down can do').click();
@@ -85,4 +91,7 @@ test('Reading while loading', async ({ page, backend, createAccount, openApp, ca
   await openApp({ account: await createAccount() });
   await openTab(page, 'Reading');
   await captureState('loading');
+  await openRoute(page, 'Article', { articleId: 'pending' });
+  await getButton(page, 'Back').waitFor();
+  await captureState('article-loading');
 });

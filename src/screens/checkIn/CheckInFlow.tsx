@@ -92,6 +92,7 @@ export function CheckInFlow({ openedCheckIn, habits }: Props) {
             label="Add a full reflection"
             icon="plus"
             variant="plain"
+            maxTextScale={1.4}
             onPress={() => updateDraft({ kind: 'full', page: 'stressors' })}
           />
         )}

@@ -84,7 +84,7 @@ export function CheckInPageContent(props: Props) {
     <Animated.View style={[styles.page, { opacity: progress, transform: [{ translateY }] }]}>
       <QuestionArtwork draft={draft} />
       <View style={styles.texts}>
-        <Text variant="title" role="heading" isCentered>
+        <Text variant="title" role="heading" isCentered style={styles.question}>
           {question}
         </Text>
         {hint && (
@@ -101,4 +101,6 @@ export function CheckInPageContent(props: Props) {
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: spacing.tight },
   texts: { gap: 4, paddingBottom: spacing.gap },
+  // Breaks a long question near its middle instead of before its last word.
+  question: { alignSelf: 'center', width: '100%', maxWidth: 330 },
 });

@@ -9,9 +9,9 @@ import type { CheckInDraft } from '../../domain/checkInDraft';
 import { areaIcons } from '../../theme';
 import { PAGE_COPY } from './pageCopy';
 
-const MIN_SIZE = 72;
+const MIN_SIZE = 56;
 const MAX_SIZE = 190;
-const MARGIN = 24;
+const MARGIN = 16;
 
 /** Fills the space that the question leaves free, and disappears where there is too little. */
 export function QuestionArtwork({ draft }: { draft: CheckInDraft }) {

@@ -17,7 +17,7 @@ const LIMIT_REACHED = {
 };
 
 const HABIT_MISSING = {
-  title: 'This habit is gone',
+  title: 'This habit isn’t here',
   message: 'It may have been deleted on another device.',
 };
 
@@ -45,7 +45,7 @@ export function HabitEditorScreen({ route: { params } }: ScreenProps<'HabitEdito
   if (habitsQuery.data) return <HabitEditor habits={habitsQuery.data} habitId={params?.habitId} />;
   return (
     <Screen header={<StackHeader />}>
-      <JournalQuery queries={[habitsQuery]} skeletonHeights={[110, 190]}>
+      <JournalQuery queries={[habitsQuery]} skeletonHeights={[104, 190]}>
         {() => null}
       </JournalQuery>
     </Screen>

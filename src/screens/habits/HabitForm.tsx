@@ -58,7 +58,7 @@ export function HabitForm({ habit }: { habit?: Habit }) {
           control={form.control}
           name="name"
           label="Name"
-          placeholder="Evening walk"
+          placeholder="e.g. Evening walk"
           autoFocus={!habit}
           returnKeyType="done"
         />

@@ -2,9 +2,9 @@ import type { HabitFormValues } from '../../domain/habits';
 import type { HabitType } from '../../domain/records';
 
 export const HABIT_TYPE_DESCRIPTIONS: Record<HabitType, string> = {
-  build: 'Something you’d like more of',
-  reduce: 'Something you’d like less of',
-  observe: 'Something you’re curious about',
+  build: 'Something to do more often',
+  reduce: 'Something to do less often',
+  observe: 'Something to simply notice',
 };
 
 export const SUGGESTED_HABITS: HabitFormValues[] = [

@@ -7,12 +7,13 @@ import { Touchable } from '../../components/Touchable';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { getDayOfMonth, listWeeks } from '../../domain/calendar';
 import { describeDayMarker } from '../../domain/journalDays';
+import { addDays } from '../../domain/localDate';
 import type { LocalDate } from '../../domain/localDate';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { MonthHistory } from '../../hooks/useHistory';
 import { useToday } from '../../hooks/useToday';
 import { useWeekStart } from '../../hooks/useWeekStart';
-import { sizes } from '../../theme';
+import { applyOpacity, sizes } from '../../theme';
 import { DayMarker } from './DayMarker';
 
 const MARKER_SIZE = 28;
@@ -32,6 +33,7 @@ export const MonthGrid = memo(function MonthGrid({ month, days }: MonthHistory) 
     const isToday = date === today;
     // After travel westward, a record can be dated later than today.
     const isDisabled = date > today && !day;
+    const isInFutureWeek = addDays(date, -column) > today;
     const name = `${isToday ? 'Today, ' : ''}${formatDate(date, 'long')}`;
     return (
       <Touchable
@@ -39,7 +41,7 @@ export const MonthGrid = memo(function MonthGrid({ month, days }: MonthHistory) 
         aria-label={isDisabled ? name : `${name}, ${describeDayMarker(day)}`}
         disabled={isDisabled}
         onPress={() => navigation.navigate('DayDetail', { localDate: date })}
-        style={[styles.cell, isToday && styles.today]}
+        style={[styles.cell, isToday && styles.today, isInFutureWeek && styles.futureCell]}
       >
         <Text
           variant={isToday ? 'captionStrong' : 'caption'}
@@ -92,6 +94,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: 3,
     paddingBottom: 5,
   },
+  futureCell: { paddingTop: 13 },
   today: { borderRadius: 14, backgroundColor: colors.panel },
   emptyMarker: {
     width: MARKER_SIZE - 2,
@@ -100,7 +103,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: 12,
     borderWidth: 1,
     borderStyle: 'dashed',
-    borderColor: colors.inputBorder,
+    borderColor: applyOpacity(colors.inputBorder, 0.6),
   },
   noteDot: {
     position: 'absolute',

@@ -87,7 +87,12 @@ export function YearPicker({ value, onSelect }: PickerProps<number>) {
         />
       }
       footer={
-        <Button label="This year" variant="secondary" onPress={() => onSelect(currentYear)} />
+        <Button
+          label="This year"
+          variant="secondary"
+          maxTextScale={1.3}
+          onPress={() => onSelect(currentYear)}
+        />
       }
     >
       {years.map(year => (
@@ -122,7 +127,12 @@ export function MonthPicker({ value, onSelect }: PickerProps<Month>) {
         <YearHeader year={year} onChange={setYear} onTitlePress={() => setIsPickingYear(true)} />
       }
       footer={
-        <Button label="This month" variant="secondary" onPress={() => onSelect(currentMonth)} />
+        <Button
+          label="This month"
+          variant="secondary"
+          maxTextScale={1.3}
+          onPress={() => onSelect(currentMonth)}
+        />
       }
     >
       {listMonths(year).map(month => (

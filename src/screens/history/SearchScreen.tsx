@@ -10,10 +10,18 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { parseSearchTerms, searchJournal } from '../../domain/journalSearch';
 import { formatCount } from '../../domain/text';
-import { useLiveAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement, useLiveAnnouncement } from '../../hooks/useAnnouncement';
 import { useSearchIndex } from '../../hooks/useHistory';
 import { spacing } from '../../theme';
 import { SearchResult } from './SearchResult';
+
+function NoResults() {
+  const title = 'Nothing found';
+  useAnnouncement(title);
+  return (
+    <EmptyState icon="magnify" title={title} message="Try fewer words, or just the start of one." />
+  );
+}
 
 export function SearchScreen() {
   const indexQuery = useSearchIndex();
@@ -22,7 +30,7 @@ export function SearchScreen() {
   const terms = useMemo(() => parseSearchTerms(deferredQuery), [deferredQuery]);
   const index = indexQuery.isSuccess ? indexQuery.data : null;
   const results = useMemo(() => searchJournal(index ?? [], terms), [index, terms]);
-  const resultCountText = index && terms.length > 0 ? formatCount(results.length, 'result') : '';
+  const resultCountText = results.length > 0 ? formatCount(results.length, 'result') : '';
   useLiveAnnouncement(resultCountText);
 
   const header = (
@@ -60,13 +68,7 @@ export function SearchScreen() {
       />
     ) : (
       <JournalQuery queries={[indexQuery]} skeletonHeights={[110, 110, 110]}>
-        {() => (
-          <EmptyState
-            icon="magnify"
-            title="Nothing found"
-            message="Try fewer words, or just the start of one."
-          />
-        )}
+        {() => <NoResults />}
       </JournalQuery>
     );
 

@@ -40,7 +40,7 @@ export const YearMonth = memo(function YearMonth({ month, area, levelsByDate, on
       if (date === null) return;
       const level = levelsByDate.get(date);
       if (level) levels.push(level);
-      const color = level ? levelColors[level] : colors.inset;
+      const color = level ? levelColors[level] : colors.border;
       const cellPath = `M${column * CELL_PITCH + 5} ${row * CELL_PITCH + 1}${CELL_OUTLINE}`;
       pathsByColor.set(color, (pathsByColor.get(color) ?? '') + cellPath);
     }),
@@ -67,6 +67,6 @@ export const YearMonth = memo(function YearMonth({ month, area, levelsByDate, on
 });
 
 const styles = StyleSheet.create({
-  month: { width: '33.3%', paddingHorizontal: 7, paddingTop: 2, gap: 1 },
+  month: { width: '33.3%', paddingHorizontal: 7, paddingTop: 5, gap: 1 },
   drawing: { aspectRatio: WIDTH / HEIGHT },
 });

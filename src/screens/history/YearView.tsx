@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { Chip, ChipScroller } from '../../components/Chip';
 import { JournalQuery } from '../../components/JournalQuery';
 import { ModalSheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
 import { AREAS, MOOD_FIRST_AREA_IDS } from '../../domain/areas';
 import type { AreaId } from '../../domain/areas';
 import { listMonths } from '../../domain/calendar';
@@ -55,6 +56,11 @@ export function YearView({ year, area, onYearChange, onAreaChange, onMonthPress 
         {historyQuery.isPending && (
           <CalendarSkeleton rowCount={4} columnCount={3} cellHeight={92} />
         )}
+        {history && levelsByDate.size === 0 && (
+          <Text variant="caption" color="textSecondary" isCentered style={styles.hint}>
+            Each check-in colours in a day.
+          </Text>
+        )}
         {history && (
           <View style={styles.months}>
             {listMonths(history.year).map((month, index) => (
@@ -68,7 +74,7 @@ export function YearView({ year, area, onYearChange, onAreaChange, onMonthPress 
             ))}
           </View>
         )}
-        {history && <YearLegend area={area} />}
+        {levelsByDate.size > 0 && <YearLegend area={area} />}
       </Card>
       <JournalQuery queries={[historyQuery]} skeletonHeights={[190]}>
         {loadedHistory => (
@@ -98,5 +104,6 @@ export function YearView({ year, area, onYearChange, onAreaChange, onMonthPress 
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 8, paddingTop: 4, paddingBottom: 8, gap: 0 },
+  hint: { paddingBottom: 8 },
   months: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -8,6 +8,7 @@ import { InlineMessage } from '../../components/InlineMessage';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useUser } from '../../hooks/useAuth';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { getSyncStateCopy } from './syncStateCopy';
 
@@ -21,9 +22,10 @@ export function ProfileCard() {
   const navigation = useNavigation();
   const { colors, isLargeText } = useTheme();
   const { displayName } = useUser();
+  const { isNarrow } = useScreenSize();
   return (
     <Card variant="panel" onPress={() => navigation.navigate('Profile')} style={styles.card}>
-      {!isLargeText && <Avatar displayName={displayName} size={56} />}
+      {!isLargeText && <Avatar displayName={displayName} size={isNarrow ? 40 : 56} />}
       <View style={styles.texts}>
         <Text variant="heading">{displayName}</Text>
         <SyncStateMessage />

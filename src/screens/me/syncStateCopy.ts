@@ -35,7 +35,7 @@ export function getSyncStateCopy(state: SyncState, pendingCount: number): SyncSt
       return {
         icon: 'cloud-alert-outline',
         title: 'Couldn’t sync',
-        explanation: 'Nothing is lost: everything is still saved on this phone.',
+        explanation: 'Nothing is lost. It’s all still on this phone.',
       };
   }
 }

@@ -10,7 +10,7 @@ import type { AreaColors } from '../../theme';
 import { SCENE_HEIGHT, SCENE_WIDTH, TOPIC_SCENES } from './topicScenes';
 import type { Shape } from './topicScenes';
 
-const TOPIC_ICONS = { ...areaIcons, habits: 'sprout', journaling: 'notebook-edit' } as const;
+const TOPIC_ICONS = { ...areaIcons, habits: 'sprout', journaling: 'feather' } as const;
 
 function useTopicColors(topic: TopicId): AreaColors {
   const { areaColors, colors } = useTheme();

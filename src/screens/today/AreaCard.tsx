@@ -96,7 +96,11 @@ export const AreaCard = memo(function AreaCard({
             key={band?.field ?? area}
             style={[styles.reading, !isSingleColumn && styles.readingColumn]}
           >
-            <Text variant="heading" color={answer ? 'text' : 'textTertiary'}>
+            <Text
+              variant="heading"
+              color={answer ? 'text' : 'textTertiary'}
+              style={answer !== null && band && styles.answerAboveBand}
+            >
               {answer ?? 'Not yet'}
             </Text>
             {band && <RangeBand {...band} />}
@@ -112,9 +116,12 @@ export const AreaCard = memo(function AreaCard({
 const styles = StyleSheet.create({
   card: { padding: 14, gap: 4 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight, paddingBottom: 2 },
-  name: { flex: 1 },
+  // The negative margin keeps "Positive moments" on one line in a half-width card.
+  name: { flex: 1, marginRight: -spacing.tight },
   readings: { flexGrow: 1, columnGap: 42, rowGap: spacing.gap },
   readingRow: { flexDirection: 'row' },
   reading: { gap: 5 },
   readingColumn: { flex: 1 },
+  // Keeps side-by-side bands level when only one answer wraps.
+  answerAboveBand: { flexGrow: 1 },
 });
