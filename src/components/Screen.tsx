@@ -129,18 +129,35 @@ type ListScreenProps<Item> = Omit<FrameProps, 'children'> &
   ScrollOptions &
   Omit<FlatListProps<Item>, 'onRefresh'>;
 
-/** A `Screen` whose body is a virtualised list. */
+function ItemSeparator() {
+  return <View style={useStyles().separator} />;
+}
+
+/**
+ * A `Screen` whose body is a virtualised list. Its spacing is not a `gap`, which FlatList would leave
+ * out of its estimate of where the unrendered items lie.
+ */
 export function ListScreen<Item>({
   header,
   footer,
   onRefresh,
+  ListFooterComponentStyle,
   ...listProps
 }: ListScreenProps<Item>) {
+  const styles = useStyles();
   const scrollProps = useScrollProps(Boolean(footer), { onRefresh });
   const { isOverflowing, measureProps } = useContentOverflow(Boolean(footer));
   return (
     <ScreenFrame header={header} footer={footer} hasFooterBorder={isOverflowing}>
-      <FlatList {...scrollProps} {...measureProps} {...listProps} />
+      <FlatList
+        {...scrollProps}
+        {...measureProps}
+        contentContainerStyle={[scrollProps.contentContainerStyle, styles.listContent]}
+        ItemSeparatorComponent={ItemSeparator}
+        ListHeaderComponentStyle={styles.listHeader}
+        ListFooterComponentStyle={[styles.listFooter, ListFooterComponentStyle]}
+        {...listProps}
+      />
     </ScreenFrame>
   );
 }
@@ -148,6 +165,10 @@ export function ListScreen<Item>({
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: spacing.gap, paddingHorizontal: spacing.screen, paddingTop: 4 },
+  listContent: { gap: 0 },
+  listHeader: { marginBottom: spacing.gap },
+  separator: { height: spacing.gap },
+  listFooter: { marginTop: spacing.gap },
   footer: {
     gap: spacing.tight,
     paddingHorizontal: spacing.screen,
