@@ -31,3 +31,13 @@ test('an input that is already in view does not move', () => {
 test('an input that is taller than the viewport keeps its top in view', () => {
   expect(shrinkViewport({ top: 120, height: 400 })).toEqual([[{ y: 120 }]]);
 });
+
+test("the caller's onLayout also receives the event", () => {
+  const onLayout = jest.fn();
+  const event = { nativeEvent: { layout: { height: VIEWPORT_HEIGHT } } };
+  render(<FieldScrollView onLayout={onLayout} />);
+
+  screen.UNSAFE_getByType(ScrollView).props.onLayout(event);
+
+  expect(onLayout).toHaveBeenCalledWith(event);
+});

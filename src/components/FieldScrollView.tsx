@@ -32,7 +32,10 @@ export function FieldScrollView(props: ScrollViewProps) {
       {...props}
       ref={scrollView}
       innerViewRef={content as RefObject<View>}
-      onLayout={revealFocusedInput}
+      onLayout={event => {
+        props.onLayout?.(event);
+        revealFocusedInput(event);
+      }}
       onScroll={event => {
         scrollOffset.current = event.nativeEvent.contentOffset.y;
       }}

@@ -10,7 +10,9 @@ export function FirstSyncCard() {
   if (!firstSync || firstSync.receivedCount === 0) return null;
   return (
     <Card>
-      <Text variant="label">{LABEL}</Text>
+      <Text variant="label" maxScale={1.3}>
+        {LABEL}
+      </Text>
       <ProgressBar
         accessibilityLabel={LABEL}
         value={Math.round(firstSync.fraction * 100)}

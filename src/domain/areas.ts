@@ -66,11 +66,11 @@ export function getFieldArea(field: NumericField): AreaId {
   return field === 'sleepHours' || field === 'sleepQuality' ? 'sleep' : field;
 }
 
-/** Formats 7.5 as "7 h 30 min" and 6 as "6 h". */
+/** Formats 7.5 as "7 h 30 min" and 6 as "6 h", with no-break spaces. */
 export function formatSleepHours(hours: number): string {
   const totalMinutes = Math.round(hours * 60);
   const minutes = totalMinutes % 60;
-  return `${Math.floor(totalMinutes / 60)} h${minutes === 0 ? '' : ` ${minutes} min`}`;
+  return `${Math.floor(totalMinutes / 60)}\u00A0h${minutes === 0 ? '' : `\u00A0${minutes}\u00A0min`}`;
 }
 
 /** Formats a stored answer: a duration for `sleepHours`, otherwise the level's label. */

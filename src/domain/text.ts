@@ -17,12 +17,13 @@ export function trimToNull(text: string | null): string | null {
 
 /** Formats an integer with thousands separators: "10,000". */
 export function formatInteger(value: number): string {
-  return value.toLocaleString('en-US');
+  // Cheaper than `toLocaleString`, which the year view would call for each of its labels.
+  return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
-/** Formats a count with its noun: "1 day", "2 days". */
+/** Formats a count with its noun: "1 day", "3,650 days". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Returns the message for `text` whose trimmed length exceeds `maxLength`, otherwise undefined. */

@@ -19,7 +19,7 @@ test('the spoken summary gives coverage, average, extremes and the usual range',
 
 test('the spoken summary of sleep skips a gap', () => {
   expect(describeWeek('sleepHours', [8, null, 6])).toContain(
-    '2 days with a check-in. Average 7 h.',
+    '2 days with a check-in. Average 7\u00A0h.',
   );
 });
 

@@ -47,7 +47,7 @@ test('acceptance check 2: a quick check-in has 8 questions, and Today shows its 
   await expect(page.getByRole('img', { name: 'Combined score 63 of 100' })).toBeVisible();
   await expect(page.getByText('Not a clinical measure')).toBeVisible();
   const expectedAnswers = {
-    Sleep: /7 h.*Slept well/,
+    Sleep: /7\sh.*Slept well/,
     Mood: 'Good',
     'Energy balance': 'Running low',
     Calm: /Calm.*Calm/,

@@ -9,6 +9,7 @@ import { holdRequests } from '../support/networkFaults';
 /** Returns once the toast of the save has gone. */
 async function checkInAndOpenMe(page: Page): Promise<void> {
   await completeQuickCheckIn(page);
+  await page.getByRole('status').waitFor();
   await openTab(page, 'Me');
   await page.getByRole('status').waitFor({ state: 'hidden' });
 }

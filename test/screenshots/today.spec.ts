@@ -83,6 +83,7 @@ test('imported day with only a mood', async ({
   const checkIns = [buildCheckIn(today, { kind: 'imported', ...MOOD_ONLY_ANSWERS })];
   await openApp({ account: await createAccount({ journal: { checkIns } }) });
   await page.getByText('Answer the remaining questions').waitFor();
+  await getFirstSyncProgress(page).waitFor({ state: 'hidden' });
   await captureState('partial-check-in');
 });
 

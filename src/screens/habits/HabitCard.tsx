@@ -41,7 +41,10 @@ export const HabitCard = memo(function HabitCard({ habit, range, doneDates }: Pr
   const isDoneToday = doneDates.includes(range.to);
   const { isNarrow } = useScreenSize();
   const period = `${isNarrow || isLargeText ? '' : 'the last '}${RECENT_DAY_COUNT} days`;
-  const summary = `${HABIT_TYPE_LABELS[habit.type]} · ${doneDates.length} of ${period}`;
+  const typeLabel = HABIT_TYPE_LABELS[habit.type];
+  // A count of zero would read as a reproach.
+  const summary =
+    doneDates.length > 0 ? `${typeLabel} · ${doneDates.length} of ${period}` : typeLabel;
 
   const toggleDate = (localDate: LocalDate) =>
     tickHabit({ habitId: habit.id, localDate, done: !doneDates.includes(localDate) });

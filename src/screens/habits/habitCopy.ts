@@ -2,8 +2,8 @@ import type { HabitFormValues } from '../../domain/habits';
 import type { HabitType } from '../../domain/records';
 
 export const HABIT_TYPE_DESCRIPTIONS: Record<HabitType, string> = {
-  build: 'Something to do more often',
-  reduce: 'Something to do less often',
+  build: 'Something to do more of',
+  reduce: 'Something to do less of',
   observe: 'Something to simply notice',
 };
 

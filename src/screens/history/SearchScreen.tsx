@@ -87,6 +87,6 @@ export function SearchScreen() {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.tight, paddingHorizontal: spacing.screen, paddingBottom: 4 },
+  field: { gap: spacing.tight, paddingHorizontal: spacing.screen, paddingBottom: spacing.tight },
   count: { paddingHorizontal: 4 },
 });

@@ -33,6 +33,8 @@ export const YearMonth = memo(function YearMonth({ month, area, levelsByDate, on
   const { colors } = useTheme();
   const { formatDate } = useFormatter();
   const today = useToday();
+  // Among coloured days, the stronger tone would pass for level 1.
+  const emptyColor = levelsByDate.size === 0 ? colors.border : colors.inset;
   const levels: Level[] = [];
   const pathsByColor = new Map<string, string>();
   listWeeks(month, useWeekStart()).forEach((week, row) =>
@@ -40,7 +42,7 @@ export const YearMonth = memo(function YearMonth({ month, area, levelsByDate, on
       if (date === null) return;
       const level = levelsByDate.get(date);
       if (level) levels.push(level);
-      const color = level ? levelColors[level] : colors.border;
+      const color = level ? levelColors[level] : emptyColor;
       const cellPath = `M${column * CELL_PITCH + 5} ${row * CELL_PITCH + 1}${CELL_OUTLINE}`;
       pathsByColor.set(color, (pathsByColor.get(color) ?? '') + cellPath);
     }),

@@ -57,7 +57,13 @@ export function YearView({ year, area, onYearChange, onAreaChange, onMonthPress 
           <CalendarSkeleton rowCount={4} columnCount={3} cellHeight={92} />
         )}
         {history && levelsByDate.size === 0 && (
-          <Text variant="caption" color="textSecondary" isCentered style={styles.hint}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            isCentered
+            maxScale={1.5}
+            style={styles.hint}
+          >
             Each check-in colours in a day.
           </Text>
         )}

@@ -76,7 +76,7 @@ export function BackupScreen() {
         <ListRow
           icon="sync"
           label="It happens by itself"
-          description="What you save is backed up as soon as you’re online."
+          description="Whenever you save something and are online."
         />
         <ListRow
           icon="pencil-outline"

@@ -74,7 +74,7 @@ export function ProfileScreen() {
       <ModalSheet
         isVisible={isPickingRegion}
         title="Country or region"
-        subtitle="It decides which support options you see."
+        subtitle="It sets your support options."
         onClose={() => setIsPickingRegion(false)}
       >
         <RegionPicker

@@ -17,7 +17,7 @@ import { spacing } from '../../theme';
 import { ArticleCard, FeaturedArticleCard } from './ArticleCards';
 
 export function ReadingScreen() {
-  const content = useArticles({ refreshOnMount: true });
+  const content = useArticles();
   const [topic, setTopic] = useState<TopicId | null>(null);
   const articles = content.value ?? [];
   return (

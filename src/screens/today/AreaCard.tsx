@@ -54,11 +54,6 @@ function listReadings(area: AreaId, checkIns: CheckIn[], today: LocalDate): Read
   });
 }
 
-/** Prevents a line break inside "8 h". */
-function joinNumbersToUnits(text: string): string {
-  return text.replace(/(\d) (h|min)\b/g, '$1\u00A0$2');
-}
-
 interface Props {
   area: AreaId;
   checkIns: CheckIn[];
@@ -104,7 +99,7 @@ export const AreaCard = memo(function AreaCard({
               {answer ?? 'Not yet'}
             </Text>
             {band && <RangeBand {...band} />}
-            <Text variant="caption">{joinNumbersToUnits(description)}</Text>
+            <Text variant="caption">{description}</Text>
           </View>
         ))}
       </View>

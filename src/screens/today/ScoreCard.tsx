@@ -28,7 +28,7 @@ export function ScoreCard({ checkIn, recentCheckIns }: Props) {
         icon="pencil-outline"
         variant="secondary"
         isCompact
-        maxTextScale={1.4}
+        maxTextScale={1.3}
         onPress={() =>
           navigation.navigate('CheckIn', { kind: 'quick', localDate: checkIn.localDate })
         }

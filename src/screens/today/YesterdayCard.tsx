@@ -20,7 +20,7 @@ export function YesterdayCard({ checkIns }: { checkIns: CheckIn[] }) {
   }
   return (
     <LinkCard
-      leading={<IconTile icon="weather-night" size={38} />}
+      leading={<IconTile icon="weather-night" size={40} />}
       title={`Check in for ${formatDate(yesterday, 'weekday')}`}
       subtitle="Still up? You can add yesterday too."
       onPress={() => navigation.navigate('CheckIn', { kind: 'quick', localDate: yesterday })}
