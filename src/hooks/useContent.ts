@@ -51,8 +51,8 @@ function useContent<Value>(
   };
 }
 
-export function useArticles(options?: ContentOptions): Content<Article[]> {
-  return useContent(ARTICLE_SOURCE, options);
+export function useArticles(): Content<Article[]> {
+  return useContent(ARTICLE_SOURCE);
 }
 
 /** Always has a list, with no loading or error state. */
