@@ -79,7 +79,7 @@ textarea {
   background: currentColor;
 }
 
-/* Difference mode has no contrast with the mid-grey backdrop of a sheet or dialog. */
-body:has([aria-modal='true']) .status-bar {
+/* Difference mode has no contrast with the mid-grey backdrop of a sheet route. */
+#root:has([aria-modal='true']) .status-bar {
   mix-blend-mode: normal;
 }
