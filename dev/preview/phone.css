@@ -78,8 +78,3 @@ textarea {
   border-radius: 3px;
   background: currentColor;
 }
-
-/* Difference mode has no contrast with the mid-grey backdrop of a sheet route. */
-#root:has([aria-modal='true']) .status-bar {
-  mix-blend-mode: normal;
-}
