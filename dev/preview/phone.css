@@ -50,11 +50,11 @@ textarea {
   }
 }
 
-/* White in difference mode contrasts with both appearances of the app. */
+/* Light grey in difference mode contrasts with both appearances, and with a sheet's backdrop. */
 .status-bar,
 .home-indicator {
   position: fixed;
-  color: white;
+  color: #d2d2d2;
   mix-blend-mode: difference;
   pointer-events: none;
 }
