@@ -12,7 +12,8 @@ import type { IconName } from './Icon';
 import { Text } from './Text';
 
 interface Props extends PropsWithChildren {
-  icon: IconName;
+  /** Null leaves out the artwork. */
+  icon: IconName | null;
   /** The artwork's colour; defaults to the accent. */
   color?: string;
   title: string;
@@ -27,11 +28,13 @@ export function EmptyState({ icon, color, title, message, action, children }: Pr
   const artworkColor = color ?? colors.accent;
   return (
     <View style={styles.container}>
-      <View style={styles.artwork}>
-        <Halo size={haloSize} color={artworkColor}>
-          <Icon name={icon} size={haloSize * 0.38} color={artworkColor} />
-        </Halo>
-      </View>
+      {icon && (
+        <View style={styles.artwork}>
+          <Halo size={haloSize} color={artworkColor}>
+            <Icon name={icon} size={haloSize * 0.38} color={artworkColor} />
+          </Halo>
+        </View>
+      )}
       <View style={styles.texts}>
         <Text variant="heading" role="heading" isCentered>
           {title}

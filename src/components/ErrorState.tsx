@@ -1,4 +1,5 @@
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useScreenSize } from '../hooks/useScreenSize';
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
 
@@ -17,9 +18,11 @@ export function ErrorState({
   onRetry,
 }: Props) {
   useAnnouncement(`${title}. ${message}`);
+  const { isNarrow } = useScreenSize();
   return (
     <EmptyState
-      icon={icon}
+      // On the smallest phones, artwork would push Try again below the fold.
+      icon={isNarrow ? null : icon}
       title={title}
       message={message}
       action={{ label: 'Try again', onPress: onRetry }}
