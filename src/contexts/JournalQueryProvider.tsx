@@ -5,6 +5,7 @@ import {
   type Query,
   QueryClient,
   QueryClientProvider,
+  type QueryFilters,
 } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 
@@ -46,11 +47,11 @@ function createQueryClient(): QueryClient {
   });
 }
 
-function rerunQueries(queryClient: QueryClient, predicate: (query: Query) => boolean): void {
-  // Invalidation alone would keep the result of a first read that began before the change.
+/** Invalidation or a refetch alone would keep the result of a first read that predates a change. */
+export function rerunQueries(queryClient: QueryClient, filters: QueryFilters): void {
   void queryClient
-    .cancelQueries({ predicate })
-    .then(() => queryClient.invalidateQueries({ predicate, refetchType: 'all' }));
+    .cancelQueries(filters)
+    .then(() => queryClient.invalidateQueries({ ...filters, refetchType: 'all' }));
 }
 
 function refreshQueries(queryClient: QueryClient, source: LocalSource): void {
@@ -59,9 +60,14 @@ function refreshQueries(queryClient: QueryClient, source: LocalSource): void {
   queryClient.removeQueries({
     predicate: query => readsSource(query) && query.getObserversCount() === 0,
   });
-  rerunQueries(queryClient, query => readsSource(query) && !query.meta?.isLowPriority);
+  rerunQueries(queryClient, {
+    predicate: query => readsSource(query) && !query.meta?.isLowPriority,
+  });
   setTimeout(
-    () => rerunQueries(queryClient, query => readsSource(query) && !!query.meta?.isLowPriority),
+    () =>
+      rerunQueries(queryClient, {
+        predicate: query => readsSource(query) && !!query.meta?.isLowPriority,
+      }),
     LOW_PRIORITY_DELAY_MS,
   );
 }

@@ -1,6 +1,7 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
+import { rerunQueries } from '../contexts/JournalQueryProvider';
 import {
   fetchBlockedUsers,
   fetchFriends,
@@ -19,13 +20,8 @@ const SEARCH_DEBOUNCE_MS = 250;
 function useLiveQuery<Data>(name: string, fetchData: () => Promise<Data>): UseQueryResult<Data> {
   const queryClient = useQueryClient();
   const queryKey = ['friends', name];
-  const query = useQuery({ queryKey, queryFn: fetchData });
-  useLiveTopic('friends', () => {
-    // A refetch would join the first request, whose answer can predate the change.
-    const hasData = queryClient.getQueryData(queryKey) !== undefined;
-    void (hasData ? query.refetch() : queryClient.resetQueries({ queryKey }));
-  });
-  return query;
+  useLiveTopic('friends', () => rerunQueries(queryClient, { queryKey }));
+  return useQuery({ queryKey, queryFn: fetchData });
 }
 
 /** Friends, and requests in both directions. */
