@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
+  type QueryMeta,
   queryOptions,
   useQuery,
   useQueryClient,
@@ -9,7 +10,6 @@ import {
 import { useEffect } from 'react';
 
 import { useUserSession } from '../contexts/AuthContext';
-import type { LocalSource } from '../contexts/JournalQueryProvider';
 import { getMonthRange, getYearRange, type Month, shiftMonth } from '../domain/calendar';
 import { type JournalDay, listJournalDays } from '../domain/journalDays';
 import { buildSearchIndex, type SearchEntry } from '../domain/journalSearch';
@@ -24,13 +24,13 @@ const PREFETCH_DELAY_MS = 150;
 /** A query keeps its previous data until the next is read, so the data names its month or year. */
 function createQueryOptions<Data>(
   key: readonly unknown[],
-  sources: readonly LocalSource[],
+  meta: QueryMeta,
   read: () => Promise<Data>,
 ) {
   return queryOptions({
     queryKey: ['history', ...key],
     queryFn: read,
-    meta: { sources },
+    meta,
     staleTime: Infinity,
     structuralSharing: false,
     placeholderData: keepPreviousData,
@@ -51,12 +51,12 @@ export interface MonthHistory {
 }
 
 function createMonthOptions(reader: JournalReader, month: Month) {
-  const options = createQueryOptions(['month', month], ['checkIns', 'notes'], async () => {
+  const meta: QueryMeta = { sources: ['checkIns', 'notes'], isLowPriority: true };
+  return createQueryOptions(['month', month], meta, async () => {
     const range = getMonthRange(month);
     const records = await Promise.all([reader.readCheckIns(range), reader.readNotes(range)]);
     return { month, days: listJournalDays(...records) };
   });
-  return { ...options, meta: { ...options.meta, isLowPriority: true } };
 }
 
 /** Loads `month` in the background, so that showing it later needs no storage read. */
@@ -87,7 +87,7 @@ export interface YearHistory {
 export function useYearHistory(year: number): UseQueryResult<YearHistory> {
   const { reader } = useUserSession().store;
   return useFocusedQuery(
-    createQueryOptions(['year', year], ['checkIns'], async () => ({
+    createQueryOptions(['year', year], { sources: ['checkIns'] }, async () => ({
       year,
       checkIns: await reader.readCheckIns(getYearRange(year)),
     })),
@@ -99,7 +99,7 @@ export function useRecentNotes(minCount: number): UseQueryResult<RecentNotes> {
   const { reader } = useUserSession().store;
   const today = useToday();
   return useFocusedQuery(
-    createQueryOptions(['notes', minCount], ['notes'], () =>
+    createQueryOptions(['notes', minCount], { sources: ['notes'] }, () =>
       readRecentNotes(reader, today, minCount),
     ),
   );
@@ -108,7 +108,7 @@ export function useRecentNotes(minCount: number): UseQueryResult<RecentNotes> {
 export function useSearchIndex(): UseQueryResult<SearchEntry[]> {
   const { reader } = useUserSession().store;
   return useFocusedQuery(
-    createQueryOptions(['searchIndex'], ['checkIns', 'notes'], async () =>
+    createQueryOptions(['searchIndex'], { sources: ['checkIns', 'notes'] }, async () =>
       buildSearchIndex(...(await Promise.all([reader.readCheckIns(), reader.readNotes()]))),
     ),
   );
