@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createThemedStyles } from '../../contexts/ThemeContext';
-import { getDayOfMonth, listWeeks } from '../../domain/calendar';
+import { DAYS_PER_WEEK, getDayOfMonth, listWeeks } from '../../domain/calendar';
 import { describeDayMarker } from '../../domain/journalDays';
-import { addDays } from '../../domain/localDate';
+import { addDays, getStartOfWeek } from '../../domain/localDate';
 import type { LocalDate } from '../../domain/localDate';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { MonthHistory } from '../../hooks/useHistory';
@@ -24,7 +24,9 @@ export const MonthGrid = memo(function MonthGrid({ month, days }: MonthHistory) 
   const styles = useStyles();
   const today = useToday();
   const { formatDate } = useFormatter();
-  const weeks = listWeeks(month, useWeekStart());
+  const weekStart = useWeekStart();
+  const weeks = listWeeks(month, weekStart);
+  const startOfNextWeek = addDays(getStartOfWeek(today, weekStart), DAYS_PER_WEEK);
   const daysByDate = new Map(days.map(day => [day.date, day]));
 
   function renderCell(date: LocalDate | null, column: number) {
@@ -33,7 +35,7 @@ export const MonthGrid = memo(function MonthGrid({ month, days }: MonthHistory) 
     const isToday = date === today;
     // After travel westward, a record can be dated later than today.
     const isDisabled = date > today && !day;
-    const isInFutureWeek = addDays(date, -column) > today;
+    const isInFutureWeek = date >= startOfNextWeek;
     const name = `${isToday ? 'Today, ' : ''}${formatDate(date, 'long')}`;
     return (
       <Touchable
