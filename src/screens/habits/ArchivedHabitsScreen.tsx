@@ -9,7 +9,7 @@ import { JournalQuery } from '../../components/JournalQuery';
 import { ListRow } from '../../components/List';
 import { ListScreen } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
-import { usePlatform } from '../../contexts/PlatformContext';
+import { useLocalTime } from '../../contexts/LocalTimeContext';
 import { HABIT_TYPE_LABELS } from '../../domain/habits';
 import { getLocalTime } from '../../domain/localDate';
 import type { Habit } from '../../domain/records';
@@ -27,10 +27,10 @@ function isArchived(habit: Habit): habit is ArchivedHabit {
 }
 
 function ArchivedHabitCard({ habit, onDelete }: { habit: ArchivedHabit; onDelete: () => void }) {
-  const { clock } = usePlatform();
+  const { timeZone } = useLocalTime();
   const { formatDate } = useFormatter();
   const { restoreHabit } = useHabitActions();
-  const archivedDate = getLocalTime(Date.parse(habit.archivedAt), clock.getTimeZone()).date;
+  const archivedDate = getLocalTime(Date.parse(habit.archivedAt), timeZone).date;
   return (
     <Card style={styles.card}>
       <ListRow

@@ -12,7 +12,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { ServerQueryState } from '../../components/ServerQueryState';
 import { showErrorToast } from '../../components/showErrorToast';
 import { showToast } from '../../components/Toast';
-import { usePlatform } from '../../contexts/PlatformContext';
+import { useLocalTime } from '../../contexts/LocalTimeContext';
 import { getLocalTime } from '../../domain/localDate';
 import { describeError } from '../../hooks/useApi';
 import { useDevices, useDeviceSignOut } from '../../hooks/useDevices';
@@ -25,12 +25,12 @@ function getDeviceName(device: Device): string {
 }
 
 function DeviceRow({ device, onSignOut }: { device: Device; onSignOut?: () => void }) {
-  const { clock } = usePlatform();
+  const { timeZone } = useLocalTime();
   const { formatDate } = useFormatter();
   const today = useToday();
 
   function formatInstant(instant: string): string {
-    const { date } = getLocalTime(Date.parse(instant), clock.getTimeZone());
+    const { date } = getLocalTime(Date.parse(instant), timeZone);
     return date === today ? 'today' : formatDate(date, 'medium');
   }
 
