@@ -3,7 +3,7 @@ import { openDay } from '../support/history';
 import { getButton } from '../support/locators';
 import { getNoteInput, getTitleInput, recordVoiceNote, saveNote } from '../support/noteEditor';
 import { openRoute } from '../support/openRoute';
-import { buildCheckIn, buildHabit, buildNote } from '../support/records';
+import { buildCheckIn, buildHabit, buildImportedCheckIn, buildNote } from '../support/records';
 import { READ_STATES, restartWithReadFault } from '../support/storageFaults';
 import { waitForBackup } from '../support/syncState';
 
@@ -25,16 +25,7 @@ test('days of every kind', async ({ page, context, createAccount, openApp, captu
       stressors: ['Work', 'Money'],
       note: 'Nervous all morning, then lighter once the meeting was behind me.',
     }),
-    buildCheckIn('2026-09-04', {
-      kind: 'imported',
-      sleepHours: null,
-      sleepQuality: null,
-      energyBalance: null,
-      calm: null,
-      focus: null,
-      connection: null,
-      positiveMoment: null,
-    }),
+    buildImportedCheckIn('2026-09-04'),
   ];
   const habitLogs = [{ habitId: habits[0]!.id, localDate: '2026-09-23', done: true }];
   const account = await createAccount({ journal: { checkIns, habits, habitLogs } });

@@ -5,18 +5,8 @@ import { getFirstSyncProgress, holdFirstSync } from '../support/firstSync';
 import { test } from '../support/fixtures';
 import { getButton, getHeading } from '../support/locators';
 import { writeNote } from '../support/noteEditor';
-import { buildCheckIn } from '../support/records';
+import { buildCheckIn, buildImportedCheckIn } from '../support/records';
 import { clearReadFault, restartWithReadFault } from '../support/storageFaults';
-
-const MOOD_ONLY_ANSWERS = {
-  sleepHours: null,
-  sleepQuality: null,
-  energyBalance: null,
-  calm: null,
-  focus: null,
-  connection: null,
-  positiveMoment: null,
-};
 
 test('new account', async ({ page, createAccount, openApp, captureState }) => {
   await openApp({ account: await createAccount({ displayName: 'Demo' }) });
@@ -80,7 +70,7 @@ test('imported day with only a mood', async ({
   openApp,
   captureState,
 }) => {
-  const checkIns = [buildCheckIn(today, { kind: 'imported', ...MOOD_ONLY_ANSWERS })];
+  const checkIns = [buildImportedCheckIn(today)];
   await openApp({ account: await createAccount({ journal: { checkIns } }) });
   await page.getByText('Answer the remaining questions').waitFor();
   await getFirstSyncProgress(page).waitFor({ state: 'hidden' });

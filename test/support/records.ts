@@ -12,6 +12,20 @@ export function buildCheckIn(
   return buildDailyCheckIns(localDate, [overrides])[0]!;
 }
 
+/** Returns an imported check-in whose only answer is a mood of 3. */
+export function buildImportedCheckIn(localDate: LocalDate): CheckInContent {
+  return buildCheckIn(localDate, {
+    kind: 'imported',
+    sleepHours: null,
+    sleepQuality: null,
+    energyBalance: null,
+    calm: null,
+    focus: null,
+    connection: null,
+    positiveMoment: null,
+  });
+}
+
 export function buildNote(localDate: LocalDate, overrides: Partial<NoteContent> = {}): NoteContent {
   const defaults = { title: null, body: 'A quiet evening.', audioKey: null, audioSeconds: null };
   return { id: randomUUID(), localDate, ...defaults, ...overrides };
