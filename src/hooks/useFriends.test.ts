@@ -19,10 +19,10 @@ const INCOMING_REQUEST: Friend = {
 };
 
 it('shows a change that is announced while the first request is in flight', async () => {
-  let answerFirstRequest: (friends: Friend[]) => void = () => {};
+  let resolveFirstRequest: (friends: Friend[]) => void = () => {};
   jest
     .mocked(fetchFriends)
-    .mockReturnValueOnce(new Promise(resolve => (answerFirstRequest = resolve)))
+    .mockReturnValueOnce(new Promise(resolve => (resolveFirstRequest = resolve)))
     .mockResolvedValue([INCOMING_REQUEST]);
   const { result } = await renderSignedInHook(
     () => ({ friends: useFriends().data, topics: useUserSession().sync.topics }),
@@ -30,7 +30,7 @@ it('shows a change that is announced while the first request is in flight', asyn
   );
 
   act(() => result.current.topics.emit('friends'));
-  await act(async () => answerFirstRequest([]));
+  await act(async () => resolveFirstRequest([]));
 
   await waitFor(() => expect(result.current.friends).toEqual([INCOMING_REQUEST]));
 });

@@ -9,7 +9,7 @@ interface Props {
   cellHeight: number;
 }
 
-/** Holds the place of a grid of days or months. The `Skeleton` below it announces the loading. */
+/** A placeholder for a grid of days or months. The `Skeleton` below it announces the loading. */
 export function CalendarSkeleton({ rowCount, columnCount, cellHeight }: Props) {
   const styles = useStyles();
   return (

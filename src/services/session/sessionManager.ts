@@ -60,10 +60,10 @@ export class SessionManager {
       appState.subscribe(status => {
         if (status === 'active') this.handleForeground();
       }),
-      network.subscribe(() => this.settleEndedSession()),
+      network.subscribe(() => this.cleanUpEndedSession()),
     ];
     await this.transitions.run(() => this.openStoredSession());
-    this.settleEndedSession();
+    this.cleanUpEndedSession();
   }
 
   /** Releases the session's resources and keeps it stored, as when the app exits. */
@@ -106,7 +106,7 @@ export class SessionManager {
   /** Does not wait for the server, which is told now or as soon as it can be reached. */
   async signOut(session: UserSession): Promise<void> {
     await this.runIfCurrent(session, state => this.endAndClear(state));
-    this.settleEndedSession();
+    this.cleanUpEndedSession();
   }
 
   /** Deletes everything that is stored for an account that the server has deleted. */
@@ -170,10 +170,10 @@ export class SessionManager {
       const isSignedOut = this.state.get().status === 'signedOut';
       if (isSignedOut && this.hasRestoreFailed) await this.openStoredSession();
     });
-    this.settleEndedSession();
+    this.cleanUpEndedSession();
   }
 
-  private settleEndedSession(): void {
+  private cleanUpEndedSession(): void {
     if (this.state.get().status !== 'signedOut' || !this.platform.network.isOnline()) return;
     // After a failure the token stays stored, for the next launch, foreground or reconnect.
     this.revokeStoredToken().catch(() => undefined);

@@ -47,7 +47,7 @@ export function getPartitionKeyRange(
   return { from: prefix + getMonth(range.from), to: `${prefix}${getMonth(range.to)}~` };
 }
 
-/** Returns the start of `partitionKey` up to its month, or to the word in the month's place. */
+/** Returns the start of `partitionKey` through its third segment: a month or a fixed name. */
 export function getGroupKey(partitionKey: string): string {
   const monthIndex = partitionKey.indexOf('/', RECORD_PREFIX.length) + 1;
   const endIndex = partitionKey.indexOf('/', monthIndex);
