@@ -12,7 +12,7 @@ def list_articles_failing(is_valid):
     return [name for name, article in ARTICLES.items() if not is_valid(article)]
 
 
-def test_every_area_leads_an_article():
+def test_every_area_is_the_primary_area_of_an_article():
     assert {article["areas"][0] for article in ARTICLES.values()} == set(ARTICLE_AREAS)
 
 

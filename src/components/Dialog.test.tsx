@@ -31,7 +31,7 @@ test('the confirm button confirms', async () => {
   expect(onCancel).not.toHaveBeenCalled();
 });
 
-test('the dialog is not drawn above the app lock', async () => {
+test('the dialog is not rendered above the app lock', async () => {
   await renderDialog({ isLocked: true });
 
   expect(screen.queryByText('Delete this note?')).toBeNull();

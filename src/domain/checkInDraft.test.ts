@@ -54,13 +54,13 @@ describe('a draft that replaces a saved check-in', () => {
     positiveText: 'Sunshine',
   };
 
-  test('keeps, as a note, the words that were saved after it was opened', () => {
+  test('keeps, as a note, the text that was saved after it was opened', () => {
     const draft = buildDraft({ kind: 'full', note: 'Evening words' });
     const { notes } = buildCheckInRecords(draft, DATE, savedCheckIn);
     expect(notes).toMatchObject([{ localDate: DATE, body: 'Morning words\n\nSunshine' }]);
   });
 
-  test('makes no note of the words that the user saw and removed', () => {
+  test('makes no note of the text that the user saw and removed', () => {
     const draft = buildDraft({ kind: 'full', openedVersion: savedCheckIn.updatedAt });
     expect(buildCheckInRecords(draft, DATE, savedCheckIn).notes).toEqual([]);
   });

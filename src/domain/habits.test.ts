@@ -13,7 +13,7 @@ test.each([
   expect(parseName(name).error?.issues[0]?.message).toBe(expectedMessage);
 });
 
-test('groups the done dates by habit and leaves out unticked logs', () => {
+test('groups the done dates by habit and omits logs with done false', () => {
   const doneDates = groupDoneDates([
     { habitId: 'a', localDate: '2026-03-09', done: true },
     { habitId: 'b', localDate: '2026-03-09', done: false },

@@ -17,7 +17,7 @@ function listPredictorValues(predictor, source, timeZone = 'UTC') {
   return pairs.map(pair => pair.isPresent);
 }
 
-function buildTick(localDate, done = true) {
+function buildHabitLog(localDate, done = true) {
   return { habitId: habit.id, localDate, done };
 }
 
@@ -41,8 +41,8 @@ test('the window holds 180 days', () => {
   expect(listPredictorValues('sleepHours', { checkIns })).toHaveLength(179);
 });
 
-test('a check-in day without a tick, or with a removed one, means that it did not happen', () => {
-  const habitLogs = [buildTick('2026-03-07'), buildTick('2026-03-08', false)];
+test('a check-in day without a habit log, or with done false, has isPresent false', () => {
+  const habitLogs = [buildHabitLog('2026-03-07'), buildHabitLog('2026-03-08', false)];
   expect(listPredictorValues('habit:walk', { habits: [habit], habitLogs })).toEqual([
     false,
     true,
@@ -51,9 +51,9 @@ test('a check-in day without a tick, or with a removed one, means that it did no
   ]);
 });
 
-test('a day without a check-in counts only if it has a tick', () => {
+test('a day without a check-in counts only if it has a habit log', () => {
   const checkIns = buildDailyCheckIns(TODAY, [null, {}, null, {}]);
-  const habitLogs = [buildTick('2026-03-09')];
+  const habitLogs = [buildHabitLog('2026-03-09')];
   expect(listPredictorValues('habit:walk', { checkIns, habits: [habit], habitLogs })).toEqual([
     true,
   ]);
@@ -65,9 +65,9 @@ test('a habit starts on its creation date in the given time zone', () => {
   expect(listPredictorValues('habit:walk', { habits }, 'America/Los_Angeles')).toHaveLength(2);
 });
 
-test('a tick before the creation date starts the habit earlier', () => {
+test('a habit log before the creation date starts the habit earlier', () => {
   const habits = [{ ...habit, createdAt: '2026-03-10T12:00:00Z' }];
-  const habitLogs = [buildTick('2026-03-07')];
+  const habitLogs = [buildHabitLog('2026-03-07')];
   expect(listPredictorValues('habit:walk', { habits, habitLogs })).toEqual([true, false, false]);
 });
 

@@ -28,7 +28,7 @@ test('a second check-in edits the first, and so keeps its date past midnight', (
   expect(initialDraft).toMatchObject({ localDate: today, positiveText: 'Sunshine' });
 });
 
-test('a check-in that may be for an earlier day does not copy the words of today', () => {
+test('a check-in that may be for an earlier day does not copy the text of today', () => {
   const request = { kind: 'quick', earlierDate: YESTERDAY } as const;
 
   const { initialDraft } = openCheckIn(request, { today, drafts: [], savedCheckIn });

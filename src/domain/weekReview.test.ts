@@ -46,7 +46,7 @@ test('good moments are those with text', () => {
   expect(review.goodMoments).toEqual([{ date: '2026-03-06', text: 'Sun on the balcony' }]);
 });
 
-test('habit counts include only the ticks of last week', () => {
+test('habit counts include only the done logs of last week', () => {
   const habits = [{ id: 'walk' }, { id: 'coffee' }];
   const habitLogs = [
     { habitId: 'walk', localDate: '2026-03-02', done: true },

@@ -18,7 +18,7 @@ async function renderEnabledLock() {
   await act(() => result.current.appLock.setEnabled(true));
   await waitFor(() => expect(result.current.appLock.isEnabled).toBe(true));
 
-  function leaveAndReturn() {
+  function backgroundAndResumeApp() {
     platform.appState.setStatus('background');
     platform.appState.setStatus('active');
   }
@@ -26,16 +26,16 @@ async function renderEnabledLock() {
   /** Like Android's passcode prompt, this one backgrounds the app. */
   function setPromptResult(isAuthenticated: boolean) {
     platform.deviceAuthenticator.authenticate = async () => {
-      leaveAndReturn();
+      backgroundAndResumeApp();
       return isAuthenticated;
     };
   }
-  return { platform, result, leaveAndReturn, setPromptResult };
+  return { platform, result, backgroundAndResumeApp, setPromptResult };
 }
 
 it('unlocks although the prompt backgrounds the app', async () => {
-  const { result, leaveAndReturn, setPromptResult } = await renderEnabledLock();
-  act(leaveAndReturn);
+  const { result, backgroundAndResumeApp, setPromptResult } = await renderEnabledLock();
+  act(backgroundAndResumeApp);
   expect(result.current).toMatchObject({ visibility: 'locked', isPromptDue: true });
   setPromptResult(true);
   await act(() => result.current.appLock.unlock());
@@ -43,8 +43,8 @@ it('unlocks although the prompt backgrounds the app', async () => {
 });
 
 it('does not prompt again after a cancelled prompt', async () => {
-  const { result, leaveAndReturn, setPromptResult } = await renderEnabledLock();
-  act(leaveAndReturn);
+  const { result, backgroundAndResumeApp, setPromptResult } = await renderEnabledLock();
+  act(backgroundAndResumeApp);
   setPromptResult(false);
   await act(() => result.current.appLock.unlock());
   expect(result.current).toMatchObject({ visibility: 'locked', isPromptDue: false });
@@ -58,8 +58,8 @@ it('stays enabled and locks when the user leaves during the prompt to turn it of
 });
 
 it('unlocks without a prompt once the device has no passcode', async () => {
-  const { platform, result, leaveAndReturn, setPromptResult } = await renderEnabledLock();
-  act(leaveAndReturn);
+  const { platform, result, backgroundAndResumeApp, setPromptResult } = await renderEnabledLock();
+  act(backgroundAndResumeApp);
   setPromptResult(false);
   platform.deviceAuthenticator.isAvailable = async () => false;
   await act(() => result.current.appLock.unlock());
@@ -136,8 +136,12 @@ describe('a system dialog that backgrounds the app', () => {
   });
 
   it('locks at the next background once it has closed', async () => {
-    const { result, leaveAndReturn } = await renderAfterDialog('android', openShareSheet, 0);
-    act(leaveAndReturn);
+    const { result, backgroundAndResumeApp } = await renderAfterDialog(
+      'android',
+      openShareSheet,
+      0,
+    );
+    act(backgroundAndResumeApp);
     expect(result.current.visibility).toBe('locked');
   });
 

@@ -28,7 +28,7 @@ async function renderSource({ hasLocalFile = false } = {}) {
 
 beforeEach(() => jest.mocked(fetchRecordingUrl).mockReset());
 
-it('uses the local file without asking the server', async () => {
+it('uses the local file without a server request', async () => {
   const result = await renderSource({ hasLocalFile: true });
   expect(result.current).toMatchObject({ status: 'ready', uri: expect.stringMatching(/^file:/) });
   expect(fetchRecordingUrl).not.toHaveBeenCalled();
@@ -45,7 +45,7 @@ it.each(['audio', 'notes'] as const)('is uploading until the server announces %s
   await waitFor(() => expect(result.current).toMatchObject({ status: 'ready', uri: SIGNED_LINK }));
 });
 
-it('asks again if the recording is announced while a request is in flight', async () => {
+it('refetches if the recording is announced while a request is in flight', async () => {
   const notFound = new ApiError({ code: 'not_found', message: 'Not found', status: 404 });
   jest
     .mocked(fetchRecordingUrl)

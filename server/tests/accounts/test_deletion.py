@@ -51,7 +51,7 @@ def build_rows(user_id):
 def create_full_account(create_account, database):
     """Return a factory for an account that has files and a row in every user-related table."""
 
-    async def create():
+    async def insert_full_account():
         account, friend, blocked_user = [await create_account() for _ in range(3)]
         database.add(RevisionCounter(user_id=account.id, last_revision=1))
         await replace_recovery_codes(database, account.id)
@@ -65,7 +65,7 @@ def create_full_account(create_account, database):
         write_file(get_export_path(account.id, uuid4()))
         return account
 
-    return create
+    return insert_full_account
 
 
 async def find_tables_containing(database, value):
@@ -137,7 +137,7 @@ async def test_sign_in_fails_after_deletion(client, account):
     assert get_error(await sign_in(client, account.email)) == (401, "invalid_credentials")
 
 
-async def test_other_device_learns_of_the_deletion_even_if_the_email_is_reused(client, account):
+async def test_other_device_gets_account_deleted_even_if_the_email_is_reused(client, account):
     other_device = await account.add_device()
     await delete_account(client, account)
     profile = {"displayName": "User B", "region": "US", "timezone": "UTC"}
@@ -150,14 +150,14 @@ async def test_other_device_learns_of_the_deletion_even_if_the_email_is_reused(c
     assert await get_session_state(client, other_device) == "account_deleted"
 
 
-async def test_purge_deletes_leftover_files_of_deleted_accounts_only(client, database, account):
+async def test_purge_deletes_orphaned_files_of_deleted_accounts_only(client, database, account):
     await delete_account(client, account)
-    leftover_path = get_export_path(account.id, uuid4())
+    orphaned_path = get_export_path(account.id, uuid4())
     unknown_user_path = get_recording_path(uuid4(), AUDIO_KEY)
-    write_file(leftover_path)
+    write_file(orphaned_path)
     write_file(unknown_user_path)
 
     await purge_files_of_deleted_accounts(database)
 
-    assert not leftover_path.exists()
+    assert not orphaned_path.exists()
     assert unknown_user_path.exists()

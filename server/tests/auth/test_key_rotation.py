@@ -15,12 +15,12 @@ TOTP = pyotp.TOTP(pyotp.random_base32())
 
 @pytest.fixture
 def rotate_key(monkeypatch):
-    def rotate():
+    def replace_secret_key():
         settings = get_settings()
         monkeypatch.setattr(settings, "previous_secret_keys", [settings.secret_key])
         monkeypatch.setattr(settings, "secret_key", SecretStr("x" * 32))
 
-    return rotate
+    return replace_secret_key
 
 
 @pytest.fixture

@@ -32,7 +32,7 @@ class Enrollment:
         return self.totp.at(datetime.now(UTC), counter_offset=5)
 
 
-async def post(client, account, action, **request):
+async def post_action(client, account, action, **request):
     return await client.post(f"/auth/2fa/{action}", json=request, headers=account.headers)
 
 
@@ -51,14 +51,14 @@ async def sign_in_with_code(client, account, code):
 
 @pytest.fixture
 async def enrollment(client, account):
-    totp = pyotp.TOTP((await post(client, account, "setup")).json()["secret"])
+    totp = pyotp.TOTP((await post_action(client, account, "setup")).json()["secret"])
     code = totp.now()
-    response = await post(client, account, "enable", password=PASSWORD, code=code)
+    response = await post_action(client, account, "enable", password=PASSWORD, code=code)
     return Enrollment(totp, code, response.json()["recoveryCodes"])
 
 
 async def test_qr_code_uri_carries_the_copyable_key(client, account):
-    setup = (await post(client, account, "setup")).json()
+    setup = (await post_action(client, account, "setup")).json()
 
     totp = pyotp.parse_uri(setup["otpauthUri"])
 
@@ -66,15 +66,15 @@ async def test_qr_code_uri_carries_the_copyable_key(client, account):
 
 
 async def test_reopening_setup_returns_the_same_key(client, account):
-    first_setup = await post(client, account, "setup")
+    first_setup = await post_action(client, account, "setup")
 
-    assert (await post(client, account, "setup")).json() == first_setup.json()
+    assert (await post_action(client, account, "setup")).json() == first_setup.json()
 
 
-async def test_two_factor_stays_off_until_a_valid_code(client, account):
-    totp = pyotp.TOTP((await post(client, account, "setup")).json()["secret"])
+async def test_two_factor_stays_disabled_until_a_valid_code(client, account):
+    totp = pyotp.TOTP((await post_action(client, account, "setup")).json()["secret"])
 
-    response = await post(
+    response = await post_action(
         client,
         account,
         "enable",
@@ -86,17 +86,19 @@ async def test_two_factor_stays_off_until_a_valid_code(client, account):
     assert "token" in (await sign_in(client, account.email)).json()
 
 
-async def test_turning_on_requires_the_password(client, account):
-    totp = pyotp.TOTP((await post(client, account, "setup")).json()["secret"])
+async def test_enabling_requires_the_password(client, account):
+    totp = pyotp.TOTP((await post_action(client, account, "setup")).json()["secret"])
 
-    response = await post(client, account, "enable", password="wrong password", code=totp.now())
+    response = await post_action(
+        client, account, "enable", password="wrong password", code=totp.now()
+    )
 
     assert get_error(response) == (401, "invalid_credentials")
     assert "token" in (await sign_in(client, account.email)).json()
 
 
 async def test_setup_does_not_reveal_an_enabled_secret(client, account, enrollment):
-    assert get_error(await post(client, account, "setup")) == (409, "two_factor_enabled")
+    assert get_error(await post_action(client, account, "setup")) == (409, "two_factor_enabled")
 
 
 async def test_secret_and_recovery_codes_are_not_stored_in_plain_text(database, enrollment):
@@ -204,7 +206,7 @@ async def test_only_recovery_codes_survive_a_change_of_the_secret_key(
 
 
 async def test_new_recovery_codes_replace_the_previous_ones(client, account, enrollment):
-    response = await post(
+    response = await post_action(
         client, account, "recovery-codes", password=PASSWORD, code=enrollment.unused_code
     )
 
@@ -214,10 +216,10 @@ async def test_new_recovery_codes_replace_the_previous_ones(client, account, enr
 
 
 @pytest.mark.parametrize("wrong_field", ["password", "code"])
-async def test_turning_off_requires_both_factors(client, account, enrollment, wrong_field):
+async def test_disabling_requires_both_factors(client, account, enrollment, wrong_field):
     request = {"password": PASSWORD, "code": enrollment.unused_code}
 
-    response = await post(
+    response = await post_action(
         client, account, "disable", **request | {wrong_field: enrollment.wrong_code}
     )
 
@@ -226,13 +228,13 @@ async def test_turning_off_requires_both_factors(client, account, enrollment, wr
     assert "challengeToken" in (await sign_in(client, account.email)).json()
 
 
-async def test_turning_off_discards_the_secret_and_recovery_codes(client, account, enrollment):
-    await post(client, account, "disable", password=PASSWORD, code=enrollment.unused_code)
+async def test_disabling_discards_the_secret_and_recovery_codes(client, account, enrollment):
+    await post_action(client, account, "disable", password=PASSWORD, code=enrollment.unused_code)
 
     status = await client.get("/auth/2fa", headers=account.headers)
     assert status.json() == {"isEnabled": False, "recoveryCodeCount": 0}
     assert "token" in (await sign_in(client, account.email)).json()
-    assert (await post(client, account, "setup")).json()["secret"] != enrollment.totp.secret
+    assert (await post_action(client, account, "setup")).json()["secret"] != enrollment.totp.secret
 
 
 async def test_password_reset_keeps_two_factor_and_ends_open_challenges(

@@ -10,13 +10,13 @@ from tests.support import list_invalid_fields
 
 @pytest.fixture
 def create_users(database):
-    async def create(*display_names):
+    async def insert_users(*display_names):
         users = [build_user(display_name=display_name) for display_name in display_names]
         database.add_all(users)
         await database.commit()
         return users
 
-    return create
+    return insert_users
 
 
 @pytest.mark.parametrize(

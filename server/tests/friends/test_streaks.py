@@ -13,7 +13,7 @@ NOW = datetime(2026, 5, 10, 20, 0, tzinfo=UTC)
 
 @pytest.fixture
 def add_check_ins(database):
-    async def add(account, local_dates, **columns):
+    async def insert_check_ins(account, local_dates, **columns):
         defaults = {"kind": "quick", "mood": 2, "created_at": NOW, "updated_at": NOW, "revision": 1}
         database.add_all(
             CheckIn(id=uuid4(), user_id=account.id, local_date=local_date, **defaults | columns)
@@ -21,7 +21,7 @@ def add_check_ins(database):
         )
         await database.commit()
 
-    return add
+    return insert_check_ins
 
 
 @pytest.fixture

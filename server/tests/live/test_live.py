@@ -54,52 +54,52 @@ async def open_socket(server, database):
 
 
 @pytest.fixture
-def subscribe(open_socket):
-    async def subscribe_device(device):
+def subscribe_device(open_socket):
+    async def open_ready_socket(device):
         socket = await open_socket(json.dumps({"token": device.account.token}))
         assert await receive_message(socket) == {"type": "ready"}
         return socket
 
-    return subscribe_device
+    return open_ready_socket
 
 
-async def test_write_reaches_a_device_on_another_process(subscribe, device_a, device_b):
-    socket = await subscribe(device_b)
+async def test_write_reaches_a_device_on_another_process(subscribe_device, device_a, device_b):
+    socket = await subscribe_device(device_b)
 
     await device_a.push("/checkins", build_check_in())
 
     assert await receive_message(socket) == {"type": "changed", "topic": "checkins"}
 
 
-async def test_upload_publishes_audio(subscribe, device_a, device_b):
-    socket = await subscribe(device_b)
+async def test_upload_publishes_audio(subscribe_device, device_a, device_b):
+    socket = await subscribe_device(device_b)
 
     await upload_recording(device_a)
 
     assert await receive_topics(socket, 1) == {"audio"}
 
 
-async def test_conflict_copy_publishes_notes(subscribe, device_a, device_b):
+async def test_conflict_copy_publishes_notes(subscribe_device, device_a, device_b):
     await device_a.push("/checkins", build_check_in(positiveText="Tea"))
-    socket = await subscribe(device_a)
+    socket = await subscribe_device(device_a)
 
     await device_b.push("/checkins", build_check_in(hour=10))
 
     assert await receive_topics(socket, 2) == {"checkins", "notes"}
 
 
-async def test_habit_deletion_publishes_logs(subscribe, device_a, device_b):
+async def test_habit_deletion_publishes_logs(subscribe_device, device_a, device_b):
     habit = await device_a.push("/habits", build_habit())
     await device_a.push("/habitlogs", build_habit_log(habit))
-    socket = await subscribe(device_b)
+    socket = await subscribe_device(device_b)
 
     await device_a.push("/habits", build_deletion(habit, 10))
 
     assert await receive_topics(socket, 2) == {"habits", "habitlogs"}
 
 
-async def test_other_user_is_not_notified(subscribe, device_a, other_user):
-    own_socket, other_socket = await subscribe(device_a), await subscribe(other_user)
+async def test_other_user_is_not_notified(subscribe_device, device_a, other_user):
+    own_socket, other_socket = await subscribe_device(device_a), await subscribe_device(other_user)
 
     await device_a.push("/notes", build_note())
     await receive_message(own_socket)
@@ -108,8 +108,8 @@ async def test_other_user_is_not_notified(subscribe, device_a, other_user):
     assert await receive_message(other_socket) == {"type": "pong"}
 
 
-async def test_sign_out_closes_only_that_devices_socket(subscribe, device_a, device_b):
-    socket_a, socket_b = await subscribe(device_a), await subscribe(device_b)
+async def test_sign_out_closes_only_that_devices_socket(subscribe_device, device_a, device_b):
+    socket_a, socket_b = await subscribe_device(device_a), await subscribe_device(device_b)
 
     await device_a.request("POST", "/auth/signout")
 
@@ -117,8 +117,8 @@ async def test_sign_out_closes_only_that_devices_socket(subscribe, device_a, dev
     assert await receive_topics(socket_b, 1) == {"account"}
 
 
-async def test_account_deletion_closes_every_socket(subscribe, device_a, device_b):
-    socket = await subscribe(device_b)
+async def test_account_deletion_closes_every_socket(subscribe_device, device_a, device_b):
+    socket = await subscribe_device(device_b)
 
     await device_a.request("DELETE", "/account")
 
@@ -138,8 +138,8 @@ async def test_malformed_first_message_is_refused(open_socket, message):
     assert code == 1008
 
 
-async def test_clients_catch_up_after_the_listener_reconnects(subscribe, device_a, database):
-    socket = await subscribe(device_a)
+async def test_clients_catch_up_after_the_listener_reconnects(subscribe_device, device_a, database):
+    socket = await subscribe_device(device_a)
 
     await database.execute(text(f"SELECT pg_terminate_backend(pid) FROM {LISTENERS}"))
 
@@ -149,8 +149,10 @@ async def test_clients_catch_up_after_the_listener_reconnects(subscribe, device_
     assert await receive_topics(socket, 1) == {"notes"}
 
 
-async def test_revocation_missed_by_the_listener_closes_the_socket(subscribe, device_a, database):
-    socket = await subscribe(device_a)
+async def test_revocation_missed_by_the_listener_closes_the_socket(
+    subscribe_device, device_a, database
+):
+    socket = await subscribe_device(device_a)
     await database.execute(delete(UserSession))
     await database.commit()
 

@@ -67,7 +67,7 @@ async def devices(addresses, account):
         yield Device(client_a, account), Device(client_b, await account.add_device())
 
 
-async def subscribe(socket, device):
+async def subscribe_device(socket, device):
     await socket.send(json.dumps({"token": device.account.token}))
     assert await receive_message(socket) == {"type": "ready"}
 
@@ -90,7 +90,7 @@ def is_writing_export(worker):
 async def test_write_on_one_process_reaches_a_socket_on_the_other(addresses, devices):
     device_a, device_b = devices
     async with connect_socket(addresses[1]) as socket:
-        await subscribe(socket, device_b)
+        await subscribe_device(socket, device_b)
 
         note = await device_a.push("/notes", build_note())
 

@@ -70,7 +70,7 @@ def test_no_input_causes_a_server_error(case, base_url, http_session, account):
     )
 )
 async def test_valid_writes_from_two_devices_are_stored_and_pulled(client, create_account, steps):
-    """Writes from the OpenAPI file rarely pass validation, and never meet a stored record."""
+    """Writes from the OpenAPI file rarely pass validation, and never match a stored record."""
     account = await create_account()
     devices = [Device(client, account), Device(client, await account.add_device())]
     await devices[0].push_all("/habits", [build_habit(id=id, hour=0) for id in RECORD_IDS])

@@ -12,14 +12,14 @@ LEVEL_FIELDS = ("mood", "sleepQuality", "energyBalance", "calm", "focus", "conne
 def merge_writes(request, device_a, device_b):
     """Push two writes from two devices, in each arrival order, and return the stored record."""
 
-    async def merge(*writes):
+    async def push_writes(*writes):
         pushes = list(zip((device_a, device_b), writes, strict=True))
         for device, write in pushes if request.param == "in order" else reversed(pushes):
             await device.push("/checkins", write)
         [record] = await device_a.pull("/checkins")
         return record
 
-    return merge
+    return push_writes
 
 
 @pytest.mark.parametrize(

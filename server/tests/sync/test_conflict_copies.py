@@ -133,7 +133,7 @@ async def test_text_past_the_body_limit_is_split_between_copies(device_a, device
     assert await list_copied_bodies(device_a) == [note_text, "Tea"]
 
 
-async def test_note_merged_from_another_device_survives_an_unaware_upgrade(device_a, device_b):
+async def test_merged_note_is_copied_when_a_concurrent_upgrade_replaces_it(device_a, device_b):
     await device_a.push("/checkins", build_check_in(hour=9, kind="full", note="A"))
     await device_b.push("/checkins", build_check_in(hour=10, kind="quick"))
 

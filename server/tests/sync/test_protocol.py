@@ -168,12 +168,16 @@ async def test_pages_cover_every_record_once(device_a):
     assert (first["hasMore"], second["hasMore"]) == (True, False)
 
 
-async def test_from_date_is_inclusive_and_ignored_by_habits(device_a):
+async def test_from_date_is_inclusive(device_a):
     writes = [build_check_in(localDate=date) for date in ("2026-03-09", "2026-03-10")]
     _, recent = await device_a.push_all("/checkins", writes)
-    habit = await device_a.push("/habits", build_habit())
 
     assert await device_a.pull("/checkins", fromDate="2026-03-10") == [recent]
+
+
+async def test_from_date_is_ignored_by_habits(device_a):
+    habit = await device_a.push("/habits", build_habit())
+
     assert await device_a.pull("/habits", fromDate="2027-01-01") == [habit]
 
 

@@ -49,13 +49,13 @@ it('keeps the recording when the phone is locked', async () => {
   });
 });
 
-it('goes on recording while the app is only inactive', async () => {
+it('continues recording while the app is only inactive', async () => {
   const { appState, listener } = await startRecording();
   appState.setStatus('inactive');
   expect(listener.onInterrupt).not.toHaveBeenCalled();
 });
 
-it('reports one interruption when a call stops progress and then hides the app', async () => {
+it('reports one interruption when a call stops progress and then backgrounds the app', async () => {
   const { appState, listener } = await startRecording();
   jest.advanceTimersByTime(PROGRESS_TIMEOUT_MS);
   expect(listener.onInterrupt).toHaveBeenCalledTimes(1);

@@ -49,7 +49,7 @@ test('a second import restores only what was deleted, stamped with the import ti
   expect((await store.reader.readCheckIns())[1]?.updatedAt).toBe('2026-03-10T15:00:00.000Z');
 });
 
-test('ticks an existing habit of the same name', async () => {
+test('adds logs to an existing habit of the same name', async () => {
   const { store, importText } = await setUpImport();
   const habit = buildHabit({ name: 'swimming' });
   await store.writer.save({ habits: [habit] });
@@ -62,7 +62,7 @@ test('ticks an existing habit of the same name', async () => {
   });
 });
 
-test('an import that would pass the habit limit changes nothing', async () => {
+test('an import that would exceed the habit limit changes nothing', async () => {
   const { store, importText } = await setUpImport();
   await store.writer.save({
     habits: Array.from({ length: LIMITS.habitCount }, () => buildHabit()),

@@ -27,8 +27,8 @@ test('finishing stores the file and reports its key and duration', async () => {
   expect(onChange).toHaveBeenLastCalledWith({ audioKey, audioSeconds: 42 });
 });
 
-test('the screen is kept awake until an interruption, which keeps the recording', async () => {
-  const { platform, recorder, keepAwake, onChange } = await startRecording();
+test('the screen is kept awake until an interruption', async () => {
+  const { platform, recorder, keepAwake } = await startRecording();
   expect(keepAwake.activate).toHaveBeenCalled();
   expect(keepAwake.deactivate).not.toHaveBeenCalled();
 
@@ -36,6 +36,14 @@ test('the screen is kept awake until an interruption, which keeps the recording'
   await recorder.finish();
 
   expect(keepAwake.deactivate).toHaveBeenCalled();
+});
+
+test('an interruption keeps the recording', async () => {
+  const { platform, recorder, onChange } = await startRecording();
+
+  platform.audioRecorder.interrupt();
+  await recorder.finish();
+
   expect(onChange).toHaveBeenLastCalledWith(expect.objectContaining({ audioSeconds: 90 }));
   expect(recorder.state.get()).toEqual({ status: 'idle', notice: 'interrupted' });
 });

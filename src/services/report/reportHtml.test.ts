@@ -78,7 +78,7 @@ test('leaves out an area that was not chosen, and its text', () => {
   expect(text).not.toMatch(/Sleep|Calm|Positive moments|Sunshine/);
 });
 
-test('with notes on, has all the words of the range and none from outside it', () => {
+test('with notes on, has all the text of the range and none from outside it', () => {
   const entries = [{ positiveText: 'Sunshine', stressors: ['Work', 'Money'], note: 'Tired' }];
   const text = extractText(buildHtml(entries, { includesNotes: true }));
 

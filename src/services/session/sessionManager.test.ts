@@ -60,7 +60,7 @@ it('clears records, drafts, recordings, exports, reminders and the token', async
   expect(await platform.tokenStorage.getToken()).toBeNull();
 });
 
-it('lets no late write refill a cleared store', async () => {
+it('rejects a write to a cleared store', async () => {
   const platform = await createSignedInPlatform();
   const { manager, session } = await launchApp(platform);
   await manager.clearSession(session);

@@ -45,9 +45,14 @@ it('does not let a slow read hide a save that finished first', async () => {
   expect(await reopened.reader.readCheckIns()).toHaveLength(2);
 });
 
+it('has no first record date while the journal is empty', async () => {
+  const { store } = await openTestStore();
+
+  expect(await store.reader.readFirstRecordDate()).toBeNull();
+});
+
 it('skips deleted records for the first record date', async () => {
   const { store } = await openTestStore();
-  expect(await store.reader.readFirstRecordDate()).toBeNull();
   await store.writer.save({
     checkIns: [buildCheckIn('2019-01-05'), buildCheckIn('2020-06-20')],
     notes: [buildNote('2020-06-11')],

@@ -73,7 +73,7 @@ it('saves and sends other records while one value is corrupt', async () => {
   expect(await store.replica.readPushable('checkIns')).toMatchObject([{ key: '2026-04-01' }]);
 });
 
-it('quarantines a corrupt value at the next pull, keeps its valid records and rewinds', async () => {
+it('quarantines a corrupt value at the next pull, keeps its valid records and resets the cursor', async () => {
   const text = JSON.stringify([...sampleStore[MARCH_KEY], { key: 7 }]);
   const context = await openTestStore({
     [MARCH_KEY]: text,

@@ -16,7 +16,7 @@ it.each([
   expect([1, 2, 3, 2000].map(computeBackoffMs)).toEqual(expectedDelays);
 });
 
-it('answers all requests made during a run with one further run', async () => {
+it('coalesces all requests made during a run into one further run', async () => {
   const operation = jest.fn(() => new Promise<void>(resolve => setTimeout(resolve, 10)));
   const task = new RetryingTask(operation, jest.fn());
   void task.request();
