@@ -6,14 +6,14 @@ import { LIMITS } from '../../src/domain/limits';
 import { fetchRecordingUrl } from '../../src/services/api/audio';
 import { getUserStorageName } from '../../src/services/store/userStore';
 import { buildCheckIn, buildHabit, buildNote } from '../support/records';
-import { type Fault, HTML_ANSWER } from './support/faultProxy';
+import { type Fault, HTML_RESPONSE } from './support/faultProxy';
 import { setUpHarness } from './support/harness';
 import { RECORDING_BYTES, type TestDevice, waitUntil } from './support/testDevice';
 
 const DATE = '2026-03-10';
 const OVERLONG_BODY = 'x'.repeat(LIMITS.noteBodyLength + 1);
 
-function buildErrorAnswer(status: number): Fault {
+function buildErrorResponse(status: number): Fault {
   return { status, body: JSON.stringify({ code: 'error', message: 'Try again' }) };
 }
 
@@ -21,10 +21,6 @@ function buildErrorAnswer(status: number): Fault {
 function failOnce(device: TestDevice, fault: Fault, ...requestLines: string[]): void {
   const remainingLines = new Set(requestLines);
   device.proxy.selectFault = line => (remainingLines.delete(line) ? fault : null);
-}
-
-async function readNoteBodies(device: TestDevice): Promise<string[]> {
-  return (await device.readJournal()).notes.map(note => note.body);
 }
 
 describe('sync faults', () => {
@@ -58,12 +54,12 @@ describe('sync faults', () => {
   });
 
   const retryableFaults: [string, Fault][] = [
-    ['a 409', buildErrorAnswer(409)],
-    ['a 429', buildErrorAnswer(429)],
-    ['a 503', buildErrorAnswer(503)],
-    ['a proxy’s HTML with status 200', { ...HTML_ANSWER, status: 200 }],
-    ['a proxy’s HTML with status 400', { ...HTML_ANSWER, status: 400 }],
-    ['a proxy’s HTML with status 401', { ...HTML_ANSWER, status: 401 }],
+    ['a 409', buildErrorResponse(409)],
+    ['a 429', buildErrorResponse(429)],
+    ['a 503', buildErrorResponse(503)],
+    ['a proxy’s HTML with status 200', { ...HTML_RESPONSE, status: 200 }],
+    ['a proxy’s HTML with status 400', { ...HTML_RESPONSE, status: 400 }],
+    ['a proxy’s HTML with status 401', { ...HTML_RESPONSE, status: 401 }],
   ];
   for (const [name, fault] of retryableFaults) {
     it(`retries by itself after ${name}`, async () => {
@@ -110,7 +106,7 @@ describe('sync faults', () => {
 
     assert.equal(await phone.session.sync.syncNow(), false);
     assert.deepEqual((await readServerNoteBodies()).sort(), ['After', 'Before']);
-    assert.ok((await readNoteBodies(phone)).includes(OVERLONG_BODY));
+    assert.ok((await phone.readNoteBodies()).includes(OVERLONG_BODY));
     assert.equal(phone.syncStatus.state, 'failed');
     assert.match(phone.syncStatus.refusals[0]!.message, /10,?000/);
   });
@@ -123,14 +119,14 @@ describe('sync faults', () => {
 
     await phone.session.sync.discardRefusal(phone.syncStatus.refusals[0]!);
 
-    assert.deepEqual(await readNoteBodies(phone), [note.body]);
+    assert.deepEqual(await phone.readNoteBodies(), [note.body]);
     assert.equal(phone.syncStatus.pendingCount, 0);
   });
 
   it('holds the logs of a refused habit back until a retry succeeds', async () => {
     const { phone } = await startPhone();
     const habit = buildHabit();
-    failOnce(phone, buildErrorAnswer(422), 'PUT /habits');
+    failOnce(phone, buildErrorResponse(422), 'PUT /habits');
     const habitLogs = [{ habitId: habit.id, localDate: DATE, done: true }];
     await phone.save({ habits: [habit], habitLogs });
     await phone.session.sync.syncNow();

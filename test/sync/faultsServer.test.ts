@@ -13,10 +13,6 @@ const DATE = '2026-03-10';
 const OTHER_CONNECTIONS =
   'pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()';
 
-async function readNoteBodies(device: TestDevice): Promise<string[]> {
-  return (await device.readJournal()).notes.map(note => note.body).sort();
-}
-
 describe('server faults', () => {
   const harness = setUpHarness({ hasCelery: true });
   const query = (statement: string) => queryDatabase(harness.getBackend().databaseUrl, statement);
@@ -59,10 +55,10 @@ describe('server faults', () => {
 
       await interruptBatch(phone, injectFault);
 
-      await waitUntil('the batch arrives', async () => (await readNoteBodies(tablet)).length > 1);
+      await waitUntil('the batch arrives', async () => (await tablet.readNoteBodies()).length > 1);
       await waitUntil('nothing is pending', () => phone.syncStatus.pendingCount === 0);
       for (const device of [phone, tablet]) {
-        assert.deepEqual(await readNoteBodies(device), ['Acknowledged', 'First', 'Second']);
+        assert.deepEqual(await device.readNoteBodies(), ['Acknowledged', 'First', 'Second']);
       }
     });
   }
@@ -94,7 +90,7 @@ describe('server faults', () => {
 
     await phone.save({ notes: [buildNote(DATE, recording)] });
     await waitUntil('the upload is retried', () => countUploads() > 1);
-    await waitUntil('the note arrives', async () => (await readNoteBodies(tablet)).length === 2);
+    await waitUntil('the note arrives', async () => (await tablet.readNoteBodies()).length === 2);
     assert.deepEqual(phone.syncStatus.refusals, []);
     await rm(userDirectory);
 

@@ -11,10 +11,6 @@ import { type TestDevice, waitUntil } from './support/testDevice';
 const DATE = '2026-03-10';
 const YEAR_MS = 365 * 24 * 3_600_000;
 
-async function readNoteBodies(device: TestDevice): Promise<string[]> {
-  return (await device.readJournal()).notes.map(note => note.body).sort();
-}
-
 describe('recovery', () => {
   const harness = setUpHarness();
 
@@ -37,9 +33,7 @@ describe('recovery', () => {
 
   async function signInAfterRevocation(device: TestDevice, email: string): Promise<void> {
     device.setOnline(true);
-    await waitUntil('the device is signed out', () => {
-      return device.manager.state.get().status === 'signedOut';
-    });
+    await device.waitUntilSignedOut();
     await device.signIn(email);
     await device.sync();
   }
@@ -56,7 +50,7 @@ describe('recovery', () => {
     await phone.sync();
     await tablet.sync();
 
-    assert.deepEqual(await readNoteBodies(tablet), [note.body]);
+    assert.deepEqual(await tablet.readNoteBodies(), [note.body]);
     assert.ok(await fetchRecordingUrl(tablet.session.api, note.audioKey!));
   });
 
@@ -74,8 +68,8 @@ describe('recovery', () => {
     await signInAfterRevocation(phone, account.email);
     await tablet.sync();
 
-    assert.deepEqual(await readNoteBodies(phone), ['After', 'Before']);
-    assert.deepEqual(await readNoteBodies(tablet), ['After', 'Before']);
+    assert.deepEqual(await phone.readNoteBodies(), ['After', 'Before']);
+    assert.deepEqual(await tablet.readNoteBodies(), ['After', 'Before']);
   });
 
   it('makes no copy of an outdated note when a device signs in again', async () => {
@@ -91,7 +85,7 @@ describe('recovery', () => {
 
     await signInAfterRevocation(phone, account.email);
 
-    assert.deepEqual(await readNoteBodies(phone), ['Second']);
+    assert.deepEqual(await phone.readNoteBodies(), ['Second']);
   });
 
   it('uploads the recording of a deleted note that another device revives', async () => {
@@ -174,7 +168,7 @@ describe('recovery', () => {
     phone.setOnline(true);
     await waitUntil('everything is sent', () => phone.session.sync.syncNow());
 
-    const bodies = await readNoteBodies(phone);
+    const bodies = await phone.readNoteBodies();
     assert.equal(bodies.length, 1);
     assert.match(bodies[0]!, /2026-03 was damaged[^]+Unsent "words"$/);
   });
@@ -189,7 +183,7 @@ describe('recovery', () => {
       await phone.sync();
       await tablet.sync();
 
-      assert.deepEqual(await readNoteBodies(tablet), ['Kept']);
+      assert.deepEqual(await tablet.readNoteBodies(), ['Kept']);
     });
   }
 });

@@ -17,12 +17,6 @@ function readDraft(device: TestDevice) {
   return device.session.store.drafts.read('note/new', z.string());
 }
 
-function waitUntilSignedOut(device: TestDevice): Promise<void> {
-  return waitUntil('the device is signed out', () => {
-    return device.manager.state.get().status === 'signedOut';
-  });
-}
-
 function listStoredKeys(device: TestDevice, userId: string): Promise<string[]> {
   return device.platform.openStorage(getUserStorageName(userId)).getAllKeys();
 }
@@ -51,7 +45,7 @@ describe('sessions', () => {
     const otherAccount = await harness.createAccount();
     await account.request('DELETE', '/auth/sessions');
     phone.setOnline(true);
-    await waitUntilSignedOut(phone);
+    await phone.waitUntilSignedOut();
     await phone.restart();
     assert.deepEqual(phone.manager.state.get(), {
       status: 'signedOut',
@@ -70,7 +64,7 @@ describe('sessions', () => {
     assert.equal(records.length, 1);
   });
 
-  it('leaves the session alone after wrong credentials', async () => {
+  it('keeps the session after wrong credentials', async () => {
     const { email } = await harness.createAccount();
     const phone = await harness.addDevice(email);
     const body = { currentPassword: 'not the password', newPassword: 'another long password' };
@@ -199,7 +193,7 @@ describe('sessions', () => {
 
     await account.request('DELETE', '/account');
 
-    await waitUntilSignedOut(phone);
+    await phone.waitUntilSignedOut();
     await waitUntil('the store is empty', async () => {
       return (await listStoredKeys(phone, account.id)).length === 0;
     });
@@ -209,7 +203,7 @@ describe('sessions', () => {
     const { account, phone } = await startPhoneWithBacklog();
     await account.request('DELETE', '/auth/sessions');
     phone.setOnline(true);
-    await waitUntilSignedOut(phone);
+    await phone.waitUntilSignedOut();
     await account.request('DELETE', '/account');
 
     await phone.restart();

@@ -14,7 +14,7 @@ import { COLLECTION_NAMES, getRecordKey } from '../../src/services/store/storedR
 import { getUserStorageName } from '../../src/services/store/userStore';
 import { createTestAccount } from '../support/accounts';
 import type { Backend } from '../support/backend';
-import { type Fault, HTML_ANSWER } from './support/faultProxy';
+import { type Fault, HTML_RESPONSE } from './support/faultProxy';
 import { startSyncBackend } from './support/harness';
 import { EditHistory, listTokens, SimulatedUser } from './support/simulatedUser';
 import { TestDevice } from './support/testDevice';
@@ -27,7 +27,7 @@ const FAULTS: Fault[] = [
   'dropRequest',
   'dropResponse',
   'dropResponse',
-  { ...HTML_ANSWER, status: 502 },
+  { ...HTML_RESPONSE, status: 502 },
 ];
 
 /** Empties the journal on the server and the devices, which is faster than three new sign-ins. */

@@ -22,7 +22,7 @@ export interface FaultProxy {
   stop(): Promise<void>;
 }
 
-export const HTML_ANSWER = { body: '<html><body>Sign in to this network</body></html>' };
+export const HTML_RESPONSE = { body: '<html><body>Sign in to this network</body></html>' };
 
 function serializeRequestHead({ method, url, headers }: IncomingMessage): string {
   const headerLines = Object.entries(headers).map(([name, value]) => `${name}: ${String(value)}`);
@@ -44,9 +44,14 @@ export async function startFaultProxy(apiUrl: string): Promise<FaultProxy> {
         request.resume();
         response.writeHead(fault.status, fault.headers).end(fault.body);
       } else {
-        const upstream = sendRequest({ ...target, method, path, headers }, answer => {
-          if (fault) answer.resume().on('end', () => response.destroy());
-          else answer.pipe(response.writeHead(answer.statusCode ?? 502, answer.headers));
+        const upstream = sendRequest({ ...target, method, path, headers }, upstreamResponse => {
+          if (fault) {
+            upstreamResponse.resume().on('end', () => response.destroy());
+          } else {
+            upstreamResponse.pipe(
+              response.writeHead(upstreamResponse.statusCode ?? 502, upstreamResponse.headers),
+            );
+          }
         });
         request.pipe(upstream).on('error', () => response.destroy());
       }

@@ -96,6 +96,17 @@ export class TestDevice {
     return this.session.store.reader.readAll();
   }
 
+  /** Returns the bodies in sorted order. */
+  async readNoteBodies(): Promise<string[]> {
+    return (await this.readJournal()).notes.map(note => note.body).sort();
+  }
+
+  waitUntilSignedOut(): Promise<void> {
+    return waitUntil('the device is signed out', () => {
+      return this.manager.state.get().status === 'signedOut';
+    });
+  }
+
   /** Stores a recording file, and returns the fields with which a note refers to it. */
   async record(
     bytes: Buffer<ArrayBuffer> = RECORDING_BYTES,
