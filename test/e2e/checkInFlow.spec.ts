@@ -8,6 +8,7 @@ import {
 } from '../support/checkInFlow';
 import { expect, test } from '../support/fixtures';
 import { getButton, getHeading } from '../support/locators';
+import { blockApi } from '../support/networkFaults';
 import { buildCheckIn, buildHabit } from '../support/records';
 import { expectServerRecords } from '../support/serverRecords';
 
@@ -158,7 +159,7 @@ test('the app starts with its journal while the server is unreachable', async ({
 }) => {
   await openApp({ account: await createAccount() });
   await completeQuickCheckIn(page);
-  await page.route(`${backend.apiUrl}/**`, route => route.abort());
+  await blockApi(page, backend.apiUrl);
   await page.routeWebSocket('**/live', socket => socket.close());
 
   await page.reload();

@@ -5,6 +5,7 @@ import { buildDailyCheckIns } from '../fixtures/dailyCheckIns';
 import { readImportFixture } from '../fixtures/importFiles';
 import { chooseImportFile, shareFile } from '../support/dataTransfer';
 import { expect, test } from '../support/fixtures';
+import { makeFriends, shareStreak } from '../support/friends';
 import { openMeRow, openTab } from '../support/navigation';
 import { buildCheckIn, buildHabit, buildNote } from '../support/records';
 import { expectServerRecords } from '../support/serverRecords';
@@ -80,10 +81,9 @@ test('nine imported days and today’s check-in make a streak of 10 and a usual 
     journal: { checkIns: [buildCheckIn(today, { mood: 4 })] },
   });
   const friend = await createAccount();
-  await friend.request('POST', '/friends', { userId: account.id });
-  await account.request('POST', `/friends/${friend.id}/accept`);
-  await account.request('PATCH', `/friends/${friend.id}`, { shareStreak: true });
-  await friend.request('PATCH', `/friends/${account.id}`, { shareStreak: true });
+  await makeFriends(friend, account);
+  await shareStreak(account, friend);
+  await shareStreak(friend, account);
   const rows = listDates(getTrailingRange(today, 10))
     .slice(0, 9)
     .map(date => `${date},good`);

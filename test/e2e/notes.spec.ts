@@ -79,7 +79,7 @@ test('a draft survives a restart, and Today offers it until it is saved', async 
   await expect(page.getByText('Unfinished note')).toBeHidden();
 });
 
-test('a draft is discarded from Today after a question', async ({
+test('a draft is discarded from Today after confirmation', async ({
   page,
   createAccount,
   openApp,
@@ -95,19 +95,26 @@ test('a draft is discarded from Today after a question', async ({
   await expect(getNoteInput(page)).toHaveValue('');
 });
 
-test('an empty note and text past the limit are refused, and nothing is cut', async ({
+test('an empty note is refused', async ({ page, createAccount, openApp }) => {
+  await openApp({ account: await createAccount() });
+  await writeNote(page, ' ');
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('alert')).toContainText('Write a few words');
+});
+
+test('text past the limit is refused and not truncated', async ({
   page,
   createAccount,
   openApp,
 }) => {
   const text = '🙂'.repeat(10_001);
   await openApp({ account: await createAccount() });
-  await writeNote(page, ' ');
-  await getButton(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText('Write a few words');
+  await writeNote(page, text);
 
-  await getNoteInput(page).fill(text);
   await getButton(page, 'Save').click();
+
   await expect(page.getByRole('alert')).toContainText('1 over the limit of 10,000');
   await expect(getNoteInput(page)).toHaveValue(text);
 });
@@ -160,7 +167,7 @@ test('a note changed on another device while open here loses neither text', asyn
   );
 });
 
-test('a saved note is deleted after a question', async ({
+test('a saved note is deleted after confirmation', async ({
   page,
   today,
   createAccount,

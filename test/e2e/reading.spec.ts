@@ -63,20 +63,20 @@ test("an editor's correction and withdrawal replace the cached article", async (
     INSERT INTO articles (title, summary, body, areas, source_note, published_at)
     VALUES ('First title', 'Summary', 'Body', '{habits}', 'Source', '2020-01-01') RETURNING id`);
   const account = await createAccount();
-  const listHabitArticles = async () => {
+  const openHabitArticles = async () => {
     await openApp({ account });
     await openTab(page, 'Reading');
     await page.getByRole('radio', { name: 'Habits' }).click();
   };
-  await listHabitArticles();
+  await openHabitArticles();
   await expect(getArticleCard(page, 'First title')).toBeVisible();
 
   await queryDatabase("UPDATE articles SET title = 'Corrected title' WHERE id = $1", [id]);
-  await listHabitArticles();
+  await openHabitArticles();
   await expect(getArticleCard(page, 'Corrected title')).toBeVisible();
 
   await queryDatabase('UPDATE articles SET published_at = NULL WHERE id = $1', [id]);
-  await listHabitArticles();
+  await openHabitArticles();
   await expect(page.getByRole('button', { name: /min read/ })).toHaveText([/Habits take/]);
 });
 

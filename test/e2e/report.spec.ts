@@ -5,6 +5,7 @@ import { buildDailyCheckIns } from '../fixtures/dailyCheckIns';
 import { shareReport } from '../support/dataTransfer';
 import { expect, test } from '../support/fixtures';
 import { openMeRow } from '../support/navigation';
+import { blockApi } from '../support/networkFaults';
 import { buildCheckIn, buildHabit, buildNote } from '../support/records';
 
 const MEASURE_NAMES = 'Mood|Sleep length|Sleep quality|Energy balance|Calm|Focus|Connection';
@@ -15,14 +16,18 @@ test('acceptance check 10: a 30-day report has charts and averages but no notes,
   createAccount,
   openApp,
 }) => {
-  const words = { positiveText: 'PRIVATE moment', stressors: ['PRIVATE'], note: 'PRIVATE note' };
+  const privateTexts = {
+    positiveText: 'PRIVATE moment',
+    stressors: ['PRIVATE'],
+    note: 'PRIVATE note',
+  };
   const habit = buildHabit({ name: 'Evening walk' });
   const checkIns = buildDailyCheckIns(today, [
     { mood: 1 },
     ...Array<null>(27).fill(null),
     { mood: 2, sleepHours: 8 },
     null,
-    { mood: 5, sleepHours: 6, kind: 'full', positiveMoment: true, ...words },
+    { mood: 5, sleepHours: 6, kind: 'full', positiveMoment: true, ...privateTexts },
   ]);
   const journal = {
     checkIns,
@@ -49,7 +54,6 @@ test('acceptance check 10: a 30-day report has charts and averages but no notes,
 test('a report with notes draws every script and keeps markup literal, with no server', async ({
   page,
   backend,
-  consoleLog,
   today,
   createAccount,
   openApp,
@@ -61,8 +65,7 @@ test('a report with notes draws every script and keeps markup literal, with no s
   await openMeRow(page, 'Export report');
   await expect(page.getByText('1 check-in in these dates')).toBeVisible();
   // The preview prints over HTTP, so only the API is cut off.
-  consoleLog.allowMessage(/Failed to load resource/);
-  await page.route(`${backend.apiUrl}/**`, route => route.abort());
+  await blockApi(page, backend.apiUrl);
   await page.getByRole('switch', { name: 'Include notes' }).click();
 
   const { text } = await shareReport(page);

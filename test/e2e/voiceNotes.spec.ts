@@ -206,12 +206,12 @@ test.describe('in a full reflection, a recording in progress', () => {
     ]);
   });
 
-  const detours = {
+  const buttonNamesByAction = {
     Support: ["I'd like support options", 'Close'],
     Back: ['Previous question', 'Next'],
     Close: ['Close check-in', 'Continue'],
   };
-  for (const [name, buttonNames] of Object.entries(detours)) {
+  for (const [name, buttonNames] of Object.entries(buttonNamesByAction)) {
     test(`is kept by ${name}`, async ({ page, createAccount, openApp }) => {
       await openApp({ account: await createAccount() });
       await startReflectionRecording(page);
